@@ -1,0 +1,55 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppConfig } from '@/types/app-config';
+import type { Gateways } from '@/types/gateways';
+
+import { type ApiClient, createApiClient } from './api-client';
+import { createPreferencesService, type PreferencesService } from './preferences';
+import { createQueryClient } from './query-client';
+import { createQueryPersistence } from './query-persistence';
+import { createSessionService, type SessionService } from './session';
+import { createTokenCache } from './token-cache';
+
+/** The dependencies of the feature services. */
+export interface CoreServices {
+  config: AppConfig;
+  gateways: Gateways;
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  session: SessionService;
+  preferences: PreferencesService;
+}
+
+export interface AppServices extends CoreServices {
+  /** Loads the preferences, the session and the account's local data, without a request. */
+  restore: () => Promise<void>;
+}
+
+export function createAppServices(gateways: Gateways, config: AppConfig): AppServices {
+  const core = createCoreServices(gateways, config);
+  return {
+    ...core,
+    async restore() {
+      await core.preferences.restore();
+      await core.session.restore();
+    },
+  };
+}
+
+function createCoreServices(gateways: Gateways, config: AppConfig): CoreServices {
+  const { network, storage } = gateways;
+  const apiClient = createApiClient({
+    baseUrl: config.apiBaseUrl,
+    network,
+    getToken: () => session.getToken(),
+    onUnauthorized: () => void session.end('expired'),
+  });
+  const tokenStorage = createTokenCache(gateways.tokenStorage);
+  const session: SessionService = createSessionService({ apiClient, storage, tokenStorage });
+  const queryClient = createQueryClient(network);
+  session.addListener(
+    createQueryPersistence({ queryClient, storage, appVersion: config.appVersion }),
+  );
+  const preferences = createPreferencesService(gateways);
+  return { config, gateways, apiClient, queryClient, session, preferences };
+}

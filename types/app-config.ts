@@ -1,0 +1,5 @@
+export interface AppConfig {
+  /** The server's origin, without a trailing slash. */
+  apiBaseUrl: string;
+  appVersion: string;
+}
