@@ -1,0 +1,54 @@
+//! The background jobs. Every instance runs all of them, so each step claims its rows.
+
+use std::time::Duration;
+
+use actix_web::web::Data;
+use futures_util::future::BoxFuture;
+
+use crate::error::ApiResult;
+use crate::state::AppState;
+
+struct Job {
+    name: &'static str,
+    /// The pause after a step that found no work or failed.
+    poll_interval: Duration,
+    /// Processes one batch of due rows and returns their count.
+    run_step: fn(&AppState) -> BoxFuture<'_, ApiResult<u64>>,
+}
+
+const JOBS: &[Job] = &[Job {
+    name: "delete_expired_sessions",
+    poll_interval: Duration::from_hours(1),
+    run_step: |state| Box::pin(crate::auth::delete_expired_sessions(state)),
+}];
+
+pub fn spawn_jobs(state: &Data<AppState>) {
+    for job in JOBS {
+        state.tasks.spawn(poll_job(job, state.clone()));
+    }
+}
+
+/// Runs the jobs until none has due work. Tests call this in place of `spawn_jobs`.
+pub async fn run_due_jobs(state: &AppState) -> ApiResult<()> {
+    loop {
+        let mut row_count = 0;
+        for job in JOBS {
+            row_count += (job.run_step)(state).await?;
+        }
+        if row_count == 0 {
+            return Ok(());
+        }
+    }
+}
+
+async fn poll_job(job: &Job, state: Data<AppState>) {
+    while !state.shutdown.is_cancelled() {
+        let row_count = (job.run_step)(&state).await.unwrap_or_else(|error| {
+            tracing::error!(job = job.name, %error, "job step failed");
+            0
+        });
+        if row_count == 0 {
+            state.shutdown.run_until_cancelled(tokio::time::sleep(job.poll_interval)).await;
+        }
+    }
+}

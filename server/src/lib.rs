@@ -1,0 +1,22 @@
+//! The Gibyeol server. Each feature directory holds its routes, payload types and SQL.
+
+pub mod auth;
+pub mod blocking_pool;
+pub mod clock;
+pub mod config;
+pub mod csv_export;
+pub mod database;
+pub mod error;
+pub mod error_code;
+pub mod http;
+pub mod jobs;
+pub mod logging;
+pub mod routes;
+pub mod server;
+pub mod sms;
+pub mod state;
+pub mod system;
+pub mod users;
+pub mod values;
+
+rust_i18n::i18n!("locales");

@@ -1,0 +1,83 @@
+//! Assembles the Actix application and stops it without interrupting work.
+
+use actix_web::body::MessageBody;
+use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
+use actix_web::middleware::{Next, from_fn};
+use actix_web::web::{self, Data, PathConfig};
+use actix_web::{App, Error, HttpResponse};
+use utoipa_actix_web::AppExt;
+
+use crate::error::{ApiError, ErrorCode};
+use crate::http::log_request;
+use crate::routes::configure_routes;
+use crate::state::AppState;
+
+pub fn create_app(
+    state: Data<AppState>,
+) -> App<
+    impl ServiceFactory<
+        ServiceRequest,
+        Config = (),
+        Response = ServiceResponse<impl MessageBody>,
+        Error = Error,
+        InitError = (),
+    >,
+> {
+    App::new()
+        .into_utoipa_app()
+        .configure(configure_routes)
+        .into_app()
+        .app_data(state)
+        .app_data(PathConfig::default().error_handler(|_, _| ApiError::not_found("route").into()))
+        .default_service(web::to(async || HttpResponse::from_error(ApiError::not_found("route"))))
+        .wrap(from_fn(track_request))
+        .wrap(from_fn(log_request))
+}
+
+/// Serves until SIGTERM or Ctrl-C, then waits for the requests and job steps in progress.
+///
+/// A pooled connection stops working when the Actix worker that opened it exits, so all work must
+/// end before any worker does. Build `server` with `disable_signals`.
+pub async fn serve_until_signal(server: Server, state: &AppState) -> anyhow::Result<()> {
+    let handle = server.handle();
+    let stop_on_signal = async {
+        wait_for_signal().await?;
+        tracing::info!("shutting down");
+        state.shutdown.cancel();
+        state.tasks.close();
+        state.tasks.wait().await;
+        handle.stop(true).await;
+        Ok(())
+    };
+    tokio::try_join!(server, stop_on_signal)?;
+    Ok(())
+}
+
+async fn track_request(
+    state: Data<AppState>,
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> Result<ServiceResponse<impl MessageBody>, Error> {
+    let _task_token = state.tasks.token();
+    if state.shutdown.is_cancelled() {
+        let error = ApiError::new(ErrorCode::ServiceUnavailable, "the server is shutting down");
+        return Err(error.into());
+    }
+    next.call(request).await
+}
+
+#[cfg(unix)]
+async fn wait_for_signal() -> std::io::Result<()> {
+    use tokio::signal::unix::{SignalKind, signal};
+
+    let mut terminate = signal(SignalKind::terminate())?;
+    tokio::select! {
+        _ = terminate.recv() => Ok(()),
+        result = tokio::signal::ctrl_c() => result,
+    }
+}
+
+#[cfg(not(unix))]
+async fn wait_for_signal() -> std::io::Result<()> {
+    tokio::signal::ctrl_c().await
+}

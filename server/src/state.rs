@@ -1,0 +1,45 @@
+use std::sync::Arc;
+
+use actix_web::web::Data;
+use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::TaskTracker;
+
+use crate::auth::{PasswordHasher, TokenCodec};
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::database::connect_database;
+use crate::sms::SmsSender;
+
+/// The dependencies that every handler and job shares.
+pub struct AppState {
+    pub config: Config,
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub sms_sender: Arc<dyn SmsSender>,
+    pub password_hasher: PasswordHasher,
+    pub token_codec: TokenCodec,
+    /// Cancelled when the server starts to shut down.
+    pub shutdown: CancellationToken,
+    /// The requests and background tasks that a shutdown waits for.
+    pub tasks: TaskTracker,
+}
+
+impl AppState {
+    pub async fn connect(
+        config: Config,
+        sms_sender: Arc<dyn SmsSender>,
+        clock: Arc<dyn Clock>,
+    ) -> anyhow::Result<Data<Self>> {
+        Ok(Data::new(Self {
+            pool: connect_database(&config).await?,
+            clock,
+            sms_sender,
+            password_hasher: PasswordHasher::default(),
+            token_codec: TokenCodec::new(&config.jwt_secret)?,
+            shutdown: CancellationToken::new(),
+            tasks: TaskTracker::new(),
+            config,
+        }))
+    }
+}

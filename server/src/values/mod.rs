@@ -1,0 +1,15 @@
+//! Value types that several features share. Each validates itself when it is deserialized.
+
+mod category;
+mod ids;
+mod language;
+mod phone;
+mod text;
+mod time;
+
+pub use category::Category;
+pub use ids::*;
+pub use language::Language;
+pub use phone::{PhoneHash, PhoneNumber};
+pub use text::{Text, TextError, to_optional_str};
+pub use time::{CalendarDate, TimeZone, Timestamp};

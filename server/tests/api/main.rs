@@ -1,0 +1,10 @@
+//! Tests over HTTP. Each starts the real server on its own database; modules mirror the features.
+
+#![expect(clippy::unwrap_used, reason = "a panic in a test helper is the failure report")]
+
+mod auth;
+mod config;
+mod http;
+#[path = "../../dev/stand_ins/mod.rs"]
+mod stand_ins;
+mod support;
