@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { HomeScreen } from '@/app/home/home-screen';
+import { TabBar } from '@/components/common/tab-bar';
+import type { RootScreenProps } from '@/types/navigation';
+import type { MainTabParamList } from '@/types/navigation/main';
+
+const Tab = createBottomTabNavigator<MainTabParamList>();
+
+export function MainTabs({ navigation }: RootScreenProps<'Main'>) {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} onCreate={() => navigation.navigate('CreateEvent')} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </Tab.Navigator>
+  );
+}

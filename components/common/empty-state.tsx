@@ -1,0 +1,95 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { FadeInView } from '@/components/ui/fade-in-view';
+import { Icon, type IconName } from '@/components/ui/icon';
+import type { LabeledAction } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { avatarColors, radius, shadows, spacing } from '@/config/theme';
+import { createStyles } from '@/hooks/use-theme';
+
+interface EmptyStateProps extends PropsWithChildren {
+  /** A `CoverFan` or an `IconIllustration`. */
+  illustration: ReactNode;
+  title: string;
+  message?: string;
+  action?: LabeledAction;
+}
+
+/** Explains why there is nothing to show. `children` are secondary actions. */
+export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+  const styles = useStyles();
+
+  return (
+    <FadeInView style={styles.container}>
+      <View style={styles.illustration}>{illustration}</View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="textMuted" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </FadeInView>
+  );
+}
+
+export function IconIllustration({ icon }: { icon: IconName }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.orbit}>
+      <View style={styles.halo}>
+        <View style={styles.tile}>
+          <Icon name={icon} size={34} color="primary" />
+        </View>
+      </View>
+      <View style={[styles.dot, dotPositions.topRight]} />
+      <View style={[styles.dot, dotPositions.left]} />
+      <View style={[styles.dot, dotPositions.bottomRight]} />
+    </View>
+  );
+}
+
+const dotPositions = StyleSheet.create({
+  topRight: { top: 12, right: 16, width: 20, backgroundColor: avatarColors[4] },
+  left: { top: 92, left: -5, width: 14, backgroundColor: avatarColors[1] },
+  bottomRight: { bottom: 4, right: 38, width: 10, backgroundColor: avatarColors[0] },
+});
+
+const useStyles = createStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxl,
+  },
+  illustration: { marginBottom: spacing.xl },
+  message: { maxWidth: 300 },
+  action: { minWidth: 168, marginTop: spacing.md },
+  orbit: {
+    padding: 18,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.chartNeutral,
+    borderRadius: radius.pill,
+  },
+  halo: { padding: 26, borderRadius: radius.pill, backgroundColor: colors.primaryTint },
+  tile: {
+    width: 70,
+    height: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 22,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+    transform: [{ rotate: '-6deg' }],
+  },
+  dot: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill },
+}));

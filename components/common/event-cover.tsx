@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { defaultCovers } from '@/config/covers';
+import { createStyles } from '@/hooks/use-theme';
+
+interface CoverSource {
+  category: keyof typeof defaultCovers;
+  /** Without a URL, or when it fails to load, the default cover of `category` appears. */
+  url?: string | null;
+}
+
+interface EventCoverProps extends CoverSource, PropsWithChildren {
+  style: StyleProp<ViewStyle>;
+}
+
+/** Fills the frame that `style` describes. `children` lie on the image. */
+export function EventCover({ category, url, style, children }: EventCoverProps) {
+  const styles = useStyles();
+  const [failedUrl, setFailedUrl] = useState<CoverSource['url']>(null);
+  const source = url && url !== failedUrl ? { uri: url } : defaultCovers[category];
+
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={source}
+        alt=""
+        recyclingKey={url ?? category}
+        onError={() => setFailedUrl(url)}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}
+
+export function EventThumbnail({ size = 52, ...source }: CoverSource & { size?: number }) {
+  return <EventCover {...source} style={{ width: size, height: size, borderRadius: size / 4 }} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.surface },
+}));

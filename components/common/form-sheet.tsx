@@ -1,0 +1,45 @@
+import { useFormikContext, type FormikValues } from 'formik';
+import { useEffect, useState } from 'react';
+
+import { Form, type FormProps } from '@/components/common/form';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+
+type FormSheetProps<Values> = FormProps<Values> &
+  Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'titleAccessory'>;
+
+/** A `Form` in a `Sheet`. It starts from `initialValues` each time, and asks before discarding. */
+export function FormSheet<Values extends FormikValues>({
+  isOpen,
+  onClose,
+  title,
+  titleAccessory,
+  children,
+  ...formProps
+}: FormSheetProps<Values>) {
+  const [isDirty, setIsDirty] = useState(false);
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      titleAccessory={titleAccessory}
+      hasUnsavedChanges={isDirty}
+    >
+      <Form {...formProps}>
+        {(form) => (
+          <>
+            <DirtyStateObserver onChange={setIsDirty} />
+            {typeof children === 'function' ? children(form) : children}
+          </>
+        )}
+      </Form>
+    </Sheet>
+  );
+}
+
+function DirtyStateObserver({ onChange }: { onChange: (isDirty: boolean) => void }) {
+  const { dirty } = useFormikContext();
+  useEffect(() => onChange(dirty), [dirty, onChange]);
+  return null;
+}

@@ -1,0 +1,65 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { VStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/config/theme';
+import { ConfirmContext, type ConfirmRequest } from '@/providers/confirm-context';
+import { ThemeContext } from '@/providers/theme-provider';
+
+/** Renders every open sheet above `children`, including the one that `useConfirm` requests. */
+export function SheetHost({ children }: PropsWithChildren) {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+
+  // A request that a newer one replaces counts as dismissed.
+  useEffect(() => () => request?.resolve(false), [request]);
+
+  function resolveRequest(isConfirmed: boolean) {
+    request?.resolve(isConfirmed);
+    setRequest((currentRequest) => (currentRequest === request ? null : currentRequest));
+  }
+
+  return (
+    <ConfirmContext value={setRequest}>
+      <BottomSheetModalProvider>
+        {children}
+        {request && (
+          <ThemeContext key={request.title} value={request.theme}>
+            <ConfirmSheet request={request} onAnswer={resolveRequest} />
+          </ThemeContext>
+        )}
+      </BottomSheetModalProvider>
+    </ConfirmContext>
+  );
+}
+
+interface ConfirmSheetProps {
+  request: ConfirmRequest;
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+function ConfirmSheet({ request, onAnswer }: ConfirmSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet isOpen title={request.title} onClose={() => onAnswer(false)}>
+      {!!request.message && <Text color="textMuted">{request.message}</Text>}
+      {request.details}
+      <VStack gap="sm" style={{ marginTop: spacing.sm }}>
+        <Button
+          variant={request.isDestructive ? 'danger' : 'primary'}
+          label={request.confirmLabel}
+          onPress={() => onAnswer(true)}
+        />
+        <Button
+          variant="secondary"
+          label={request.cancelLabel ?? t('actions.cancel')}
+          onPress={() => onAnswer(false)}
+        />
+      </VStack>
+    </Sheet>
+  );
+}

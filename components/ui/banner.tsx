@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Pressable, type LabeledAction } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { radius, sizes, spacing, tones, type Tone } from '@/config/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: LabeledAction;
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = 'information-circle-outline',
+  action,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={19} color={foreground} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="label"
+        color={foreground}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && (
+        <Pressable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color={foreground} align="center" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: {
+    minWidth: sizes.tapTarget,
+    maxWidth: '40%',
+    minHeight: sizes.tapTarget,
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useScrollToFirstError } from '@/hooks/use-scroll-to-first-error';
+
+export function FieldError({ message }: { message: string }) {
+  const errorRef = useScrollToFirstError();
+
+  return (
+    <View ref={errorRef} accessible role="alert" aria-live="polite" style={styles.row}>
+      <Icon name="alert-circle" size={17} color="danger" />
+      <Text variant="label" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  message: { flex: 1 },
+});

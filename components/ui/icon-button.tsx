@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Pressable, type PressHandler } from '@/components/ui/pressable';
+import { Spinner } from '@/components/ui/spinner';
+import { radius, sizes, type ColorName } from '@/config/theme';
+import { createStyles } from '@/hooks/use-theme';
+
+const iconColors = {
+  outline: 'primary',
+  primary: 'onPrimary',
+  plain: 'textMuted',
+  onImage: 'onImage',
+} satisfies Record<string, ColorName>;
+
+export interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: PressHandler;
+  variant?: keyof typeof iconColors;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  variant = 'outline',
+  isLoading = false,
+  isDisabled = false,
+}: IconButtonProps) {
+  const styles = useStyles();
+  const color = iconColors[variant];
+
+  return (
+    <Pressable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+    >
+      <View style={[styles.circle, styles[variant], isDisabled && styles.disabled]}>
+        {isLoading ? <Spinner color={color} /> : <Icon name={icon} size={21} color={color} />}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  circle: {
+    width: sizes.tapTarget,
+    height: sizes.tapTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  disabled: { opacity: 0.4 },
+
+  outline: { borderWidth: 1, borderColor: colors.border },
+  primary: { backgroundColor: colors.primary },
+  plain: {},
+  onImage: { backgroundColor: colors.imageOverlay },
+}));

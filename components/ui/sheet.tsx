@@ -1,0 +1,167 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { GUTTER, radius, spacing } from '@/config/theme';
+import { useConfirmDiscard } from '@/hooks/use-confirm';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+import { IsInSheetContext } from '@/providers/sheet-context';
+import { ThemeContext } from '@/providers/theme-provider';
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Replaces the close button beside the title. */
+  titleAccessory?: ReactNode;
+  /** Asks before closing, and disables closing by drag. */
+  hasUnsavedChanges?: boolean;
+  /**
+   * Rendered through a portal, outside the screen's contexts. Keep the state of text inputs inside
+   * `children`: a value from outside arrives one render late, which breaks Hangul composition.
+   */
+  children: ReactNode;
+}
+
+/**
+ * Mounts a new modal for each opening, because `present()` has no effect on a modal that was
+ * dismissed while closed. Unmounting plays the closing animation.
+ */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  titleAccessory,
+  hasUnsavedChanges = false,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const requestClose = useCloseRequest(onClose, hasUnsavedChanges);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        // Index 0 is the open position, so only requestClose closes the sheet.
+        pressBehavior={0}
+        onPress={requestClose}
+        accessible={false}
+      />
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={requestClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <ThemeContext value={theme}>
+          <IsInSheetContext value>
+            <View
+              role="dialog"
+              aria-label={title}
+              aria-modal
+              onAccessibilityEscape={requestClose}
+              style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+            >
+              <HStack gap="sm">
+                <Text role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </Text>
+                {titleAccessory ?? (
+                  <View style={styles.closeButton}>
+                    <IconButton
+                      variant="plain"
+                      icon="close"
+                      accessibilityLabel={t('actions.close')}
+                      onPress={requestClose}
+                    />
+                  </View>
+                )}
+              </HStack>
+              {children}
+            </View>
+          </IsInSheetContext>
+        </ThemeContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** Returns a stable function that closes the sheet, and binds Android's back button to it. */
+function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): () => void {
+  const confirmDiscard = useConfirmDiscard();
+  const closeRef = useRef<(() => Promise<void>) | null>(null);
+  const requestClose = useCallback(() => void closeRef.current?.(), []);
+
+  useEffect(() => {
+    closeRef.current = async () => {
+      if (!hasUnsavedChanges || (await confirmDiscard())) {
+        onClose();
+      }
+    };
+    // The modal calls onDismiss after it has unmounted, when the sheet may be open again.
+    return () => {
+      closeRef.current = null;
+    };
+  }, [confirmDiscard, hasUnsavedChanges, onClose]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  return requestClose;
+}
+
+const useStyles = createStyles((colors) => ({
+  background: {
+    borderRadius: radius.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  },
+  handle: { width: 40, backgroundColor: colors.border },
+  content: { gap: spacing.md, paddingHorizontal: GUTTER },
+  title: { flex: 1 },
+  closeButton: { marginRight: -spacing.sm },
+}));

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  /** `value` with its unit. */
+  valueText?: string;
+  min?: number;
+  max: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  value,
+  valueText = String(value),
+  min = 0,
+  max,
+  onChange,
+}: StepperProps) {
+  const { t } = useTranslation();
+
+  return (
+    <HStack gap="sm">
+      <Text style={styles.label}>{label}</Text>
+      <IconButton
+        icon="remove"
+        accessibilityLabel={t('actions.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="strong" align="center" aria-live="polite" style={styles.value}>
+        {valueText}
+      </Text>
+      <IconButton
+        icon="add"
+        accessibilityLabel={t('actions.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  value: { minWidth: 36 },
+});

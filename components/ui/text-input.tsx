@@ -1,0 +1,40 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ComponentType, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+
+import { fontFamilies } from '@/config/fonts';
+import { typography, type TextVariant } from '@/config/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { IsInSheetContext } from '@/providers/sheet-context';
+import { containsHangul } from '@/utils/hangul-runs';
+
+export type TextInputHandle = NativeTextInput;
+
+type InputProps = NativeProps & { ref?: Ref<TextInputHandle> };
+
+export interface TextInputProps extends InputProps {
+  variant?: TextVariant;
+}
+
+/** An input with the app's font and colors and no frame. In a sheet it lifts the sheet. */
+export function TextInput({ variant = 'body', style, ...inputProps }: TextInputProps) {
+  const { i18n } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const isInSheet = use(IsInSheetContext);
+  const Input = (isInSheet ? BottomSheetTextInput : NativeTextInput) as ComponentType<InputProps>;
+
+  const { fontSize, weight } = typography[variant];
+  const needsHangul = i18n.language === 'ko' || containsHangul(inputProps.value ?? '');
+  const fontFamily = fontFamilies[needsHangul ? 'hangul' : 'latin'][weight];
+
+  return (
+    <Input
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      keyboardAppearance={colorScheme}
+      style={[{ fontFamily, fontSize, color: colors.text, minWidth: 0, padding: 0 }, style]}
+      {...inputProps}
+    />
+  );
+}

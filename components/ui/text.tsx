@@ -1,0 +1,57 @@
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { fontFamilies, type FontWeight } from '@/config/fonts';
+import { typography, type ColorName, type TextVariant } from '@/config/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { splitHangulRuns } from '@/utils/hangul-runs';
+
+/** Font scaling stops at this size, so that a title still fits a few words on a line. */
+const MAX_SCALED_FONT_SIZE = 48;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight = typography[variant].weight,
+  align,
+  style,
+  children,
+  ...textProps
+}: TextProps) {
+  const { colors } = useTheme();
+  const { fontSize, lineHeight } = typography[variant];
+  const fontFamily = fontFamilies.latin[weight];
+
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSize}
+      style={[{ fontFamily, fontSize, lineHeight, color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? applyHangulFont(child, weight) : child,
+      )}
+    </NativeText>
+  );
+}
+
+/** Quicksand has no Hangul and React Native has no fallback list, so each run names its font. */
+function applyHangulFont(text: string, weight: FontWeight): ReactNode {
+  return splitHangulRuns(text).map((run, index) =>
+    index % 2 === 0 ? (
+      run
+    ) : (
+      <NativeText key={index} style={{ fontFamily: fontFamilies.hangul[weight] }}>
+        {run}
+      </NativeText>
+    ),
+  );
+}

@@ -1,0 +1,148 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;
+
+/** The horizontal margin of every screen. */
+export const GUTTER = spacing.xl;
+
+export const radius = { field: 12, tile: 14, card: 18, cover: 24, sheet: 28, pill: 999 } as const;
+
+export const sizes = { button: 54, field: 52, tapTarget: 44, chip: 38, centerButton: 60 } as const;
+
+export const typography = {
+  display: { fontSize: 40, lineHeight: 48, weight: 'bold' },
+  title: { fontSize: 28, lineHeight: 36, weight: 'bold' },
+  heading: { fontSize: 20, lineHeight: 27, weight: 'bold' },
+  strong: { fontSize: 16, lineHeight: 22, weight: 'bold' },
+  body: { fontSize: 15, lineHeight: 22, weight: 'medium' },
+  control: { fontSize: 14, lineHeight: 20, weight: 'bold' },
+  small: { fontSize: 13, lineHeight: 18, weight: 'medium' },
+  label: { fontSize: 13, lineHeight: 18, weight: 'bold' },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'bold' },
+  micro: { fontSize: 11, lineHeight: 14, weight: 'bold' },
+} as const;
+
+/** Colors that are the same in every theme, because they lie on images or fixed fills. */
+const fixedColors = {
+  brand: '#5D0201',
+  brandHighlight: '#8B1D18',
+  onImage: '#FFFFFF',
+  onImageMuted: '#F6DDD8',
+  onImageTint: 'rgba(255, 255, 255, 0.18)',
+  imageOverlay: 'rgba(24, 12, 11, 0.6)',
+  imagePanel: 'rgba(24, 12, 11, 0.78)',
+  onAvatar: '#3B1512',
+  chartAmber: '#E9B44C',
+};
+
+export const avatarColors = ['#F6CFC4', '#CFE0F5', '#E3D3F0', '#CFE8DA', '#F8E1A6'] as const;
+
+const lightColors = {
+  ...fixedColors,
+  background: '#FFFFFF',
+  surface: '#F8F4F2',
+  card: '#FFFFFF',
+  border: '#EAE2DF',
+  text: '#1E1514',
+  textMuted: '#6F6361',
+  primary: '#5D0201',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#FBECE9',
+  success: '#0B7A55',
+  successTint: '#E7F6EF',
+  warning: '#935B00',
+  warningTint: '#FDF3DF',
+  danger: '#C0271D',
+  dangerTint: '#FDECEA',
+  chartNeutral: '#C9BDBA',
+};
+
+export type ThemeColors = typeof lightColors;
+export type ColorName = keyof ThemeColors;
+export type ColorScheme = 'light' | 'dark';
+export type SpacingName = keyof typeof spacing;
+export type TextVariant = keyof typeof typography;
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  colors: ThemeColors;
+}
+
+const darkColors: ThemeColors = {
+  ...fixedColors,
+  background: '#151010',
+  surface: '#211A19',
+  card: '#211A19',
+  border: '#382E2C',
+  text: '#F7F0EE',
+  textMuted: '#B3A5A2',
+  primary: '#F2B5AC',
+  onPrimary: '#3B0100',
+  primaryTint: '#3A1E1B',
+  success: '#62D2A6',
+  successTint: '#15322A',
+  warning: '#F0BF66',
+  warningTint: '#382B12',
+  danger: '#FF9187',
+  dangerTint: '#421C19',
+  chartNeutral: '#6F6361',
+};
+
+export const themes: Record<ColorScheme, Theme> = {
+  light: { colorScheme: 'light', colors: lightColors },
+  dark: { colorScheme: 'dark', colors: darkColors },
+};
+
+export const funeralThemes: Record<ColorScheme, Theme> = {
+  light: {
+    colorScheme: 'light',
+    colors: {
+      ...lightColors,
+      surface: '#F4F4F3',
+      border: '#E2E2E1',
+      text: '#1B1C1E',
+      textMuted: '#63656A',
+      primary: '#27282C',
+      primaryTint: '#EBEBEA',
+      success: '#45474C',
+      successTint: '#EBEBEA',
+      onImageMuted: '#DEDFE1',
+      imagePanel: 'rgba(12, 12, 14, 0.78)',
+    },
+  },
+  dark: {
+    colorScheme: 'dark',
+    colors: {
+      ...darkColors,
+      background: '#121314',
+      surface: '#1E1F21',
+      card: '#1E1F21',
+      border: '#333437',
+      text: '#F2F2F3',
+      textMuted: '#A8AAAE',
+      primary: '#DEDFE1',
+      onPrimary: '#1B1C1E',
+      primaryTint: '#2B2C2F',
+      success: '#C6C8CC',
+      successTint: '#2B2C2F',
+      onImageMuted: '#DEDFE1',
+      imagePanel: 'rgba(12, 12, 14, 0.78)',
+    },
+  },
+};
+
+/** The foreground and background of tinted components such as pills, banners and icon tiles. */
+export const tones = {
+  neutral: { foreground: 'textMuted', background: 'surface' },
+  primary: { foreground: 'primary', background: 'primaryTint' },
+  success: { foreground: 'success', background: 'successTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+  onImage: { foreground: 'onImage', background: 'onImageTint' },
+  onImageSolid: { foreground: 'brand', background: 'onImage' },
+} as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+
+export type Tone = keyof typeof tones;
+
+export const shadows = {
+  card: '0 2px 10px rgba(30, 21, 20, 0.06)',
+  raised: '0 8px 20px rgba(60, 10, 8, 0.22)',
+} as const;

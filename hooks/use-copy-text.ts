@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/hooks/use-toast';
+import { useServices } from '@/providers/services-provider';
+
+/** Returns a function that copies `text` and confirms it with a toast. */
+export function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { links } = useServices().gateways;
+  const { showToast, showErrorToast } = useToast();
+  return (text) => links.copyText(text).then(() => showToast(t('copied')), showErrorToast);
+}

@@ -1,0 +1,27 @@
+export const dates = {
+  /** date-fns format patterns. */
+  patterns: {
+    time: 'h:mm a',
+    shortDate: 'MMM d',
+    shortDateWithYear: 'MMM d, yyyy',
+    date: 'EEE, MMM d',
+    dateWithYear: 'EEE, MMM d, yyyy',
+    longDate: 'EEEE, MMMM d',
+    longDateWithYear: 'EEEE, MMMM d, yyyy',
+    dateTime: 'EEE, MMM d · h:mm a',
+    dateTimeWithYear: 'MMM d, yyyy · h:mm a',
+    month: 'MMMM',
+    monthWithYear: 'MMMM yyyy',
+    samePeriodStart: 'h:mm',
+    samePeriodEnd: 'h:mm a',
+  },
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  justNow: 'just now',
+  allDay: 'All day',
+  inProgress: 'Happening now',
+  ended: 'Ended',
+  countdown: 'In {{dayCount}} days',
+  inEventZone: '{{time}} in {{city}}',
+} as const;

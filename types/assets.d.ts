@@ -1,0 +1,11 @@
+// Metro resolves an image import to the ID of a registered asset.
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,6 @@
+export type EventsParamList = {
+  EventDetail: { eventId: string };
+  CreateEvent: undefined;
+  DuplicateEvent: { eventId: string };
+  EditEvent: { eventId: string };
+};

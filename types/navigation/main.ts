@@ -1,0 +1,18 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type HomeTabParamList = {
+  contacts: undefined;
+  invited: undefined;
+  mine: undefined;
+};
+
+export type MainTabParamList = {
+  Home: NavigatorScreenParams<HomeTabParamList> | undefined;
+  Gifts: undefined;
+  Notifications: undefined;
+  Settings: undefined;
+};
+
+export type MainParamList = {
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+};

@@ -1,0 +1,90 @@
+import { isPast } from 'date-fns';
+import type { i18n as I18n } from 'i18next';
+
+import { createDateFormatter, type DateFormatter } from '@/utils/date-formatter';
+import { joinDetails } from '@/utils/text';
+import { formatTimeZone } from '@/utils/time-zones';
+
+export interface EventTime {
+  startAt: string;
+  endAt: string;
+  timeZone: string;
+  allDay: boolean;
+}
+
+export type EventTimeFormatter = ReturnType<typeof createEventTimeFormatter>;
+
+/** Formats times in `viewerTimeZone`. An all-day event shows the dates of its own zone. */
+export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
+  const t = i18n.getFixedT(null, 'dates');
+  const viewerFormatter = createDateFormatter(i18n, viewerTimeZone);
+
+  function selectFormatter(event: Pick<EventTime, 'allDay' | 'timeZone'>): DateFormatter {
+    return event.allDay ? createDateFormatter(i18n, event.timeZone) : viewerFormatter;
+  }
+
+  /** Returns the first and the last calendar date on which the viewer sees `event`. */
+  function getCalendarDates(event: EventTime): { startDate: string; endDate: string } {
+    const { formatCalendarDate } = selectFormatter(event);
+    return {
+      startDate: formatCalendarDate(event.startAt),
+      endDate: formatCalendarDate(event.endAt),
+    };
+  }
+
+  function isSingleDay(event: EventTime): boolean {
+    const { startDate, endDate } = getCalendarDates(event);
+    return startDate === endDate;
+  }
+
+  return {
+    getCalendarDates,
+
+    /** Sat, Jan 23 · 12:30 PM */
+    formatStart: (event: Omit<EventTime, 'endAt'>) =>
+      event.allDay
+        ? joinDetails(selectFormatter(event).formatDate(event.startAt), t('allDay'))
+        : viewerFormatter.formatDateTime(event.startAt),
+
+    /** Saturday, January 23, or Sat, Jan 23 – Mon, Jan 25 */
+    formatDates: (event: EventTime) => {
+      const { formatDate, formatLongDate } = selectFormatter(event);
+      return isSingleDay(event)
+        ? formatLongDate(event.startAt)
+        : `${formatDate(event.startAt)} – ${formatDate(event.endAt)}`;
+    },
+
+    /** 12:30 – 2:30 PM, or All day */
+    formatTimes: (event: EventTime) => {
+      const { formatShortDate, formatTime, formatTimeRange } = viewerFormatter;
+      const { startAt, endAt } = event;
+      if (event.allDay) {
+        return t('allDay');
+      }
+      if (!isSingleDay(event)) {
+        return `${formatTime(startAt)} – ${formatShortDate(endAt)} ${formatTime(endAt)}`;
+      }
+      return startAt === endAt ? formatTime(startAt) : formatTimeRange(startAt, endAt);
+    },
+
+    /** Fri, Jan 22 · 10:30 PM in New York. Null when the viewer's clock shows the same time. */
+    formatStartInEventZone: (event: Omit<EventTime, 'endAt'>) => {
+      const time = createDateFormatter(i18n, event.timeZone).formatDateTime(event.startAt);
+      return event.allDay || time === viewerFormatter.formatDateTime(event.startAt)
+        ? null
+        : t('inEventZone', { time, city: formatTimeZone(i18n, event.timeZone) });
+    },
+
+    /** In 15 days, Tomorrow, Today, Happening now or Ended */
+    formatCountdown: (event: EventTime) => {
+      if (isPast(event.startAt)) {
+        return t(isPast(event.endAt) ? 'ended' : 'inProgress');
+      }
+      const dayCount = viewerFormatter.countDaysFromToday(getCalendarDates(event).startDate);
+      if (dayCount > 1) {
+        return t('countdown', { dayCount });
+      }
+      return t(dayCount === 1 ? 'tomorrow' : 'today');
+    },
+  };
+}
