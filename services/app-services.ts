@@ -4,6 +4,7 @@ import type { AppConfig } from '@/types/app-config';
 import type { Gateways } from '@/types/gateways';
 
 import { type ApiClient, createApiClient } from './api-client';
+import { type ContactsService, createContactsService } from './contacts/contacts-service';
 import { createPreferencesService, type PreferencesService } from './preferences';
 import { createQueryClient } from './query-client';
 import { createQueryPersistence } from './query-persistence';
@@ -21,6 +22,7 @@ export interface CoreServices {
 }
 
 export interface AppServices extends CoreServices {
+  contacts: ContactsService;
   /** Loads the preferences, the session and the account's local data, without a request. */
   restore: () => Promise<void>;
 }
@@ -29,6 +31,7 @@ export function createAppServices(gateways: Gateways, config: AppConfig): AppSer
   const core = createCoreServices(gateways, config);
   return {
     ...core,
+    contacts: createContactsService(core),
     async restore() {
       await core.preferences.restore();
       await core.session.restore();

@@ -16,6 +16,6 @@ export interface ContactsGateway {
   listContacts: (page: { offset: number; limit: number }) => Promise<DeviceContact[]>;
   /** Opens the system picker that extends `limited` access. */
   presentAccessPicker: () => Promise<void>;
-  /** The system may call `listener` several times for one change. */
+  /** Requires the permission. The system may call `listener` several times for one change. */
   addChangeListener: (listener: () => void) => Unsubscribe;
 }

@@ -1,0 +1,17 @@
+import type { DevApi } from '@/dev/server/dev-api';
+import type { Language } from '@/types/generated';
+
+import { loadDemoAccounts } from './accounts';
+import type { DemoContext } from './context';
+
+// In order: a loader may rely on the data of those before it.
+const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
+  // Register each feature's loader here.
+];
+
+/** Fills an empty database through the API. */
+export async function loadDemoData(server: DevApi, language: Language): Promise<DemoContext> {
+  const context = await loadDemoAccounts(server, language);
+  for (const loadFeature of FEATURE_LOADERS) await loadFeature(context);
+  return context;
+}

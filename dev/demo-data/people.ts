@@ -1,0 +1,61 @@
+import type { DeviceContact } from '@/types/gateways';
+import type { Language } from '@/types/generated';
+import { formatPhoneNumber } from '@/utils/phone-number';
+
+export const DEMO_PASSWORD = 'gibyeol-demo';
+
+export interface DemoPerson {
+  phoneE164: string;
+  name: Record<Language, string>;
+  /** The name in the demo contacts, where it differs from `name`. */
+  savedName?: Record<Language, string>;
+}
+
+function createPerson(lastDigits: string, ko: string, en: string): DemoPerson {
+  return { phoneE164: `+82105550${lastDigits}`, name: { ko, en } };
+}
+
+/** Verified accounts by username. The demo data is arranged around `jiwoo`. */
+export const DEMO_MEMBERS = {
+  jiwoo: createPerson('0142', '김지우', 'Jiwoo'),
+  seoyeon: createPerson('0157', '이서연', 'Seoyeon'),
+  junho: createPerson('0185', '박준호', 'Junho'),
+  mina: {
+    ...createPerson('0111', '최미나', 'Mina Choi'),
+    savedName: { ko: '미나 이모', en: 'Aunt Mina' },
+  },
+  han: {
+    ...createPerson('0149', '한수진', 'Sujin Han'),
+    savedName: { ko: '한 선생님', en: 'Ms. Han' },
+  },
+  dohyun: createPerson('0128', '정도현', 'Dohyun'),
+  hyejin: createPerson('0134', '윤혜진', 'Hyejin'),
+  minji: createPerson('0102', '김민지', 'Minji'),
+  taeho: createPerson('0119', '강태호', 'Taeho'),
+  yuna: createPerson('0176', '송유나', 'Yuna'),
+};
+
+export const DEMO_NON_MEMBERS = {
+  eunji: createPerson('0163', '오은지', 'Eunji'),
+  grandma: createPerson('0170', '할머니', 'Grandma'),
+  managerKim: createPerson('0196', '김 부장님', 'Manager Kim'),
+  uncle: createPerson('0188', '큰아버지', 'Uncle Sangho'),
+  sora: createPerson('0123', '임소라', 'Sora'),
+};
+
+/** Accounts without any data, for empty states. Nobody has saved the verified one's number. */
+export const DEMO_EMPTY_ACCOUNTS = {
+  empty: createPerson('0200', '서하준', 'Hajun'),
+  unverified: createPerson('0201', '문다은', 'Daeun'),
+};
+
+export type DemoMemberName = keyof typeof DEMO_MEMBERS;
+export type DemoNonMemberName = keyof typeof DEMO_NON_MEMBERS;
+export type DemoUsername = DemoMemberName | keyof typeof DEMO_EMPTY_ACCOUNTS;
+
+export function createDemoContacts(language: Language): DeviceContact[] {
+  return Object.values<DemoPerson>({ ...DEMO_MEMBERS, ...DEMO_NON_MEMBERS }).map((person) => ({
+    name: (person.savedName ?? person.name)[language],
+    phoneNumbers: [formatPhoneNumber(person.phoneE164)],
+  }));
+}

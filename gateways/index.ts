@@ -1,0 +1,29 @@
+import type { Gateways } from '@/types/gateways';
+
+import { calendarGateway } from './calendar';
+import { contactsGateway } from './contacts';
+import { cryptoGateway } from './crypto';
+import { DatePicker } from './date-picker';
+import { createAppStateGateway, createNetworkGateway, localeGateway } from './device-state';
+import { filesGateway } from './files';
+import { imagesGateway } from './images';
+import { linksGateway } from './links';
+import { keyValueStorageGateway, tokenStorageGateway } from './storage';
+
+export function createDeviceGateways(): Gateways {
+  const appState = createAppStateGateway();
+  return {
+    appState,
+    calendar: calendarGateway,
+    contacts: contactsGateway,
+    crypto: cryptoGateway,
+    DatePicker,
+    files: filesGateway,
+    images: imagesGateway,
+    links: linksGateway,
+    locale: localeGateway,
+    network: createNetworkGateway(appState),
+    storage: keyValueStorageGateway,
+    tokenStorage: tokenStorageGateway,
+  };
+}

@@ -1,0 +1,39 @@
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/providers/services-provider';
+import type { ContactsState } from '@/store/contacts-store';
+import { formatPhoneNumber, getDefaultRegion, type PhoneRegion } from '@/utils/phone-number';
+
+type NameResolver = (phoneHash: string | null | undefined, fallbackName?: string | null) => string;
+
+export function useContactsState<Value>(selector: (state: ContactsState) => Value): Value {
+  return useStore(useServices().contacts.store, selector);
+}
+
+/** The region of numbers that the user types without a country code. */
+export function usePhoneRegion(): PhoneRegion {
+  const phoneE164 = useStore(useServices().session.store, (state) => state.user?.phoneE164);
+  return useMemo(() => getDefaultRegion(phoneE164), [phoneE164]);
+}
+
+/**
+ * The resolver returns the name saved in the viewer's contacts, else `fallbackName`, else the
+ * number if this device has it, else an empty string.
+ */
+export function useContactNameResolver(): NameResolver {
+  const contactsByHash = useContactsState((state) => state.contactsByHash);
+  const region = usePhoneRegion();
+  return useCallback(
+    (phoneHash, fallbackName) => {
+      const contact = contactsByHash.get(phoneHash ?? '');
+      if (!contact) return fallbackName ?? '';
+      return contact.name || fallbackName || formatPhoneNumber(contact.phoneE164, region);
+    },
+    [contactsByHash, region],
+  );
+}
+
+export function useContactName(...person: Parameters<NameResolver>): string {
+  return useContactNameResolver()(...person);
+}
