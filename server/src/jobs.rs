@@ -16,11 +16,18 @@ struct Job {
     run_step: fn(&AppState) -> BoxFuture<'_, ApiResult<u64>>,
 }
 
-const JOBS: &[Job] = &[Job {
-    name: "delete_expired_sessions",
-    poll_interval: Duration::from_hours(1),
-    run_step: |state| Box::pin(crate::auth::delete_expired_sessions(state)),
-}];
+const JOBS: &[Job] = &[
+    Job {
+        name: "delete_expired_sessions",
+        poll_interval: Duration::from_hours(1),
+        run_step: |state| Box::pin(crate::auth::delete_expired_sessions(state)),
+    },
+    Job {
+        name: "group_host_activities",
+        poll_interval: Duration::from_secs(1),
+        run_step: |state| Box::pin(crate::notifications::group_host_activities(state)),
+    },
+];
 
 pub fn spawn_jobs(state: &Data<AppState>) {
     for job in JOBS {

@@ -3,6 +3,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 /// Registers every route, for both the running server and the OpenAPI document.
 pub fn configure_routes(config: &mut ServiceConfig) {
     crate::auth::configure_routes(config);
+    crate::live::configure_routes(config);
     crate::system::configure_routes(config);
     crate::users::configure_routes(config);
 }

@@ -9,6 +9,7 @@ use crate::auth::{PasswordHasher, TokenCodec};
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::connect_database;
+use crate::live::{LiveHub, start_live_updates};
 use crate::sms::SmsSender;
 
 /// The dependencies that every handler and job shares.
@@ -19,6 +20,7 @@ pub struct AppState {
     pub sms_sender: Arc<dyn SmsSender>,
     pub password_hasher: PasswordHasher,
     pub token_codec: TokenCodec,
+    pub live: LiveHub,
     /// Cancelled when the server starts to shut down.
     pub shutdown: CancellationToken,
     /// The requests and background tasks that a shutdown waits for.
@@ -31,15 +33,18 @@ impl AppState {
         sms_sender: Arc<dyn SmsSender>,
         clock: Arc<dyn Clock>,
     ) -> anyhow::Result<Data<Self>> {
-        Ok(Data::new(Self {
+        let state = Data::new(Self {
             pool: connect_database(&config).await?,
             clock,
             sms_sender,
             password_hasher: PasswordHasher::default(),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
+            live: LiveHub::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
             config,
-        }))
+        });
+        start_live_updates(&state).await?;
+        Ok(state)
     }
 }

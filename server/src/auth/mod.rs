@@ -11,5 +11,5 @@ mod token;
 pub use current_user::CurrentUser;
 pub use password::{Password, PasswordHasher};
 pub use routes::configure_routes;
-pub use sessions::delete_expired_sessions;
+pub use sessions::{authenticate_token, delete_expired_sessions};
 pub use token::TokenCodec;
