@@ -5,10 +5,13 @@ CREATE TABLE users (
     -- Stored in lowercase.
     username text NOT NULL UNIQUE,
     password_hash text NOT NULL,
+    recovery_code_hash bytea UNIQUE,
     display_name text NOT NULL,
     phone_e164 text,
     phone_hash bytea UNIQUE,
     verified_at timestamptz,
+    -- When another account verified this account's number. The next verification clears it.
+    phone_number_moved_at timestamptz,
     language language NOT NULL DEFAULT 'ko',
     push_enabled boolean NOT NULL DEFAULT true,
     sms_fallback_enabled boolean NOT NULL DEFAULT true,
@@ -41,6 +44,10 @@ CREATE INDEX ON contact_links (contact_hash, owner_id);
 CREATE TABLE blocks (
     blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    -- Responses name a block by this ID, so blocking an entry's author reveals no account.
+    id uuid NOT NULL DEFAULT gen_random_uuid(),
+    -- The signature of the guestbook entry that the block came from.
+    entry_name text,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (blocker_id, blocked_id),
     CHECK (blocker_id <> blocked_id)

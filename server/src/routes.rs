@@ -4,6 +4,8 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     crate::auth::configure_routes(config);
     crate::live::configure_routes(config);
+    crate::contacts::configure_routes(config);
     crate::system::configure_routes(config);
     crate::users::configure_routes(config);
+    crate::verification::configure_routes(config);
 }

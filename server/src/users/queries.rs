@@ -1,13 +1,14 @@
 use sqlx::PgExecutor;
 
-use super::User;
+use super::models::{UpdateUserRequest, User};
 use crate::values::UserId;
 
 pub async fn get_user(db: impl PgExecutor<'_>, user_id: UserId) -> sqlx::Result<User> {
     sqlx::query_as!(
         User,
         r#"SELECT id, username, display_name, phone_e164, phone_hash,
-                  verified_at IS NOT NULL AS "verified!", verified_at, language, push_enabled,
+                  verified_at IS NOT NULL AS "verified!", verified_at, phone_number_moved_at,
+                  recovery_code_hash IS NOT NULL AS "has_recovery_code!", language, push_enabled,
                   sms_fallback_enabled, default_reminder_offsets_min, created_at
            FROM users
            WHERE id = $1"#,
@@ -15,4 +16,29 @@ pub async fn get_user(db: impl PgExecutor<'_>, user_id: UserId) -> sqlx::Result<
     )
     .fetch_one(db)
     .await
+}
+
+pub async fn update_user(
+    db: impl PgExecutor<'_>,
+    user_id: UserId,
+    changes: &UpdateUserRequest,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users
+         SET display_name = coalesce($2, display_name),
+             language = coalesce($3, language),
+             push_enabled = coalesce($4, push_enabled),
+             sms_fallback_enabled = coalesce($5, sms_fallback_enabled),
+             default_reminder_offsets_min = coalesce($6, default_reminder_offsets_min)
+         WHERE id = $1",
+        user_id.0,
+        changes.display_name.as_deref(),
+        changes.language,
+        changes.push_enabled,
+        changes.sms_fallback_enabled,
+        changes.default_reminder_offsets_min.as_deref(),
+    )
+    .execute(db)
+    .await?;
+    Ok(())
 }

@@ -4,6 +4,7 @@
 
 mod auth;
 mod config;
+mod contacts;
 mod http;
 #[path = "../../dev/stand_ins/mod.rs"]
 mod stand_ins;
