@@ -8,6 +8,8 @@ CREATE TABLE sms_messages (
     host_id uuid REFERENCES users ON DELETE SET NULL,
     event_id uuid REFERENCES events ON DELETE SET NULL,
     invitation_id uuid REFERENCES invitations ON DELETE CASCADE,
+    -- Set on a member's fallback text, which an acknowledgement of this notification deletes.
+    notification_id uuid,
     -- A new message replaces the waiting one with the same event, kind and key.
     replacement_key bytea,
     recipient_hash bytea NOT NULL,
@@ -23,6 +25,7 @@ CREATE TABLE sms_messages (
 CREATE INDEX ON sms_messages (send_at, id);
 CREATE INDEX ON sms_messages (host_id);
 CREATE INDEX ON sms_messages (invitation_id);
+CREATE INDEX ON sms_messages (notification_id) WHERE notification_id IS NOT NULL;
 
 -- One row per message handed to the gateway in the last 24 hours. The SMS limits count these.
 CREATE TABLE sms_attempts (
