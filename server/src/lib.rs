@@ -24,5 +24,6 @@ pub mod system;
 pub mod users;
 pub mod values;
 pub mod verification;
+pub mod web;
 
 rust_i18n::i18n!("locales");

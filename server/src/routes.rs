@@ -8,4 +8,5 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::system::configure_routes(config);
     crate::users::configure_routes(config);
     crate::verification::configure_routes(config);
+    crate::web::configure_routes(config);
 }

@@ -11,6 +11,7 @@ use crate::error::{ApiError, ErrorCode};
 use crate::http::log_request;
 use crate::routes::configure_routes;
 use crate::state::AppState;
+use crate::web::render_page_errors;
 
 pub fn create_app(
     state: Data<AppState>,
@@ -32,6 +33,7 @@ pub fn create_app(
         .default_service(web::to(async || HttpResponse::from_error(ApiError::not_found("route"))))
         .wrap(from_fn(track_request))
         .wrap(from_fn(log_request))
+        .wrap(from_fn(render_page_errors))
 }
 
 /// Serves until SIGTERM or Ctrl-C, then waits for the requests and job steps in progress.
