@@ -11,7 +11,7 @@ CREATE TABLE images (
     created_at timestamptz NOT NULL
 );
 
-CREATE INDEX ON images (owner_id);
+CREATE INDEX ON images (owner_id, created_at);
 
 CREATE TABLE events (
     id uuid PRIMARY KEY,
@@ -29,6 +29,11 @@ CREATE TABLE events (
     visibility visibility NOT NULL,
     reminder_offsets_min integer[] NOT NULL,
     sms_reminder_enabled boolean NOT NULL DEFAULT true,
+    -- Family members, gift accounts and funeral facts. They are only read and written as a whole.
+    occasion jsonb NOT NULL DEFAULT '{}',
+    -- The calendar, month and day of a yearly event.
+    recurrence jsonb,
+    has_next_occurrence boolean NOT NULL DEFAULT false,
     status event_status NOT NULL DEFAULT 'active',
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL,
@@ -38,6 +43,17 @@ CREATE TABLE events (
 
 CREATE INDEX ON events (host_id, start_at, id);
 CREATE INDEX ON events (cover_image_id) WHERE cover_image_id IS NOT NULL;
+CREATE INDEX ON events (end_at)
+    WHERE recurrence IS NOT NULL AND NOT has_next_occurrence AND status = 'active';
+
+CREATE TABLE event_photos (
+    event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    position integer NOT NULL,
+    image_id uuid NOT NULL REFERENCES images,
+    PRIMARY KEY (event_id, position)
+);
+
+CREATE INDEX ON event_photos (image_id);
 
 -- The share list and the invite list. An entry binds to the first account that is verified with its
 -- number. bound_at outlives that account, so the entry never passes to the number's next owner.
@@ -53,58 +69,66 @@ CREATE TABLE audience_entries (
 CREATE INDEX ON audience_entries (user_id, event_id) WHERE user_id IS NOT NULL;
 CREATE INDEX ON audience_entries (phone_hash) WHERE bound_at IS NULL;
 
--- The only definition of who sees an event. A viewer has one row per rule that applies.
+-- The visibility rules before blocks and suspensions. A viewer has one row per rule that applies.
 -- UNION ALL lets the planner push a viewer or event condition into each branch; OR does not.
+CREATE VIEW visibility_matches (event_id, viewer_id, host_id, access_reason) AS
+SELECT e.id, e.host_id, e.host_id, 'host'
+FROM events e
+
+UNION ALL
+SELECT e.id, viewer_link.owner_id, e.host_id, 'public'
+FROM events e
+JOIN users host ON host.id = e.host_id
+JOIN contact_links viewer_link ON viewer_link.contact_hash = host.phone_hash
+WHERE e.visibility = 'public' AND viewer_link.owner_id <> e.host_id
+
+UNION ALL
+SELECT e.id, viewer.id, e.host_id, 'contacts'
+FROM events e
+JOIN users host ON host.id = e.host_id
+JOIN contact_links viewer_link ON viewer_link.contact_hash = host.phone_hash
+JOIN users viewer ON viewer.id = viewer_link.owner_id
+JOIN contact_links host_link
+    ON host_link.owner_id = e.host_id AND host_link.contact_hash = viewer.phone_hash
+WHERE e.visibility = 'contacts' AND viewer.id <> e.host_id
+
+UNION ALL
+SELECT e.id, entry.user_id, e.host_id, 'selected'
+FROM events e
+JOIN audience_entries entry ON entry.event_id = e.id AND entry.list = 'share'
+WHERE e.visibility = 'selected' AND entry.user_id <> e.host_id
+
+UNION ALL
+SELECT e.id, entry.user_id, e.host_id, 'invited'
+FROM events e
+JOIN audience_entries entry ON entry.event_id = e.id AND entry.list = 'invite'
+WHERE entry.user_id <> e.host_id;
+
+-- The only definition of who sees an event.
 CREATE VIEW event_access (event_id, viewer_id, host_id, access_reason) AS
 SELECT event_id, viewer_id, host_id, access_reason
-FROM (
-    SELECT e.id AS event_id, e.host_id AS viewer_id, e.host_id, 'host' AS access_reason
-    FROM events e
-
-    UNION ALL
-    SELECT e.id, viewer_link.owner_id, e.host_id, 'public'
-    FROM events e
-    JOIN users host ON host.id = e.host_id
-    JOIN contact_links viewer_link ON viewer_link.contact_hash = host.phone_hash
-    WHERE e.visibility = 'public' AND viewer_link.owner_id <> e.host_id
-
-    UNION ALL
-    SELECT e.id, viewer.id, e.host_id, 'contacts'
-    FROM events e
-    JOIN users host ON host.id = e.host_id
-    JOIN contact_links viewer_link ON viewer_link.contact_hash = host.phone_hash
-    JOIN users viewer ON viewer.id = viewer_link.owner_id
-    JOIN contact_links host_link
-        ON host_link.owner_id = e.host_id AND host_link.contact_hash = viewer.phone_hash
-    WHERE e.visibility = 'contacts' AND viewer.id <> e.host_id
-
-    UNION ALL
-    SELECT e.id, entry.user_id, e.host_id, 'selected'
-    FROM events e
-    JOIN audience_entries entry ON entry.event_id = e.id AND entry.list = 'share'
-    WHERE e.visibility = 'selected' AND entry.user_id <> e.host_id
-
-    UNION ALL
-    SELECT e.id, entry.user_id, e.host_id, 'invited'
-    FROM events e
-    JOIN audience_entries entry ON entry.event_id = e.id AND entry.list = 'invite'
-    WHERE entry.user_id <> e.host_id
-) access_rules
+FROM visibility_matches m
 WHERE NOT EXISTS (
-        SELECT FROM blocked_pairs b
-        WHERE b.user_id = access_rules.viewer_id AND b.other_user_id = access_rules.host_id
+        SELECT FROM blocked_pairs b WHERE b.user_id = m.viewer_id AND b.other_user_id = m.host_id
     )
-    AND NOT EXISTS (
-        SELECT FROM users u WHERE u.id = access_rules.host_id AND u.suspended_at IS NOT NULL
-    );
+    AND NOT EXISTS (SELECT FROM users u WHERE u.id = m.host_id AND u.suspended_at IS NOT NULL);
+
+-- The access that puts an event under "From contacts".
+CREATE VIEW shared_event_access AS
+SELECT event_id, viewer_id, host_id
+FROM event_access
+WHERE access_reason IN ('public', 'contacts', 'selected');
 
 -- The fan-out behind the upcoming "From contacts" tab. A row orders the feed and grants nothing:
--- every read checks it against event_access.
+-- every read checks it against event_access, and it expires at end_at. Foreign keys would make
+-- each fan-out lock the user row of every viewer.
 CREATE TABLE feed_entries (
-    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    user_id uuid NOT NULL,
     start_at timestamptz NOT NULL,
-    event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    event_id uuid NOT NULL,
+    end_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, start_at, event_id)
 );
 
 CREATE INDEX ON feed_entries (event_id);
+CREATE INDEX ON feed_entries (end_at);

@@ -18,6 +18,21 @@ struct Job {
 
 const JOBS: &[Job] = &[
     Job {
+        name: "create_next_occurrence",
+        poll_interval: Duration::from_mins(1),
+        run_step: |state| Box::pin(crate::recurrence::create_next_occurrence(state)),
+    },
+    Job {
+        name: "delete_ended_feed_entries",
+        poll_interval: Duration::from_mins(1),
+        run_step: |state| Box::pin(crate::feed::delete_ended_feed_entries(state)),
+    },
+    Job {
+        name: "delete_unused_images",
+        poll_interval: Duration::from_mins(10),
+        run_step: |state| Box::pin(crate::images::delete_unused_images(state)),
+    },
+    Job {
         name: "delete_expired_sessions",
         poll_interval: Duration::from_hours(1),
         run_step: |state| Box::pin(crate::auth::delete_expired_sessions(state)),

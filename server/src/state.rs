@@ -9,6 +9,7 @@ use crate::auth::{PasswordHasher, TokenCodec};
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::connect_database;
+use crate::images::ImageStore;
 use crate::live::{LiveHub, start_live_updates};
 use crate::sms::SmsSender;
 
@@ -18,6 +19,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub clock: Arc<dyn Clock>,
     pub sms_sender: Arc<dyn SmsSender>,
+    pub image_store: ImageStore,
     pub password_hasher: PasswordHasher,
     pub token_codec: TokenCodec,
     pub live: LiveHub,
@@ -37,6 +39,7 @@ impl AppState {
             pool: connect_database(&config).await?,
             clock,
             sms_sender,
+            image_store: ImageStore::new(&config.media_storage_url)?,
             password_hasher: PasswordHasher::default(),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             live: LiveHub::default(),

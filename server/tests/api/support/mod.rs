@@ -1,7 +1,9 @@
 mod client;
+mod events;
 mod server;
 mod users;
 
 pub use client::*;
+pub use events::*;
 pub use server::*;
 pub use users::*;

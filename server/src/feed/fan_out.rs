@@ -1,0 +1,94 @@
+//! Writes `feed_entries`. Inserts run in key order, so that concurrent ones cannot deadlock.
+
+use chrono::{DateTime, Utc};
+use sqlx::PgExecutor;
+
+use crate::error::ApiResult;
+use crate::state::AppState;
+use crate::values::{EventId, UserId};
+
+const DELETION_BATCH_SIZE: i64 = 10_000;
+
+/// Adds an event that has not ended to the feed of everyone whom its visibility reaches.
+pub async fn fan_out_event(
+    db: impl PgExecutor<'_>,
+    event_id: EventId,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
+         SELECT a.viewer_id, e.start_at, e.id, e.end_at
+         FROM events e
+         JOIN shared_event_access a ON a.event_id = e.id
+         WHERE e.id = $1 AND e.end_at >= $2
+         ORDER BY a.viewer_id
+         ON CONFLICT DO NOTHING",
+        event_id.0,
+        now,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+/// Adds the missing entries of the user, both as a viewer and as a host.
+pub async fn refresh_user_feed(
+    db: impl PgExecutor<'_>,
+    user_id: UserId,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
+         SELECT a.viewer_id, e.start_at, e.id, e.end_at
+         FROM (
+             SELECT viewer_id, event_id FROM shared_event_access WHERE viewer_id = $1
+             UNION ALL
+             SELECT viewer_id, event_id FROM shared_event_access WHERE host_id = $1
+         ) a
+         JOIN events e ON e.id = a.event_id
+         WHERE e.end_at >= $2
+         ORDER BY a.viewer_id, e.start_at, e.id
+         ON CONFLICT DO NOTHING",
+        user_id.0,
+        now,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_event_feed_entries(
+    db: impl PgExecutor<'_>,
+    event_id: EventId,
+) -> sqlx::Result<()> {
+    sqlx::query!("DELETE FROM feed_entries WHERE event_id = $1", event_id.0).execute(db).await?;
+    Ok(())
+}
+
+/// Deletes the user's feed and the entries of their events. Call it before deleting the user.
+pub async fn delete_user_feed_entries(
+    db: impl PgExecutor<'_>,
+    user_id: UserId,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM feed_entries
+         WHERE user_id = $1 OR event_id = ANY(ARRAY(SELECT id FROM events WHERE host_id = $1))",
+        user_id.0,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_ended_feed_entries(state: &AppState) -> ApiResult<u64> {
+    let query = sqlx::query!(
+        "DELETE FROM feed_entries
+         WHERE ctid = ANY(ARRAY(
+             SELECT ctid FROM feed_entries
+             WHERE end_at < $1 ORDER BY end_at LIMIT $2 FOR UPDATE SKIP LOCKED
+         ))",
+        state.clock.now(),
+        DELETION_BATCH_SIZE,
+    );
+    Ok(query.execute(&state.pool).await?.rows_affected())
+}
