@@ -21,7 +21,10 @@ function createPhoneProject(displayName, platform, options) {
     displayName,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/native-mocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/native-mocks.ts',
+      '<rootDir>/tests/support/testing-library.ts',
+    ],
     // The FormatJS packages are published only as ES modules.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@formatjs|'),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HomeScreen } from '@/app/home/home-screen';
 import { TabBar } from '@/components/common/tab-bar';
+import { ContactsGate } from '@/components/modules/contacts/contacts-gate';
 import type { RootScreenProps } from '@/types/navigation';
 import type { MainTabParamList } from '@/types/navigation/main';
 
@@ -13,7 +14,11 @@ export function MainTabs({ navigation }: RootScreenProps<'Main'>) {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} onCreate={() => navigation.navigate('CreateEvent')} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        layout={({ children }) => <ContactsGate>{children}</ContactsGate>}
+      />
     </Tab.Navigator>
   );
 }

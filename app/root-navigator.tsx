@@ -1,3 +1,8 @@
+import {
+  initialVerificationScreen,
+  signedOutScreens,
+  verifyPhoneScreen,
+} from '@/app/entry/entry-screens';
 import { MainTabs } from '@/app/main-tabs';
 import { RootStack } from '@/app/root-stack';
 import { useSessionStatus } from '@/hooks/use-session';
@@ -7,9 +12,12 @@ export function RootNavigator() {
 
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      {sessionStatus === 'signedOut' && signedOutScreens}
+      {sessionStatus === 'verifying' && initialVerificationScreen}
       {sessionStatus === 'signedIn' && (
         <>
           <RootStack.Screen name="Main" component={MainTabs} />
+          {verifyPhoneScreen}
         </>
       )}
     </RootStack.Navigator>

@@ -1,6 +1,8 @@
 import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import type { ContactsState } from '@/store/contacts-store';
 import { formatPhoneNumber, getDefaultRegion, type PhoneRegion } from '@/utils/phone-number';
@@ -9,6 +11,19 @@ type NameResolver = (phoneHash: string | null | undefined, fallbackName?: string
 
 export function useContactsState<Value>(selector: (state: ContactsState) => Value): Value {
   return useStore(useServices().contacts.store, selector);
+}
+
+/** The action that obtains contacts access: the system prompt, or Settings after a denial. */
+export function useContactsAccessAction(): { label: string; onPress: () => Promise<void> } {
+  const { t } = useTranslation(['entry', 'common']);
+  const { contacts, gateways } = useServices();
+  const { showErrorToast } = useToast();
+  const isDenied = useContactsState((state) => state.permission === 'denied');
+  const requestAccess = isDenied ? gateways.links.openSettings : contacts.requestPermission;
+  return {
+    label: t(isDenied ? 'common:actions.openSettings' : 'contacts.allow'),
+    onPress: () => requestAccess().catch(showErrorToast),
+  };
 }
 
 /** The region of numbers that the user types without a country code. */

@@ -34,6 +34,8 @@ export function createContactsStore(): StoreApi<ContactsState> {
   }));
 }
 
-export function hasContactsAccess(permission: ContactsPermission): boolean {
+export function hasContactsAccess(
+  permission: ContactsPermission,
+): permission is 'granted' | 'limited' {
   return permission === 'granted' || permission === 'limited';
 }

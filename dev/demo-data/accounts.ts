@@ -1,6 +1,6 @@
 import { type Account, createAccount, hashPhoneNumber, verifyAccount } from '@/dev/server/accounts';
 import type { DevApi } from '@/dev/server/dev-api';
-import type { Language } from '@/types/generated';
+import { type Language, syncContacts } from '@/types/generated';
 
 import type { DemoContext } from './context';
 import {
@@ -17,6 +17,9 @@ export async function loadDemoAccounts(server: DevApi, language: Language): Prom
     return createAccount(server, { username, password: DEMO_PASSWORD, displayName, language });
   }
 
+  const { empty, unverified } = DEMO_EMPTY_ACCOUNTS;
+  await verifyAccount(server, await signUpPerson(empty, 'empty'), empty.phoneE164);
+  await signUpPerson(unverified, 'unverified');
   const members = await mapPeople(DEMO_MEMBERS, async (person, username) =>
     verifyAccount(server, await signUpPerson(person, username), person.phoneE164),
   );
@@ -25,15 +28,12 @@ export async function loadDemoAccounts(server: DevApi, language: Language): Prom
     phoneE164,
     phoneHash: await hashPhoneNumber(server, phoneE164),
   }));
-  const { empty, unverified } = DEMO_EMPTY_ACCOUNTS;
-  await verifyAccount(server, await signUpPerson(empty, 'empty'), empty.phoneE164);
-  await signUpPerson(unverified, 'unverified');
 
   const contactHashes = Object.values({ ...members, ...nonMembers }).map(
     ({ phoneHash }) => phoneHash,
   );
   for (const { client } of Object.values(members)) {
-    await client.post({ url: '/contacts/sync', body: { contactHashes } });
+    await syncContacts({ client, body: { contactHashes } });
   }
   const localize = (korean: string, english: string): string =>
     language === 'ko' ? korean : english;

@@ -1,6 +1,5 @@
 import type { DeviceContact } from '@/types/gateways';
 import type { Language } from '@/types/generated';
-import { formatPhoneNumber } from '@/utils/phone-number';
 
 export const DEMO_PASSWORD = 'gibyeol-demo';
 
@@ -56,6 +55,16 @@ export type DemoUsername = DemoMemberName | keyof typeof DEMO_EMPTY_ACCOUNTS;
 export function createDemoContacts(language: Language): DeviceContact[] {
   return Object.values<DemoPerson>({ ...DEMO_MEMBERS, ...DEMO_NON_MEMBERS }).map((person) => ({
     name: (person.savedName ?? person.name)[language],
-    phoneNumbers: [formatPhoneNumber(person.phoneE164)],
+    phoneNumbers: [person.phoneE164],
   }));
 }
+
+/** The accounts that `npm run dev` and the development menu list. */
+export const TEST_LOGINS = {
+  jiwoo: 'Has invitations, hosts events, keeps a gift ledger',
+  seoyeon: 'Hosts the wedding',
+  junho: 'Hosts the reunion',
+  dohyun: 'Posted the funeral notice',
+  empty: 'Verified, with no data of their own',
+  unverified: 'Has not verified a number',
+} satisfies Partial<Record<DemoUsername, string>>;

@@ -1,11 +1,12 @@
 import { webCryptoStandIn } from '@/dev/stand-ins/crypto';
 import { type ApiClient, createApiClient } from '@/services/api-client';
 import {
+  confirmVerification,
   getConfig,
-  getCurrentUser,
   type Session,
   signUp,
   type SignUpRequest,
+  startVerification,
 } from '@/types/generated';
 
 import type { DevApi } from './dev-api';
@@ -40,10 +41,9 @@ export async function verifyAccount(
   phoneE164: string,
 ): Promise<VerifiedAccount> {
   const { client } = account;
-  await client.post({ url: '/verify/start', body: { phoneE164 } });
+  await startVerification({ client, body: { phoneE164 } });
   const code = await server.readVerificationCode(phoneE164);
-  await client.post({ url: '/verify/confirm', body: { code } });
-  const { data: user } = await getCurrentUser({ client });
+  const { data: user } = await confirmVerification({ client, body: { code } });
   return { ...account, user, phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) };
 }
 

@@ -1,6 +1,6 @@
 import type { ContactsState } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
-import { getConfig } from '@/types/generated';
+import { getConfig, syncContacts } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
 import { getDefaultRegion } from '@/utils/phone-number';
 
@@ -58,8 +58,8 @@ export async function openAccountContacts(
     });
     await updateSnapshot({ deviceContacts });
     if (isClosed) return;
-    const { data } = await apiClient.post<{ 200: { memberHashes: string[] } }, unknown, true>({
-      url: '/contacts/sync',
+    const { data } = await syncContacts({
+      client: apiClient,
       body: { contactHashes: selectUploadedHashes(deviceContacts), isPartial },
     });
     await updateSnapshot({ memberHashes: data.memberHashes, syncedAt: new Date().toISOString() });

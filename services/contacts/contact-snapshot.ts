@@ -1,10 +1,11 @@
 import type { ContactsState } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
 import type { KeyValueStorageGateway } from '@/types/gateways';
+import { SyncContactsRequestSchema } from '@/types/generated/schemas.gen';
 import { ignoreError } from '@/utils/ignore-error';
 import { getAccountKey, readJson, writeJson } from '@/utils/storage';
 
-export const MAX_SYNCED_CONTACTS = 10_000;
+export const MAX_SYNCED_CONTACTS = SyncContactsRequestSchema.properties.contactHashes.maxItems;
 
 /** An account's contact data on this device. It makes names available offline and at launch. */
 export interface ContactSnapshot {

@@ -90,7 +90,7 @@ export function createContactsService(core: CoreServices): ContactsService {
 
 /** Invalidation alone would reuse a first request that started before the sync. */
 async function refetchFeeds(queryClient: QueryClient): Promise<void> {
-  const filter = { queryKey: ['events', 'feed'] };
+  const filter = { queryKey: ['events', 'lists'] };
   await queryClient.cancelQueries(filter);
   await queryClient.invalidateQueries(filter);
 }

@@ -24,3 +24,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual<typeof import('react-native')>('react-native').FlatList,
 }));
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

@@ -6,6 +6,7 @@ import {
 } from '@/dev/server/accounts';
 import type { DevApi } from '@/dev/server/dev-api';
 import type { DeviceContact } from '@/types/gateways';
+import { syncContacts } from '@/types/generated';
 
 export { hashPhoneNumber } from '@/dev/server/accounts';
 
@@ -49,5 +50,5 @@ export async function saveContacts(owner: TestUser, people: VerifiedTestUser[]):
     phoneNumbers: [phoneE164],
   }));
   const contactHashes = people.map(({ phoneHash }) => phoneHash);
-  await owner.client.post({ url: '/contacts/sync', body: { contactHashes } });
+  await syncContacts({ client: owner.client, body: { contactHashes } });
 }

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { Form, FormTextField } from '@/components/common/form';
+import { ScreenHeader } from '@/components/common/screen-header';
+import { ScreenIntro } from '@/components/common/screen-intro';
+import { ScrollScreen } from '@/components/common/scroll-screen';
+import { CredentialsSubmitButton } from '@/components/modules/entry/credentials-submit-button';
+import { LinkPrompt } from '@/components/modules/entry/link-prompt';
+import { useSignUp } from '@/hooks/use-auth';
+import { useOpenPrivacyNotice } from '@/hooks/use-privacy-notice';
+import { createSignUpSchema, MIN_PASSWORD_LENGTH } from '@/schema/credentials';
+
+export function CreateAccountScreen() {
+  const { t, i18n } = useTranslation('entry');
+  const signUp = useSignUp();
+  const openPrivacyNotice = useOpenPrivacyNotice();
+
+  return (
+    <Form
+      initialValues={{ displayName: '', username: '', password: '' }}
+      validationSchema={createSignUpSchema(i18n)}
+      onSubmit={(values) => signUp.mutateAsync(values)}
+    >
+      <ScrollScreen
+        header={<ScreenHeader />}
+        footer={<CredentialsSubmitButton label={t('createAccount.action')} error={signUp.error} />}
+      >
+        <ScreenIntro title={t('createAccount.title')}>{t('createAccount.message')}</ScreenIntro>
+        <FormTextField
+          name="displayName"
+          label={t('fields.displayName')}
+          hint={t('fields.displayNameHint')}
+          icon="person-outline"
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+        />
+        <FormTextField
+          name="username"
+          label={t('fields.username')}
+          hint={t('fields.usernameHint')}
+          icon="at-outline"
+          autoComplete="username-new"
+          textContentType="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="next"
+        />
+        <FormTextField
+          name="password"
+          label={t('fields.password')}
+          hint={t('fields.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
+          icon="lock-closed-outline"
+          secureTextEntry
+          autoComplete="new-password"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+        />
+        <LinkPrompt
+          message={t('createAccount.privacy')}
+          label={t('createAccount.privacyLink')}
+          onPress={openPrivacyNotice}
+        />
+      </ScrollScreen>
+    </Form>
+  );
+}

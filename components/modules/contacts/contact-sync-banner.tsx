@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { useContactsState } from '@/hooks/use-contacts';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useToast } from '@/hooks/use-toast';
+import { useServices } from '@/providers/services-provider';
+import { hasErrorCode } from '@/services/api-error';
+import { MAX_SYNCED_CONTACTS } from '@/services/contacts/contact-snapshot';
+
+/** Explains why people can be missing: a failed sync, limited access or too many numbers. */
+export function ContactSyncBanner() {
+  const { t } = useTranslation(['entry', 'common']);
+  const { contacts } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const { showErrorToast } = useToast();
+  const syncError = useContactsState((state) => state.syncError);
+  const isLimited = useContactsState((state) => state.permission === 'limited');
+  const isTruncated = useContactsState((state) => state.isTruncated);
+
+  // Screens have their own offline banner, and the sync repeats when the connection returns.
+  if (syncError && !hasErrorCode(syncError, 'network_unavailable')) {
+    return (
+      <Banner
+        icon="alert-circle-outline"
+        message={t('contacts.failed', { reason: getErrorMessage(syncError) })}
+        action={{ label: t('common:actions.retry'), onPress: contacts.sync }}
+      />
+    );
+  }
+  if (isLimited) {
+    const onPress = () => contacts.addMoreContacts().catch(showErrorToast);
+    return (
+      <Banner
+        tone="primary"
+        icon="people-outline"
+        message={t('contacts.limited')}
+        action={{ label: t('contacts.addMore'), onPress }}
+      />
+    );
+  }
+  return (
+    isTruncated && <Banner message={t('contacts.truncated', { maxCount: MAX_SYNCED_CONTACTS })} />
+  );
+}

@@ -1,0 +1,19 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import type { StandInDevice } from '@/dev/stand-ins/device';
+import { useServices } from '@/providers/services-provider';
+
+export function AutomationBridge({ device }: { device: StandInDevice }) {
+  const navigation = useNavigation();
+  const services = useServices();
+
+  useEffect(() => {
+    globalThis.automation = {
+      device,
+      services,
+      navigate: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
+    };
+  }, [device, navigation, services]);
+  return null;
+}

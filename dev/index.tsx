@@ -1,0 +1,20 @@
+import '@/gateways/intl-polyfills';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { AppRoot } from '@/app/app-root';
+
+import { AutomationBridge } from './automation-bridge';
+import { createDevApp } from './dev-app';
+import { DevMenu } from './menu/dev-menu';
+
+const { automationOptions } = globalThis;
+const app = createDevApp(automationOptions);
+
+void preventAutoHideAsync();
+registerRootComponent(() => (
+  <AppRoot services={app.services}>
+    {automationOptions ? <AutomationBridge device={app.device} /> : <DevMenu app={app} />}
+  </AppRoot>
+));

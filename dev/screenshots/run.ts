@@ -1,0 +1,113 @@
+// npm run screenshots -- [name filter...] [--variants en-light,ko-320] [--per-sheet 10] [--skip-build]
+import { mkdirSync, readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { Browser } from 'playwright-core';
+
+import { loadDemoData } from '@/dev/demo-data';
+import { launchChromium } from '@/dev/scripts/chromium';
+import { ROOT_DIRECTORY } from '@/dev/scripts/environment';
+import { buildPreview, servePreview } from '@/dev/scripts/preview-build';
+import { runScript } from '@/dev/scripts/run-command';
+import { createDevApi } from '@/dev/server/dev-api';
+import { spawnDisposableServer } from '@/dev/server/process';
+
+import { captureScenario } from './capture';
+import { writeContactSheet } from './contact-sheet';
+import type { Scenario } from './scenario';
+import { type Variant, VARIANTS } from './variants';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    variants: { type: 'string' },
+    'per-sheet': { type: 'string', default: '5' },
+    'skip-build': { type: 'boolean' },
+  },
+});
+const defaultVariants = nameFilters.length > 0 ? ['en-light', 'ko-dark'] : [];
+
+runScript(async () => {
+  const scenarios = filterByName(loadScenarios(), nameFilters);
+  const variants = filterByName(VARIANTS, options.variants?.split(',') ?? defaultVariants);
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  if (!options['skip-build']) await buildPreview();
+
+  const browser = await launchChromium();
+  const preview = await servePreview();
+  try {
+    for (const variant of variants) await captureVariant(browser, preview.url, variant, scenarios);
+    await writeContactSheets(
+      browser,
+      scenarios.flatMap((scenario) => variants.map((variant) => getFilePath(scenario, variant))),
+    );
+  } finally {
+    preview.stop();
+    await browser.close();
+  }
+});
+
+/** Each file in scenarios/ exports `scenarios`, whose names get the file's name as a prefix. */
+function loadScenarios(): Scenario[] {
+  const loadModule = createRequire(__filename);
+  return readdirSync(path.join(__dirname, 'scenarios')).flatMap((fileName) => {
+    const { scenarios } = loadModule(`./scenarios/${fileName}`) as { scenarios: Scenario[] };
+    const flowName = path.parse(fileName).name;
+    return scenarios.map((scenario) => ({ ...scenario, name: `${flowName}-${scenario.name}` }));
+  });
+}
+
+function filterByName<Item extends { name: string }>(items: Item[], filters: string[]): Item[] {
+  if (filters.length === 0) return items;
+  const matches = items.filter(({ name }) => filters.some((filter) => name.match(filter)));
+  if (matches.length === 0) {
+    throw new Error(
+      `${filters.join(', ')} matches none of: ${items.map(({ name }) => name).join(' ')}`,
+    );
+  }
+  return matches;
+}
+
+function getFilePath(scenario: Scenario, variant: Variant): string {
+  return path.join(OUTPUT_DIRECTORY, `${scenario.name}.${variant.name}.png`);
+}
+
+/** Scenarios change data, so each variant gets its own server. */
+async function captureVariant(
+  browser: Browser,
+  previewUrl: string,
+  variant: Variant,
+  scenarios: Scenario[],
+): Promise<void> {
+  const server = await spawnDisposableServer();
+  try {
+    const demo = await loadDemoData(createDevApi(server.baseUrl), variant.language);
+    for (const scenario of scenarios) {
+      const filePath = getFilePath(scenario, variant);
+      const errors = await captureScenario(browser, previewUrl, {
+        scenario,
+        variant,
+        demo,
+        filePath,
+      });
+      console.log([path.relative(ROOT_DIRECTORY, filePath), ...errors].join('\n  FAILED: '));
+      if (errors.length > 0) process.exitCode = 1;
+    }
+  } finally {
+    await server.stop();
+  }
+}
+
+async function writeContactSheets(browser: Browser, filePaths: string[]): Promise<void> {
+  const countPerSheet = Math.max(1, Number(options['per-sheet']));
+  for (let index = 0; index * countPerSheet < filePaths.length; index++) {
+    const sheetPath = path.join(OUTPUT_DIRECTORY, `sheet-${index + 1}.png`);
+    const offset = index * countPerSheet;
+    await writeContactSheet(browser, filePaths.slice(offset, offset + countPerSheet), sheetPath);
+    console.log(sheetPath);
+  }
+}

@@ -1,0 +1,11 @@
+import { useToast } from '@/hooks/use-toast';
+import { useServices } from '@/providers/services-provider';
+
+export function useOpenPrivacyNotice(): () => Promise<void> {
+  const { config, gateways, preferences } = useServices();
+  const { showErrorToast } = useToast();
+  return () =>
+    gateways.links
+      .openInAppBrowser(`${config.apiBaseUrl}/privacy?lang=${preferences.getLanguage()}`)
+      .catch(showErrorToast);
+}

@@ -1,0 +1,38 @@
+import { act, renderAsync } from '@testing-library/react-native';
+
+import { AppRoot } from '@/app/app-root';
+import { AutomationBridge } from '@/dev/automation-bridge';
+import type { DevApi } from '@/dev/server/dev-api';
+import type { RootStackParamList } from '@/types/navigation';
+
+import { createTestServices, type TestApp, type TestAppOptions } from './test-services';
+
+export interface RenderedApp extends TestApp {
+  /** Opens a screen directly, for a test that is not about reaching it. */
+  navigate: <Name extends keyof RootStackParamList>(
+    name: Name,
+    params?: RootStackParamList[Name],
+  ) => Promise<void>;
+  /** Closes the app. Pass `device` to `renderApp` to launch it again. */
+  close: () => Promise<void>;
+}
+
+/** Launches the real app on a stand-in device. */
+export async function renderApp(
+  server: Pick<DevApi, 'baseUrl'>,
+  options?: TestAppOptions,
+): Promise<RenderedApp> {
+  const { device, services } = await createTestServices(server, options);
+  const { unmountAsync } = await renderAsync(
+    <AppRoot services={services}>
+      <AutomationBridge device={device} />
+    </AppRoot>,
+  );
+  const { navigate } = globalThis.automation;
+  return {
+    device,
+    services,
+    navigate: (name, params) => act(async () => navigate(name, params)),
+    close: unmountAsync,
+  };
+}
