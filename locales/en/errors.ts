@@ -23,6 +23,11 @@ export const errors = {
     wrong_code: 'That code is incorrect.',
     code_expired: 'That code has expired. Request a new one.',
     invalid_image: 'That file isn’t a photo we can read.',
+    import_too_large: 'Choose a file of at most 5 MB and 20,000 rows, or split it into several.',
+    import_file_unreadable:
+      'This file can’t be read. Save it as .xlsx or .csv without a password, then try again.',
+    import_header_not_found:
+      'No header row found. Put “Name” and “Amount” above those columns, then try again.',
     invitee_limit_reached: 'You can invite up to 300 people to an event.',
     guest_limit_reached: 'This event can’t take any more replies.',
     rate_limited: 'Too many requests.',

@@ -26,12 +26,15 @@ pub enum ErrorCode {
 
     PayloadTooLarge,
     ImageTooLarge,
+    ImportTooLarge,
 
     ValidationFailed,
     PhoneNumberNotSupported,
     WrongCode,
     CodeExpired,
     InvalidImage,
+    ImportFileUnreadable,
+    ImportHeaderNotFound,
     InviteeLimitReached,
     GuestLimitReached,
 
@@ -58,12 +61,14 @@ impl From<ErrorCode> for StatusCode {
             NotFound => Self::NOT_FOUND,
             UsernameTaken | PhoneNumberInUse | VersionConflict | EventCancelled
             | RetryLimitReached => Self::CONFLICT,
-            PayloadTooLarge | ImageTooLarge => Self::PAYLOAD_TOO_LARGE,
+            PayloadTooLarge | ImageTooLarge | ImportTooLarge => Self::PAYLOAD_TOO_LARGE,
             ValidationFailed
             | PhoneNumberNotSupported
             | WrongCode
             | CodeExpired
             | InvalidImage
+            | ImportFileUnreadable
+            | ImportHeaderNotFound
             | InviteeLimitReached
             | GuestLimitReached => Self::UNPROCESSABLE_ENTITY,
             RateLimited | SignInLocked | PhoneNumberLocked | CodeLimitReached

@@ -13,6 +13,7 @@ pub mod error;
 pub mod error_code;
 pub mod events;
 pub mod feed;
+pub mod gifts;
 pub mod http;
 pub mod images;
 pub mod jobs;

@@ -10,6 +10,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::images::configure_routes(config);
     crate::live::configure_routes(config);
     crate::recurrence::configure_routes(config);
+    crate::gifts::configure_routes(config);
     crate::system::configure_routes(config);
     crate::users::configure_routes(config);
     crate::verification::configure_routes(config);

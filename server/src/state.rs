@@ -6,6 +6,7 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 
 use crate::auth::{PasswordHasher, TokenCodec};
+use crate::blocking_pool::BlockingPool;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::connect_database;
@@ -22,6 +23,8 @@ pub struct AppState {
     pub image_store: ImageStore,
     pub password_hasher: PasswordHasher,
     pub token_codec: TokenCodec,
+    /// Parses one ledger file at a time.
+    pub import_pool: BlockingPool,
     pub live: LiveHub,
     /// Cancelled when the server starts to shut down.
     pub shutdown: CancellationToken,
@@ -42,6 +45,7 @@ impl AppState {
             image_store: ImageStore::new(&config.media_storage_url)?,
             password_hasher: PasswordHasher::default(),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
+            import_pool: BlockingPool::new(1),
             live: LiveHub::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),

@@ -5,6 +5,7 @@
 mod auth;
 mod config;
 mod contacts;
+mod gifts;
 mod http;
 #[path = "../../dev/stand_ins/mod.rs"]
 mod stand_ins;
