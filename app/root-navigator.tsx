@@ -3,6 +3,7 @@ import {
   signedOutScreens,
   verifyPhoneScreen,
 } from '@/app/entry/entry-screens';
+import { eventScreens } from '@/app/events/event-screens';
 import { MainTabs } from '@/app/main-tabs';
 import { RootStack } from '@/app/root-stack';
 import { useSessionStatus } from '@/hooks/use-session';
@@ -17,6 +18,7 @@ export function RootNavigator() {
       {sessionStatus === 'signedIn' && (
         <>
           <RootStack.Screen name="Main" component={MainTabs} />
+          {eventScreens}
           {verifyPhoneScreen}
         </>
       )}

@@ -5,7 +5,14 @@ export const GUTTER = spacing.xl;
 
 export const radius = { field: 12, tile: 14, card: 18, cover: 24, sheet: 28, pill: 999 } as const;
 
-export const sizes = { button: 54, field: 52, tapTarget: 44, chip: 38, centerButton: 60 } as const;
+export const sizes = {
+  button: 54,
+  field: 52,
+  tapTarget: 44,
+  chip: 38,
+  centerButton: 60,
+  eventThumbnail: 76,
+} as const;
 
 export const typography = {
   display: { fontSize: 40, lineHeight: 48, weight: 'bold' },

@@ -8,6 +8,8 @@ export interface ConfirmOptions {
   /** Content between the message and the buttons. */
   details?: ReactNode;
   confirmLabel: string;
+  /** A third choice. It runs `onPress` and resolves to false. */
+  alternative?: { label: string; onPress: () => void };
   cancelLabel?: string;
   isDestructive?: boolean;
 }

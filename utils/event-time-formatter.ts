@@ -1,16 +1,12 @@
-import { isPast } from 'date-fns';
+import { differenceInCalendarISOWeeks, isPast, isSameMonth, parseISO } from 'date-fns';
 import type { i18n as I18n } from 'i18next';
 
+import type { Event } from '@/types/generated';
 import { createDateFormatter, type DateFormatter } from '@/utils/date-formatter';
 import { joinDetails } from '@/utils/text';
 import { formatTimeZone } from '@/utils/time-zones';
 
-export interface EventTime {
-  startAt: string;
-  endAt: string;
-  timeZone: string;
-  allDay: boolean;
-}
+export type EventTime = Pick<Event, 'startAt' | 'endAt' | 'timeZone' | 'allDay'>;
 
 export type EventTimeFormatter = ReturnType<typeof createEventTimeFormatter>;
 
@@ -86,5 +82,27 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
       }
       return t(dayCount === 1 ? 'tomorrow' : 'today');
     },
+
+    /** Today, Tomorrow, This week, Next week, Later this month or February */
+    formatUpcomingPeriod: (event: EventTime) => {
+      const { startDate } = getCalendarDates(event);
+      const dayCount = viewerFormatter.countDaysFromToday(startDate);
+      if (dayCount <= 1) {
+        return t(dayCount === 1 ? 'tomorrow' : 'today');
+      }
+      const startDay = parseISO(startDate);
+      const today = parseISO(viewerFormatter.formatCalendarDate(Date.now()));
+      const weekCount = differenceInCalendarISOWeeks(startDay, today);
+      if (weekCount <= 1) {
+        return t(weekCount === 1 ? 'nextWeek' : 'thisWeek');
+      }
+      return isSameMonth(startDay, today)
+        ? t('laterThisMonth')
+        : viewerFormatter.formatMonth(startDate);
+    },
   };
+}
+
+export function hasCountdown(event: Pick<Event, 'category' | 'status'>): boolean {
+  return event.status === 'active' && event.category !== 'funeral';
 }

@@ -1,17 +1,15 @@
 import { View } from 'react-native';
 
 import { EventCover } from '@/components/common/event-cover';
-import type { defaultCovers } from '@/config/covers';
 import { radius, shadows } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
-
-type EventCategory = keyof typeof defaultCovers;
+import type { Category } from '@/types/generated';
 
 const CARD_ASPECT_RATIO = 0.8;
 const CARD_BORDER_WIDTH = 4;
 
 interface CoverFanProps {
-  categories: readonly [left: EventCategory, center: EventCategory, right: EventCategory];
+  categories: readonly [left: Category, center: Category, right: Category];
   /** The width of the center card. */
   cardWidth?: number;
 }
@@ -20,7 +18,7 @@ interface CoverFanProps {
 export function CoverFan({ categories: [left, center, right], cardWidth = 124 }: CoverFanProps) {
   const styles = useStyles();
 
-  function renderSideCard(category: EventCategory, direction: -1 | 1) {
+  function renderSideCard(category: Category, direction: -1 | 1) {
     const transform = [
       { translateX: direction * cardWidth * 0.56 },
       { translateY: cardWidth * 0.12 },

@@ -13,7 +13,7 @@ const MAX_DATE = new Date('2100-12-30T00:00:00Z');
 
 interface DatePickerRowProps extends Pick<
   GroupRowProps,
-  'label' | 'icon' | 'error' | 'placeholder'
+  'label' | 'icon' | 'description' | 'error' | 'placeholder'
 > {
   mode: 'date' | 'datetime';
   /** Null shows `placeholder`. */

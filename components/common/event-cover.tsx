@@ -4,9 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { defaultCovers } from '@/config/covers';
 import { createStyles } from '@/hooks/use-theme';
+import type { Category } from '@/types/generated';
 
 interface CoverSource {
-  category: keyof typeof defaultCovers;
+  category: Category;
   /** Without a URL, or when it fails to load, the default cover of `category` appears. */
   url?: string | null;
 }

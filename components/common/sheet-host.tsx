@@ -54,6 +54,16 @@ function ConfirmSheet({ request, onAnswer }: ConfirmSheetProps) {
           label={request.confirmLabel}
           onPress={() => onAnswer(true)}
         />
+        {request.alternative && (
+          <Button
+            variant="outline"
+            label={request.alternative.label}
+            onPress={() => {
+              request.alternative?.onPress();
+              onAnswer(false);
+            }}
+          />
+        )}
         <Button
           variant="secondary"
           label={request.cancelLabel ?? t('actions.cancel')}

@@ -6,7 +6,7 @@ import { avatarColors, radius, sizes, spacing, type ColorName } from '@/config/t
 import { useTheme } from '@/hooks/use-theme';
 import { normalizeText } from '@/utils/text';
 
-const MAX_STACKED_AVATARS = 4;
+export const MAX_STACKED_AVATARS = 4;
 const STACKED_AVATAR_SIZE = 26;
 
 /** The first letter of `name` on a color derived from it, or an icon when it has no letter. */

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -13,11 +14,16 @@ const iconColors = {
   onImage: 'onImage',
 } satisfies Record<string, ColorName>;
 
+type IconButtonVariant = keyof typeof iconColors;
+
+/** The variant of the buttons that do not set one. */
+export const IconButtonVariantContext = createContext<IconButtonVariant>('outline');
+
 export interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: PressHandler;
-  variant?: keyof typeof iconColors;
+  variant?: IconButtonVariant;
   isLoading?: boolean;
   isDisabled?: boolean;
 }
@@ -26,11 +32,12 @@ export function IconButton({
   icon,
   accessibilityLabel,
   onPress,
-  variant = 'outline',
+  variant: ownVariant,
   isLoading = false,
   isDisabled = false,
 }: IconButtonProps) {
   const styles = useStyles();
+  const variant = ownVariant ?? use(IconButtonVariantContext);
   const color = iconColors[variant];
 
   return (

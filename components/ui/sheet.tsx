@@ -6,13 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { GUTTER, radius, spacing } from '@/config/theme';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useConfirmDiscard } from '@/hooks/use-confirm';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import { IsInSheetContext } from '@/providers/sheet-context';
@@ -140,17 +141,7 @@ function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): () =>
     };
   }, [confirmDiscard, hasUnsavedChanges, onClose]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
-
+  useBackButton(requestClose);
   return requestClose;
 }
 

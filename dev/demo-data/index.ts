@@ -3,11 +3,10 @@ import type { Language } from '@/types/generated';
 
 import { loadDemoAccounts } from './accounts';
 import type { DemoContext } from './context';
+import { loadDemoEvents } from './events';
 
 // In order: a loader may rely on the data of those before it.
-const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
-  // Register each feature's loader here.
-];
+const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadDemoEvents];
 
 /** Fills an empty database through the API. */
 export async function loadDemoData(server: DevApi, language: Language): Promise<DemoContext> {

@@ -28,6 +28,7 @@ export const common = {
     undo: 'Undo',
   },
   copied: 'Copied',
+  you: 'You',
   tabs: { Home: 'Home', Gifts: 'Gifts', Notifications: 'Notifications', Settings: 'Settings' },
   tabWithBadge: '{{label}}, {{badge}} unread',
   categories: {
@@ -39,7 +40,13 @@ export const common = {
     funeral: 'Funeral',
     other: 'Other',
   },
-  eventStatus: { yes: 'Going', maybe: 'Maybe', no: 'Not going', cancelled: 'Cancelled' },
+  eventStatus: {
+    yes: 'Going',
+    visiting: 'Visiting',
+    maybe: 'Maybe',
+    no: 'Not going',
+    cancelled: 'Cancelled',
+  },
   states: {
     errorTitle: 'We couldn’t load this',
     offlineTitle: 'You’re offline',

@@ -1,5 +1,6 @@
 export const errors = {
   retryAfter: '{{message}} Try again in {{delay}}.',
+  noAppForLink: 'No app on this phone can open that.',
   codes: {
     network_unavailable: 'Connection needed',
     unexpected_response: 'Something went wrong. Please try again.',

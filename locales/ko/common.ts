@@ -30,6 +30,7 @@ export const common: Translation<typeof english> = {
     undo: '되돌리기',
   },
   copied: '복사했어요',
+  you: '나',
   tabs: { Home: '홈', Gifts: '경조사비', Notifications: '알림', Settings: '설정' },
   tabWithBadge: '{{label}}, 읽지 않음 {{badge}}개',
   categories: {
@@ -41,7 +42,13 @@ export const common: Translation<typeof english> = {
     funeral: '부고',
     other: '기타',
   },
-  eventStatus: { yes: '참석', maybe: '미정', no: '불참', cancelled: '취소됨' },
+  eventStatus: {
+    yes: '참석',
+    visiting: '조문 예정',
+    maybe: '미정',
+    no: '불참',
+    cancelled: '취소됨',
+  },
   states: {
     errorTitle: '불러오지 못했어요',
     offlineTitle: '오프라인이에요',

@@ -3,6 +3,7 @@ import type { Translation } from '@/locales/translation';
 
 export const errors: Translation<typeof english> = {
   retryAfter: '{{message}} {{delay}} 뒤에 다시 시도해 주세요.',
+  noAppForLink: '열 수 있는 앱이 설치되어 있지 않아요.',
   codes: {
     network_unavailable: '인터넷 연결이 필요해요',
     unexpected_response: '문제가 생겼어요. 다시 시도해 주세요.',

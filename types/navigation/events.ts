@@ -1,6 +1,13 @@
+import type { Reach, ShareRecipient } from '@/types/generated';
+
+import type { HomeTab } from './main';
+
 export type EventsParamList = {
-  EventDetail: { eventId: string };
+  /** `reach` is the result of the save that opened the screen. */
+  EventDetail: { eventId: string; reach?: Reach };
   CreateEvent: undefined;
   DuplicateEvent: { eventId: string };
   EditEvent: { eventId: string };
+  ShareResults: { recipients: ShareRecipient[] };
+  PastEvents: { tab: HomeTab };
 };

@@ -6,6 +6,8 @@ export type HomeTabParamList = {
   mine: undefined;
 };
 
+export type HomeTab = keyof HomeTabParamList;
+
 export type MainTabParamList = {
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   Gifts: undefined;

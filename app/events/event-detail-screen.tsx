@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { EventLoader } from '@/components/common/event-loader';
+import { StaleDataBanner } from '@/components/common/query-state';
+import { EventDescription } from '@/components/modules/event-detail/event-description';
+import { EventDetailLayout } from '@/components/modules/event-detail/event-detail-layout';
+import { EventHeading } from '@/components/modules/event-detail/event-heading';
+import { EventMenu } from '@/components/modules/event-detail/event-menu';
+import { HostActions } from '@/components/modules/event-detail/host-actions';
+import { MeetingRow } from '@/components/modules/event-detail/meeting-row';
+import { PlaceRow } from '@/components/modules/event-detail/place-row';
+import { ReachCard } from '@/components/modules/event-detail/reach-card';
+import { TimeRow } from '@/components/modules/event-detail/time-row';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventDetail'>) {
+  const { eventId, reach } = route.params;
+  const dismissReach = () => navigation.setParams({ reach: undefined });
+
+  return (
+    <EventLoader key={eventId} eventId={eventId}>
+      {(event, query) => (
+        <EventDetailLayout event={event} headerActions={<EventMenu event={event} />}>
+          <StaleDataBanner query={query} />
+          <EventHeading event={event} />
+          {reach && <ReachCard event={event} reach={reach} onDismiss={dismissReach} />}
+          {event.isHost && <HostActions event={event} />}
+          <View>
+            <TimeRow event={event} />
+            <PlaceRow event={event} />
+            <MeetingRow event={event} />
+          </View>
+          <EventDescription event={event} />
+        </EventDetailLayout>
+      )}
+    </EventLoader>
+  );
+}

@@ -1,0 +1,22 @@
+import { EventDetailScreen } from '@/app/events/event-detail-screen';
+import {
+  CreateEventScreen,
+  DuplicateEventScreen,
+  EditEventScreen,
+} from '@/app/events/event-form-screens';
+import { PastEventsScreen } from '@/app/events/past-events-screen';
+import { ShareResultsScreen } from '@/app/events/share-results-screen';
+import { RootStack, slideUpOptions } from '@/app/root-stack';
+
+export const eventScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="EventDetail" component={EventDetailScreen} />
+    <RootStack.Screen name="PastEvents" component={PastEventsScreen} />
+    <RootStack.Screen name="ShareResults" component={ShareResultsScreen} />
+    <RootStack.Group screenOptions={slideUpOptions}>
+      <RootStack.Screen name="CreateEvent" component={CreateEventScreen} />
+      <RootStack.Screen name="DuplicateEvent" component={DuplicateEventScreen} />
+      <RootStack.Screen name="EditEvent" component={EditEventScreen} />
+    </RootStack.Group>
+  </RootStack.Group>
+);

@@ -1,0 +1,71 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { CoverFan } from '@/components/common/cover-fan';
+import { EmptyState } from '@/components/common/empty-state';
+import { EVENT_CARD_HEIGHT, EventCard } from '@/components/common/event-card';
+import { EventRow } from '@/components/common/event-row';
+import { PagedList } from '@/components/common/paged-list';
+import { Button } from '@/components/ui/button';
+import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
+import { radius, sizes } from '@/config/theme';
+import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
+import { invalidateEventLists, useEventFeedQuery } from '@/hooks/use-events';
+import type { HomeTabParamList } from '@/types/navigation/main';
+
+const illustrationCategories = {
+  contacts: ['school', 'meetup', 'birthday'],
+  invited: ['meetup', 'wedding', 'birthday'],
+  mine: ['appointment', 'birthday', 'other'],
+} as const;
+
+/** The upcoming events of one Home tab: the first as a photo card, the others as grouped rows. */
+export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTabParamList>) {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { formatUpcomingPeriod } = useEventTimeFormatter();
+  const query = useEventFeedQuery(tab, 'upcoming');
+
+  return (
+    <PagedList
+      query={query}
+      getKey={(event) => event.id}
+      getItemType={(_event, index) => (index === 0 ? 'card' : 'row')}
+      getSectionTitle={(event, index) => (index === 0 ? null : formatUpcomingPeriod(event))}
+      renderItem={(event, index) =>
+        index === 0 ? <EventCard event={event} /> : <EventRow event={event} />
+      }
+      onRefresh={() => invalidateEventLists(queryClient)}
+      skeleton={
+        <>
+          <Skeleton height={EVENT_CARD_HEIGHT} borderRadius={radius.cover} />
+          <SkeletonRows rowCount={2} leadingSize={sizes.eventThumbnail} />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          illustration={<CoverFan categories={illustrationCategories[tab]} />}
+          title={t('emptyTitle')}
+          message={t(`emptyMessages.${tab}`)}
+          action={{
+            label: t('common:actions.createEvent'),
+            onPress: () => navigation.navigate('CreateEvent'),
+          }}
+        />
+      }
+      footer={
+        tab !== 'contacts' && (
+          <Button
+            variant="text"
+            icon="time-outline"
+            label={t('past.title')}
+            onPress={() => navigation.navigate('PastEvents', { tab })}
+          />
+        )
+      }
+    />
+  );
+}

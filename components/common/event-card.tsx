@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { EventCover } from '@/components/common/event-cover';
+import { EventStatusPill } from '@/components/common/event-status-pill';
+import { Pill } from '@/components/ui/pill';
+import { Pressable } from '@/components/ui/pressable';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { radius, spacing } from '@/config/theme';
+import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
+import { useHostName } from '@/hooks/use-host-name';
+import { createStyles } from '@/hooks/use-theme';
+import { ThemeScope } from '@/providers/theme-provider';
+import type { Event } from '@/types/generated';
+import { hasCountdown } from '@/utils/event-time-formatter';
+import { joinDetails } from '@/utils/text';
+
+export const EVENT_CARD_HEIGHT = 330;
+
+/** A large photo card that opens Event detail. */
+export function EventCard({ event }: { event: Event }) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { formatCountdown } = useEventTimeFormatter();
+
+  return (
+    <Pressable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
+      <EventCover category={event.category} url={event.coverUrl} style={styles.cover}>
+        <View style={styles.countdown}>
+          {hasCountdown(event) && <Pill tone="onImageSolid" label={formatCountdown(event)} />}
+        </View>
+        <ThemeScope isFuneral={event.category === 'funeral'}>
+          <EventCardPanel event={event} />
+        </ThemeScope>
+      </EventCover>
+    </Pressable>
+  );
+}
+
+function EventCardPanel({ event }: { event: Event }) {
+  const styles = useStyles();
+  const { formatStart } = useEventTimeFormatter();
+  const hostName = useHostName(event);
+
+  return (
+    <View style={styles.panel}>
+      <Text variant="label" color="onImageMuted">
+        {formatStart(event)}
+      </Text>
+      <Text variant="heading" color="onImage" numberOfLines={2}>
+        {event.title}
+      </Text>
+      <HStack gap="sm">
+        <Text variant="small" color="onImage" numberOfLines={1} style={styles.details}>
+          {joinDetails(hostName, event.place)}
+        </Text>
+        <EventStatusPill event={event} tone="onImage" />
+      </HStack>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  cover: {
+    minHeight: EVENT_CARD_HEIGHT,
+    justifyContent: 'space-between',
+    marginBottom: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.cover,
+  },
+  countdown: { alignItems: 'flex-end', padding: 6 },
+  panel: {
+    gap: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 13,
+    borderRadius: radius.card,
+    backgroundColor: colors.imagePanel,
+  },
+  details: { flex: 1, paddingVertical: 3 },
+}));

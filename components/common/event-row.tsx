@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EventThumbnail } from '@/components/common/event-cover';
+import { EventStatusPill } from '@/components/common/event-status-pill';
+import { ListRow } from '@/components/ui/list-row';
+import { sizes } from '@/config/theme';
+import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
+import { useHostName } from '@/hooks/use-host-name';
+import { ThemeScope } from '@/providers/theme-provider';
+import type { Event } from '@/types/generated';
+import { joinDetails } from '@/utils/text';
+
+interface EventRowProps {
+  event: Event;
+  /** Defaults to the start of `event`. */
+  overline?: string;
+}
+
+/** A list row that opens Event detail. */
+export function EventRow({ event, overline }: EventRowProps) {
+  const navigation = useNavigation();
+  const { formatStart } = useEventTimeFormatter();
+  const hostName = useHostName(event);
+
+  return (
+    <ThemeScope isFuneral={event.category === 'funeral'}>
+      <ListRow
+        overline={overline ?? formatStart(event)}
+        title={event.title}
+        subtitle={joinDetails(hostName, event.place)}
+        numberOfLines={2}
+        leading={
+          <EventThumbnail
+            category={event.category}
+            url={event.coverThumbnailUrl}
+            size={sizes.eventThumbnail}
+          />
+        }
+        trailing={<EventStatusPill event={event} />}
+        onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      />
+    </ThemeScope>
+  );
+}
+
+/** Names the event that a screen is about. */
+export function EventSummary({ event }: { event: Event }) {
+  const { formatStart } = useEventTimeFormatter();
+
+  return (
+    <ListRow
+      isCompact
+      title={event.title}
+      subtitle={formatStart(event)}
+      numberOfLines={2}
+      leading={<EventThumbnail category={event.category} url={event.coverThumbnailUrl} />}
+    />
+  );
+}

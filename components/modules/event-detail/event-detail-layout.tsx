@@ -1,0 +1,130 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EventCover } from '@/components/common/event-cover';
+import { FadeInView } from '@/components/ui/fade-in-view';
+import { IconButton, IconButtonVariantContext } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { lightCoverCategories } from '@/config/covers';
+import { GUTTER, radius, sizes, spacing } from '@/config/theme';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+import type { Event } from '@/types/generated';
+
+/** The height of the cover below the status bar. */
+const COVER_HEIGHT = 280;
+const HEADER_HEIGHT = sizes.tapTarget + 2 * spacing.md;
+const COVER_HIDDEN_OFFSET = COVER_HEIGHT - radius.sheet - HEADER_HEIGHT;
+
+interface EventDetailLayoutProps extends PropsWithChildren {
+  event: Event;
+  /** `IconButton`s without a `variant`: the header sets it to suit its background. */
+  headerActions: ReactNode;
+  /** A component that renders a `ScreenFooter`, or nothing. */
+  footer?: ReactNode;
+}
+
+/** Scrolls `children` over the cover. The floating header turns opaque once the cover is hidden. */
+export function EventDetailLayout({
+  event,
+  headerActions,
+  footer,
+  children,
+}: EventDetailLayoutProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const queryClient = useQueryClient();
+  // The sections have their own queries.
+  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
+  const [isCoverVisible, setIsCoverVisible] = useState(true);
+  const hasLightCover = !event.coverUrl && lightCoverCategories.includes(event.category);
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && isCoverVisible && <StatusBar style={hasLightCover ? 'dark' : 'light'} />}
+      <View
+        style={[
+          styles.header,
+          !isCoverVisible && styles.opaqueHeader,
+          { paddingTop: insets.top + spacing.md },
+        ]}
+      >
+        <IconButtonVariantContext value={isCoverVisible ? 'onImage' : 'outline'}>
+          <IconButton
+            icon="chevron-back"
+            accessibilityLabel={t('actions.back')}
+            onPress={() => navigation.goBack()}
+          />
+          <View style={styles.headerTitle}>
+            {!isCoverVisible && (
+              <Text variant="strong" numberOfLines={1}>
+                {event.title}
+              </Text>
+            )}
+          </View>
+          {headerActions}
+        </IconButtonVariantContext>
+      </View>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsCoverVisible(nativeEvent.contentOffset.y < COVER_HIDDEN_OFFSET)
+        }
+      >
+        <EventCover
+          category={event.category}
+          url={event.coverUrl}
+          style={{ height: insets.top + COVER_HEIGHT }}
+        >
+          {!hasLightCover && (
+            <LinearGradient
+              colors={[colors.imageOverlay, 'transparent']}
+              style={{ height: insets.top + spacing.xxl }}
+            />
+          )}
+        </EventCover>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+          <FadeInView style={styles.sections}>{children}</FadeInView>
+        </View>
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingBottom: spacing.md,
+  },
+  opaqueHeader: { backgroundColor: colors.background, boxShadow: `0 1px 0 ${colors.border}` },
+  headerTitle: { flex: 1, paddingLeft: spacing.xs },
+  panel: {
+    marginTop: -radius.sheet,
+    padding: GUTTER,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  sections: { gap: spacing.md },
+}));

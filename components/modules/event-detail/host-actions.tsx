@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { HStack } from '@/components/ui/stack';
+import type { Event } from '@/types/generated';
+
+export function HostActions({ event }: { event: Event }) {
+  const { t } = useTranslation('eventDetail', { keyPrefix: 'hostActions' });
+  const navigation = useNavigation();
+  const params = { eventId: event.id };
+  const isActive = event.status === 'active';
+
+  return (
+    <HStack gap="sm" wrap>
+      {isActive && (
+        <HostAction
+          icon="create-outline"
+          label={t('edit')}
+          onPress={() => navigation.navigate('EditEvent', params)}
+        />
+      )}
+    </HStack>
+  );
+}
+
+function HostAction(props: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>) {
+  return <Button variant="secondary" size="medium" style={{ flexGrow: 1 }} {...props} />;
+}

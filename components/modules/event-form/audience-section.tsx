@@ -1,0 +1,40 @@
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { ReminderOffsetsRow } from '@/components/common/reminder-offsets-row';
+import { VisibilityRows } from '@/components/modules/event-form/visibility-rows';
+import { RowGroup } from '@/components/ui/row-group';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import type { EventFormValues } from '@/schema/event-form-values';
+import type { Event } from '@/types/generated';
+
+export function AudienceSection({ editedEvent }: { editedEvent?: Event }) {
+  const { t } = useTranslation('eventForm', { keyPrefix: 'reminders' });
+  const { values, setFieldValue } = useFormikContext<EventFormValues>();
+
+  return (
+    <RowGroup>
+      <VisibilityRows editedEvent={editedEvent} />
+      <ReminderOffsetsRow
+        label={t('label')}
+        offsetsMin={values.reminderOffsetsMin}
+        onChange={(offsetsMin) => void setFieldValue('reminderOffsetsMin', offsetsMin)}
+      >
+        {values.allDay && (
+          <Text variant="small" color="textMuted">
+            {t('allDayNote')}
+          </Text>
+        )}
+        <RowGroup>
+          <SwitchRow
+            label={t('smsLabel')}
+            description={t('smsDescription')}
+            value={values.smsReminderEnabled}
+            onChange={(isEnabled) => void setFieldValue('smsReminderEnabled', isEnabled)}
+          />
+        </RowGroup>
+      </ReminderOffsetsRow>
+    </RowGroup>
+  );
+}

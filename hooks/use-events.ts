@@ -1,0 +1,139 @@
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { useServices } from '@/providers/services-provider';
+import { hasErrorCode } from '@/services/api-error';
+import type { AppServices } from '@/services/app-services';
+import {
+  cancelEvent,
+  createEvent,
+  deleteEvent,
+  getEvent,
+  getEventCounts,
+  listEvents,
+  updateEvent,
+} from '@/types/generated';
+import type { Event, EventInput, SavedEvent } from '@/types/generated';
+import type { HomeTab } from '@/types/navigation/main';
+
+type EventPeriod = 'upcoming' | 'past';
+type EventPages = InfiniteData<{ items: Event[] }>;
+
+export const eventKeys = {
+  all: ['events'],
+  /** The prefix of every query that a saved, cancelled or deleted event invalidates. */
+  lists: ['events', 'lists'],
+  counts: ['events', 'lists', 'counts'],
+  feeds: ['events', 'lists', 'feeds'],
+  feed: (tab: HomeTab, period: EventPeriod) => ['events', 'lists', 'feeds', tab, period],
+  detail: (eventId: string) => ['events', 'detail', eventId],
+} as const;
+
+export function useEventFeedQuery(tab: HomeTab, period: EventPeriod) {
+  const { apiClient } = useServices();
+  return useInfiniteQuery({
+    queryKey: eventKeys.feed(tab, period),
+    queryFn: async ({ pageParam: cursor }) =>
+      (await listEvents({ client: apiClient, query: { tab, period, cursor } })).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function useEventCountsQuery() {
+  const { apiClient } = useServices();
+  return useQuery({
+    queryKey: eventKeys.counts,
+    queryFn: async () => (await getEventCounts({ client: apiClient })).data,
+  });
+}
+
+export function createEventQueryOptions({ apiClient, queryClient }: AppServices, eventId: string) {
+  return queryOptions({
+    queryKey: eventKeys.detail(eventId),
+    queryFn: async () => {
+      try {
+        return (await getEvent({ client: apiClient, path: { id: eventId } })).data;
+      } catch (error) {
+        if (hasErrorCode(error, 'not_found')) {
+          void invalidateEventLists(queryClient);
+        }
+        throw error;
+      }
+    },
+  });
+}
+
+/** Starts from the copy in a cached feed, which lacks the fields that only the host receives. */
+export function useEventQuery(eventId: string) {
+  const services = useServices();
+  return useQuery({
+    ...createEventQueryOptions(services, eventId),
+    initialData: () => findFeedEvent(services.queryClient, eventId)?.event,
+    initialDataUpdatedAt: () => findFeedEvent(services.queryClient, eventId)?.updatedAt,
+  });
+}
+
+interface SaveEventVariables {
+  id: string;
+  input: EventInput;
+  /** The version to replace. Without it the event is created. */
+  version?: number;
+}
+
+export function useSaveEventMutation() {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: async ({ id, input, version }: SaveEventVariables): Promise<SavedEvent> => {
+      const response =
+        version === undefined
+          ? await createEvent({ client: apiClient, body: { ...input, id } })
+          : await updateEvent({ client: apiClient, path: { id }, body: { ...input, version } });
+      return response.data;
+    },
+    onSuccess: ({ reach, ...event }) => cacheEvent(queryClient, event),
+  });
+}
+
+export function useCancelEventMutation() {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: async (id: string) => (await cancelEvent({ client: apiClient, path: { id } })).data,
+    onSuccess: (event) => cacheEvent(queryClient, event),
+  });
+}
+
+export function useDeleteEventMutation() {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (id: string) => deleteEvent({ client: apiClient, path: { id } }),
+    onSuccess: () => void invalidateEventLists(queryClient),
+  });
+}
+
+export function invalidateEventLists(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: eventKeys.lists });
+}
+
+function cacheEvent(queryClient: QueryClient, event: Event): void {
+  queryClient.setQueryData(eventKeys.detail(event.id), event);
+  void invalidateEventLists(queryClient);
+}
+
+function findFeedEvent(queryClient: QueryClient, eventId: string) {
+  for (const [queryKey, feed] of queryClient.getQueriesData<EventPages>({
+    queryKey: eventKeys.feeds,
+  })) {
+    const event = feed?.pages.flatMap((page) => page.items).find(({ id }) => id === eventId);
+    if (event) {
+      return { event, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,66 @@
+import type { eventForm as english } from '@/locales/en/event-form';
+import type { Translation } from '@/locales/translation';
+
+export const eventForm: Translation<typeof english> = {
+  createTitle: '새 일정',
+  editTitle: '일정 수정',
+  save: '저장',
+  saveAndShare: '저장하고 알리기',
+  cover: {
+    takePhoto: '사진 찍기',
+    pickImage: '앨범에서 고르기',
+    remove: '사진 지우기',
+    uploading: '사진 올리는 중',
+    uploadFailed: '사진을 올리지 못했어요. {{reason}}',
+  },
+  title: { label: '제목', placeholder: '일정 제목' },
+  category: '종류',
+  startAt: '시작',
+  endAt: '종료',
+  allDay: '하루 종일',
+  timeZone: '시간대',
+  place: { label: '장소', placeholder: '장소 이름이나 주소' },
+  meetingUrl: '화상 모임 링크',
+  description: { label: '안내 글', placeholder: '오시는 분들께 전할 내용을 적어 주세요' },
+  lists: { share: '공유할 사람', invite: '초대' },
+  visibility: {
+    label: '공개 범위',
+    question: '누구에게 공개할까요?',
+    withShareLink: '{{label}} + 링크를 받은 사람',
+    inviteeNote: '초대한 사람은 공개 범위와 상관없이 볼 수 있어요.',
+    shareLinkNote: '초대한 사람과 링크를 받은 사람은 공개 범위와 상관없이 볼 수 있어요.',
+    choosePeople: '공유할 사람 고르기',
+    options: {
+      public: { label: '전체 공개', description: '내 번호를 저장한 모든 회원' },
+      contacts: { label: '서로 저장한 지인', description: '서로의 번호를 저장한 회원' },
+      selected: { label: '선택한 사람', description: '내가 고른 회원만' },
+      private: { label: '나만 보기', description: '다른 사람에게 공유하지 않음' },
+    },
+  },
+  reminders: {
+    label: '미리 알림',
+    none: '없음',
+    instruction: '시작하기 얼마 전에 알려 드릴까요? {{maxCount}}개까지 고를 수 있어요.',
+    allDayNote: '하루 종일 일정은 오전 9시를 기준으로 알려 드려요.',
+    smsLabel: '문자로도 알리기',
+    smsDescription: '앱이 없는 초대 손님께 문자를 한 번 보내요.',
+  },
+  change: {
+    title: '바뀐 일시와 장소를 알릴까요?',
+    message: '초대장을 받았거나 참석·미정으로 답한 분께 변경 소식이 전달돼요.',
+    confirm: '저장하고 변경 알리기',
+  },
+  conflict: {
+    title: '다른 기기에서 먼저 수정했어요',
+    message: '다른 기기의 내용: {{summary}}',
+    overwrite: '지금 내용으로 저장',
+    keepLatest: '다른 기기의 내용 유지',
+  },
+  errors: {
+    titleRequired: '일정 제목을 입력해 주세요.',
+    startTooOld: '시작은 1년 넘게 지난 날짜로 정할 수 없어요.',
+    endBeforeStart: '종료는 시작보다 빠를 수 없어요.',
+    meetingUrlNotHttps: 'https://로 시작하는 링크 하나만 입력해 주세요.',
+    shareListEmpty: '한 명 이상 골라 주세요.',
+  },
+};
