@@ -9,6 +9,7 @@ use lettre::message::Mailbox;
 use secrecy::SecretString;
 use url::Url;
 
+use crate::app_links::AppLinksConfig;
 use crate::sms::{AllowedCountries, RecipientTemplate};
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
@@ -25,6 +26,7 @@ pub struct Config {
     pub sms_allowed_countries: AllowedCountries,
     pub verification_sms_daily_limit: u32,
     pub event_sms_daily_limit: u32,
+    pub app_links: AppLinksConfig,
     pub ip_rate_limit_per_minute: u32,
 }
 
@@ -57,6 +59,7 @@ impl Config {
             verification_sms_daily_limit: variables
                 .parse_or("VERIFICATION_SMS_DAILY_LIMIT", 5_000)?,
             event_sms_daily_limit: variables.parse_or("EVENT_SMS_DAILY_LIMIT", 50_000)?,
+            app_links: AppLinksConfig::from_variables(variables)?,
             ip_rate_limit_per_minute: variables.parse_or("IP_RATE_LIMIT_PER_MINUTE", 600)?,
         })
     }

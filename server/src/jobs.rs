@@ -42,6 +42,21 @@ const JOBS: &[Job] = &[
         poll_interval: Duration::from_secs(1),
         run_step: |state| Box::pin(crate::notifications::group_host_activities(state)),
     },
+    Job {
+        name: "send_due_sms_messages",
+        poll_interval: Duration::from_millis(500),
+        run_step: |state| Box::pin(crate::sms::send_due_sms_messages(state)),
+    },
+    Job {
+        name: "delete_old_sms_attempts",
+        poll_interval: Duration::from_hours(1),
+        run_step: |state| Box::pin(crate::sms::delete_old_sms_attempts(state)),
+    },
+    Job {
+        name: "erase_expired_phone_numbers",
+        poll_interval: Duration::from_hours(1),
+        run_step: |state| Box::pin(crate::invitations::erase_expired_phone_numbers(state)),
+    },
 ];
 
 pub fn spawn_jobs(state: &Data<AppState>) {

@@ -1,5 +1,6 @@
 //! The Gibyeol server. Each feature directory holds its routes, payload types and SQL.
 
+pub mod app_links;
 pub mod audience;
 pub mod auth;
 pub mod blocking_pool;
@@ -16,6 +17,7 @@ pub mod feed;
 pub mod gifts;
 pub mod http;
 pub mod images;
+pub mod invitations;
 pub mod jobs;
 pub mod limits;
 pub mod live;
@@ -26,6 +28,7 @@ pub mod recurrence;
 pub mod reminders;
 pub mod routes;
 pub mod server;
+pub mod share_links;
 pub mod sms;
 pub mod state;
 pub mod system;

@@ -10,6 +10,7 @@ use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::feed::{delete_event_feed_entries, fan_out_event};
 use crate::images::require_own_images;
+use crate::invitations::{delete_unsent_invitations, rewrite_queued_texts};
 use crate::live::{LiveUpdate, list_viewer_ids};
 use crate::reminders::{ReminderScope, sync_reminders};
 use crate::state::AppState;
@@ -85,6 +86,7 @@ pub async fn edit_event(
     let previous_viewer_ids = list_viewer_ids(&mut *transaction, event_id).await?;
     update_event_row(&mut transaction, event_id, &draft, now).await?;
     save_audience(&mut transaction, event_id, &stored_audience, &audience, now).await?;
+    rewrite_queued_texts(&mut transaction, state, event_id).await?;
     if draft.schedule != stored_draft.schedule || draft.visibility != stored.visibility {
         delete_event_feed_entries(&mut *transaction, event_id).await?;
     }
@@ -106,6 +108,7 @@ pub async fn cancel_event(state: &AppState, event: &HostedEvent) -> ApiResult<()
     if !mark_event_cancelled(&mut *transaction, event.id, now).await? {
         return Ok(());
     }
+    delete_unsent_invitations(&mut *transaction, event.id).await?;
     sync_reminders(&mut transaction, ReminderScope::Event(event.id), now).await?;
     transaction.commit().await?;
 

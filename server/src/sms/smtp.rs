@@ -6,9 +6,11 @@ use async_trait::async_trait;
 use lettre::address::AddressError;
 use lettre::message::Mailbox;
 use lettre::message::header::ContentType;
+use lettre::transport::smtp::PoolConfig;
 use lettre::{Address, AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use secrecy::ExposeSecret;
 
+use super::claim::LEASE_DURATION;
 use super::{SmsSendError, SmsSender};
 use crate::config::SmtpConfig;
 use crate::values::PhoneNumber;
@@ -22,9 +24,23 @@ pub struct SmtpSmsSender {
 
 impl SmtpSmsSender {
     pub fn new(config: SmtpConfig) -> anyhow::Result<Self> {
-        let builder = AsyncSmtpTransport::<Tokio1Executor>::from_url(config.url.expose_secret());
+        // A send that outlasts its lease would be repeated by another worker.
+        let max_timeout = LEASE_DURATION / 2;
+        anyhow::ensure!(
+            config.timeout <= max_timeout,
+            "SMTP_TIMEOUT_MS is {}; the maximum is {}",
+            config.timeout.as_millis(),
+            max_timeout.as_millis()
+        );
+        let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(config.url.expose_secret())
+            .context("SMTP_URL is invalid")?
+            // The connect times out first, so a host that drops packets counts as unreachable.
+            .timeout(Some(config.timeout / 2))
+            // lettre would reuse a timed-out connection and read its late reply as the next one's.
+            .pool_config(PoolConfig::new().max_size(0))
+            .build();
         Ok(Self {
-            transport: builder.context("SMTP_URL is invalid")?.build(),
+            transport,
             from_address: config.from_address,
             recipient_template: config.recipient_template,
             timeout: config.timeout,

@@ -7,6 +7,7 @@ mod config;
 mod contacts;
 mod gifts;
 mod http;
+mod invitations;
 #[path = "../../dev/stand_ins/mod.rs"]
 mod stand_ins;
 mod support;

@@ -1,0 +1,107 @@
+//! Delivery through a real SMTP connection.
+
+use chrono::TimeDelta;
+use serde_json::json;
+
+use super::fixture::*;
+use crate::support::*;
+
+async fn create_fixture(smtp: &TestSmtpServer) -> Fixture {
+    let variables = [("SMTP_URL", smtp.url.as_str()), ("SMTP_TIMEOUT_MS", "5000")];
+    Fixture::with_server(spawn_test_server_with(&variables).await).await
+}
+
+fn list_guest_mails(smtp: &TestSmtpServer) -> Vec<ReceivedMail> {
+    let mails = smtp.list_messages().into_iter();
+    mails.filter(|mail| mail.recipient == "821055500170@sms.example.com").collect()
+}
+
+#[tokio::test]
+async fn mail_body_is_the_previewed_text_and_one_link() {
+    let smtp = TestSmtpServer::start().await;
+    let fixture = create_fixture(&smtp).await;
+    let draft = fixture.get_draft().await;
+
+    fixture.invite_guest().await;
+
+    let body = list_guest_mails(&smtp).remove(0).body;
+    let (text, link) = body.rsplit_once("\n\n").unwrap();
+    assert_eq!(text, draft["smsText"]);
+    assert_eq!(link.strip_prefix(draft["linkPrefix"].as_str().unwrap()).unwrap().len(), 22);
+}
+
+#[tokio::test]
+async fn markup_and_line_breaks_in_a_title_stay_text_in_the_mail() {
+    let smtp = TestSmtpServer::start().await;
+    let mut fixture = create_fixture(&smtp).await;
+    fixture.update_event(json!({ "title": "<b>=1+1</b>\r\n.\r\nBcc: %{host}" })).await;
+
+    fixture.invite_guest().await;
+
+    let mail = list_guest_mails(&smtp).remove(0);
+    assert!(mail.body.contains("\n<b>=1+1</b> . Bcc: %{host}\n"), "{}", mail.body);
+    assert!(mail.headers.contains(&"Content-Type: text/plain; charset=utf-8".to_owned()));
+    assert!(!mail.headers.concat().contains("Bcc"));
+}
+
+#[tokio::test]
+async fn permanent_refusal_fails_without_an_automatic_retry() {
+    let smtp = TestSmtpServer::start().await;
+    let fixture = create_fixture(&smtp).await;
+    smtp.set_behavior(SmtpBehavior::RefusePermanently);
+    fixture.invite_guest().await;
+
+    smtp.set_behavior(SmtpBehavior::Accept);
+    fixture.run_jobs_after(TimeDelta::hours(1)).await;
+
+    let expected = json!({ "state": "failed", "failureReason": "refused", "action": "retry" });
+    fixture.assert_invitation(expected).await;
+}
+
+#[tokio::test]
+async fn temporary_refusal_fails_and_is_retried_automatically() {
+    let smtp = TestSmtpServer::start().await;
+    let fixture = create_fixture(&smtp).await;
+    smtp.set_behavior(SmtpBehavior::RefuseTemporarily);
+    fixture.invite_guest().await;
+    fixture.assert_invitation(json!({ "state": "failed", "hasPendingAttempt": true })).await;
+
+    smtp.set_behavior(SmtpBehavior::Accept);
+    fixture.run_jobs_after(TimeDelta::minutes(1)).await;
+
+    fixture.assert_invitation(json!({ "state": "sent", "retryCount": 1 })).await;
+    assert_eq!(list_guest_mails(&smtp).len(), 1);
+}
+
+#[tokio::test]
+async fn stalled_send_times_out_and_is_retried_on_a_new_connection() {
+    let smtp = TestSmtpServer::start().await;
+    let fixture = create_fixture(&smtp).await;
+    smtp.set_behavior(SmtpBehavior::Stall);
+    fixture.invite_guest().await;
+    fixture.assert_invitation(json!({ "state": "failed", "failureReason": "timed_out" })).await;
+
+    smtp.set_behavior(SmtpBehavior::Accept);
+    fixture.run_jobs_after(TimeDelta::minutes(1)).await;
+
+    fixture.assert_invitation(json!({ "state": "sent" })).await;
+    assert_eq!(list_guest_mails(&smtp).len(), 1);
+}
+
+#[tokio::test]
+async fn invitation_waits_for_a_restarted_gateway_without_spending_retries_or_quota() {
+    let mut smtp = TestSmtpServer::start().await;
+    let fixture = create_fixture(&smtp).await;
+    smtp.stop().await;
+    fixture.invite_guest().await;
+    for _ in 0..4 {
+        fixture.run_jobs_after(TimeDelta::minutes(1)).await;
+    }
+    fixture.assert_invitation(json!({ "state": "queued" })).await;
+
+    smtp.restart().await;
+    fixture.run_jobs_after(TimeDelta::minutes(1)).await;
+
+    fixture.assert_invitation(json!({ "state": "sent", "retryCount": 0 })).await;
+    assert_eq!(fixture.get_draft().await["smsQuota"]["remainingCount"], 499);
+}

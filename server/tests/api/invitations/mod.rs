@@ -1,0 +1,9 @@
+mod card;
+mod fixture;
+mod gateway;
+mod limits;
+mod links;
+mod queue;
+mod retries;
+mod sending;
+mod wording;
