@@ -28,7 +28,7 @@ export function useSubmitEvent(editedEvent?: Event): (input: EventInput) => Prom
   // Both are fixed when the form opens. The ID makes a repeated request harmless, and the version
   // must stay the one that the form's values came from, also after a refetch.
   const [id] = useState(() => editedEvent?.id ?? services.gateways.crypto.createUuid());
-  const [initialVersion] = useState(editedEvent?.version);
+  const [initialEvent] = useState(editedEvent);
 
   function openEventDetail(reach?: Reach) {
     const action = editedEvent ? 'popTo' : 'replace';
@@ -77,8 +77,8 @@ export function useSubmitEvent(editedEvent?: Event): (input: EventInput) => Prom
   }
 
   return async (input) => {
-    if (!editedEvent || !mayNotifyGuests(editedEvent, input) || (await confirmChange())) {
-      await saveEvent(input, initialVersion);
+    if (!initialEvent || !mayNotifyGuests(initialEvent, input) || (await confirmChange())) {
+      await saveEvent(input, initialEvent?.version);
     }
   };
 }
