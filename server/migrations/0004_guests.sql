@@ -50,3 +50,16 @@ CREATE TABLE guestbook_entries (
 
 CREATE INDEX ON guestbook_entries (event_id, created_at, id);
 CREATE INDEX ON guestbook_entries (guest_id);
+
+-- An entry that the host cannot see because of a block is shown to nobody, since the host could not
+-- delete it.
+CREATE VIEW published_guestbook_entries AS
+SELECT entry.id, entry.event_id, entry.name, entry.message, entry.created_at,
+       g.user_id, g.recipient_hash, g.browser_secret_hash, g.typed_phone_e164
+FROM guestbook_entries entry
+JOIN guests g ON g.id = entry.guest_id
+JOIN events e ON e.id = entry.event_id
+WHERE NOT EXISTS (
+        SELECT FROM blocked_pairs b WHERE b.user_id = e.host_id AND b.other_user_id = g.user_id
+    )
+    AND NOT EXISTS (SELECT FROM users u WHERE u.id = g.user_id AND u.suspended_at IS NOT NULL);

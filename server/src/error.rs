@@ -73,6 +73,10 @@ impl ApiError {
             Self::Database(error) if is_transient(error) => {
                 ErrorBody::new(ErrorCode::ServiceUnavailable, "the database is unavailable")
             }
+            // A concurrent request deleted the event or account after it was authorized.
+            Self::Database(sqlx::Error::Database(error)) if error.is_foreign_key_violation() => {
+                ErrorBody::new(ErrorCode::NotFound, "a referenced resource no longer exists")
+            }
             Self::Database(_) | Self::Internal(_) => {
                 ErrorBody::new(ErrorCode::InternalError, "internal server error")
             }

@@ -8,11 +8,14 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::contacts::configure_routes(config);
     crate::events::configure_routes(config);
     crate::feed::configure_routes(config);
+    crate::gifts::configure_routes(config);
+    crate::guestbook::configure_routes(config);
     crate::images::configure_routes(config);
+    crate::insights::configure_routes(config);
     crate::invitations::configure_routes(config);
     crate::live::configure_routes(config);
     crate::recurrence::configure_routes(config);
-    crate::gifts::configure_routes(config);
+    crate::rsvps::configure_routes(config);
     crate::share_links::configure_routes(config);
     crate::system::configure_routes(config);
     crate::users::configure_routes(config);

@@ -1,0 +1,86 @@
+//! Adds and deletes entries.
+
+use super::{GuestbookEntry, NewGuestbookEntry};
+use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::guests::{GuestIdentity, find_guest_id, find_or_create_guest};
+use crate::live::LiveUpdate;
+use crate::notifications::{HostActivity, record_host_activity};
+use crate::state::AppState;
+use crate::values::{EventId, GuestbookEntryId, UserId};
+
+pub async fn create_entry(
+    state: &AppState,
+    event_id: EventId,
+    host_id: UserId,
+    author: &GuestIdentity,
+    input: &NewGuestbookEntry,
+) -> ApiResult<GuestbookEntry> {
+    let guest_id = find_or_create_guest(&state.pool, event_id, author).await?;
+    let entry = GuestbookEntry {
+        id: GuestbookEntryId::generate(),
+        name: input.name.to_string(),
+        message: input.message.to_string(),
+        created_at: state.clock.now(),
+        is_own: true,
+        is_from_member: author.user_id().is_some(),
+    };
+
+    let mut transaction = state.pool.begin().await?;
+    sqlx::query!(
+        "INSERT INTO guestbook_entries (id, event_id, guest_id, name, message, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6)",
+        entry.id.0,
+        event_id.0,
+        guest_id.0,
+        entry.name,
+        entry.message,
+        entry.created_at,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    if author.user_id() != Some(host_id) {
+        record_host_activity(&mut *transaction, guest_id, HostActivity::GuestbookEntry).await?;
+    }
+    transaction.commit().await?;
+
+    state.live.publish(LiveUpdate::Guestbook(event_id));
+    Ok(entry)
+}
+
+pub async fn delete_own_entry(
+    state: &AppState,
+    event_id: EventId,
+    entry_id: GuestbookEntryId,
+    identity: &GuestIdentity,
+) -> ApiResult<()> {
+    let author_guest_id = sqlx::query_scalar!(
+        "SELECT guest_id FROM guestbook_entries WHERE event_id = $1 AND id = $2",
+        event_id.0,
+        entry_id.0,
+    )
+    .fetch_optional(&state.pool)
+    .await?
+    .ok_or_else(|| ApiError::not_found("guestbook entry"))?;
+    if find_guest_id(&state.pool, event_id, identity).await? != Some(author_guest_id) {
+        let message = "only the author and the host can delete a guestbook entry";
+        return Err(ApiError::new(ErrorCode::Forbidden, message));
+    }
+    delete_entry(state, event_id, entry_id).await
+}
+
+pub async fn delete_entry(
+    state: &AppState,
+    event_id: EventId,
+    entry_id: GuestbookEntryId,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "DELETE FROM guestbook_entries WHERE event_id = $1 AND id = $2 RETURNING id",
+        event_id.0,
+        entry_id.0,
+    )
+    .fetch_optional(&state.pool)
+    .await?
+    .ok_or_else(|| ApiError::not_found("guestbook entry"))?;
+    state.live.publish(LiveUpdate::Guestbook(event_id));
+    Ok(())
+}

@@ -1,0 +1,12 @@
+//! The guestbook of an event, shared by the app and the web invitation.
+
+mod entries;
+mod export;
+mod models;
+mod queries;
+mod routes;
+
+pub use entries::{create_entry, delete_own_entry};
+pub use models::{GuestbookEntry, GuestbookMessage, NewGuestbookEntry};
+pub use queries::{count_entries, find_author_id, list_entries};
+pub use routes::configure_routes;
