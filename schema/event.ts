@@ -1,8 +1,9 @@
 import { isBefore, isEqual, subYears } from 'date-fns';
 import type { i18n as I18n } from 'i18next';
-import { array, object, string } from 'yup';
+import { array, mixed, object, string } from 'yup';
 
 import type { EventFormValues } from '@/schema/event-form-values';
+import { createFuneralRule } from '@/schema/funeral';
 import { createTextRule } from '@/schema/text';
 import { EventInputSchema } from '@/types/generated/schemas.gen';
 import { isEndValid, resolveInstants } from '@/utils/event-schedule';
@@ -30,10 +31,16 @@ export function createEventSchema(i18n: I18n, savedStartAt?: string) {
   }
 
   return object({
-    title: createTextRule(i18n, {
-      maxLength: eventLimits.titleLength,
-      requiredMessage: t('titleRequired'),
-    }),
+    title: string().when('category', ([category]) =>
+      createTextRule(i18n, {
+        maxLength: eventLimits.titleLength,
+        // The blank title of a funeral is filled in.
+        requiredMessage: category === 'funeral' ? undefined : t('titleRequired'),
+      }),
+    ),
+    funeral: mixed()
+      .nullable()
+      .when('category', { is: 'funeral', then: () => createFuneralRule(i18n) }),
     startAt: string().test('age', t('startTooOld'), (_startAt, { parent }) =>
       isStartValid(parent as EventFormValues),
     ),

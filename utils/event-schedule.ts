@@ -8,6 +8,7 @@ import {
   differenceInWeeks,
   endOfDay,
   isPast,
+  parseISO,
   startOfDay,
   startOfHour,
   startOfSecond,
@@ -38,6 +39,13 @@ export function moveStart(schedule: EventTime, start: Date): EventTime {
     ? addDays(endAt, differenceInCalendarDays(start, startAt, inZone), inZone)
     : addMilliseconds(endAt, differenceInMilliseconds(start, startAt));
   return { ...schedule, startAt: toTimestamp(start), endAt: toTimestamp(end) };
+}
+
+/** Moves a schedule to the calendar date `startDate` and keeps its wall time. */
+export function moveToDate(schedule: EventTime, startDate: string): EventTime {
+  const inZone = { in: tz(schedule.timeZone) };
+  const dayCount = differenceInCalendarDays(parseISO(startDate, inZone), schedule.startAt, inZone);
+  return moveStart(schedule, addDays(schedule.startAt, dayCount, inZone));
 }
 
 /** Moves a schedule that has started to the next date with the same weekday and wall time. */
@@ -81,6 +89,6 @@ export function isEndValid(schedule: EventTime): boolean {
 }
 
 /** `TZDate` writes its own offset, so this converts to a plain `Date` to get UTC. */
-function toTimestamp(date: Date): string {
+export function toTimestamp(date: Date): string {
   return new Date(date.getTime()).toISOString();
 }

@@ -11,6 +11,8 @@ import { MeetingRow } from '@/components/modules/event-detail/meeting-row';
 import { PlaceRow } from '@/components/modules/event-detail/place-row';
 import { ReachCard } from '@/components/modules/event-detail/reach-card';
 import { TimeRow } from '@/components/modules/event-detail/time-row';
+import { FuneralFacts } from '@/components/modules/occasions/funeral-facts';
+import { OccasionSections } from '@/components/modules/occasions/occasion-sections';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventDetail'>) {
@@ -25,12 +27,14 @@ export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventD
           <EventHeading event={event} />
           {reach && <ReachCard event={event} reach={reach} onDismiss={dismissReach} />}
           {event.isHost && <HostActions event={event} />}
+          <FuneralFacts event={event} />
           <View>
             <TimeRow event={event} />
             <PlaceRow event={event} />
             <MeetingRow event={event} />
           </View>
           <EventDescription event={event} />
+          <OccasionSections event={event} />
         </EventDetailLayout>
       )}
     </EventLoader>

@@ -4,12 +4,14 @@ import { useViewerTimeZone } from '@/hooks/use-date-formatter';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createEventFormValues, toEventFormValues } from '@/schema/event-form-values';
 import type { RootScreenProps } from '@/types/navigation';
-import { moveToUpcomingWeek } from '@/utils/event-schedule';
+import { moveToDate, moveToUpcomingWeek } from '@/utils/event-schedule';
 
-export function CreateEventScreen() {
+export function CreateEventScreen({ route }: RootScreenProps<'CreateEvent'>) {
   const { defaultReminderOffsetsMin } = useCurrentUser();
   const timeZone = useViewerTimeZone();
-  return <EventForm defaultValues={createEventFormValues(timeZone, defaultReminderOffsetsMin)} />;
+  const values = createEventFormValues(timeZone, defaultReminderOffsetsMin);
+  const schedule = route.params && moveToDate(values, route.params.date);
+  return <EventForm defaultValues={{ ...values, ...schedule }} />;
 }
 
 export function DuplicateEventScreen({ route }: RootScreenProps<'DuplicateEvent'>) {

@@ -4,17 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { FeedScreen } from '@/app/home/feed-screen';
 import { ScreenBackground } from '@/components/common/screen';
 import { TabHeader } from '@/components/common/screen-header';
+import { MonthCalendar } from '@/components/modules/calendar/month-calendar';
+import { SearchButton } from '@/components/modules/calendar/search-button';
 import { HomeTabBar } from '@/components/modules/home/home-tab-bar';
+import { IconButton } from '@/components/ui/icon-button';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import type { HomeTabParamList } from '@/types/navigation/main';
 
 const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 export function HomeScreen() {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'calendar']);
+  const calendar = useDisclosure();
 
+  if (calendar.isOpen) {
+    return <MonthCalendar onShowList={calendar.close} />;
+  }
   return (
     <ScreenBackground>
-      <TabHeader title={t('title')} />
+      <TabHeader title={t('title')}>
+        <SearchButton />
+        <IconButton
+          icon="calendar-outline"
+          accessibilityLabel={t('calendar:showCalendar')}
+          onPress={calendar.open}
+        />
+      </TabHeader>
       <Tab.Navigator
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
         tabBar={(props) => <HomeTabBar {...props} />}

@@ -8,7 +8,7 @@ import { sizes, spacing } from '@/config/theme';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
-  'role' | 'aria-checked' | 'aria-label'
+  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > {
   title: string;
   subtitle?: string | null;

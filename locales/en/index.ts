@@ -1,3 +1,4 @@
+export { calendar } from './calendar';
 export { common } from './common';
 export { dates } from './dates';
 export { entry } from './entry';
@@ -5,4 +6,5 @@ export { errors } from './errors';
 export { eventDetail } from './event-detail';
 export { eventForm } from './event-form';
 export { home } from './home';
+export { occasions } from './occasions';
 export { timeZones } from './time-zones';

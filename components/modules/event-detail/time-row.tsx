@@ -1,16 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { AddToCalendarButton } from '@/components/modules/calendar/add-to-calendar-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import type { Event } from '@/types/generated';
+import { formatRecurrence } from '@/utils/recurrence';
 
 export function TimeRow({ event }: { event: Event }) {
+  const { i18n } = useTranslation();
   const { formatDates, formatTimes, formatStartInEventZone } = useEventTimeFormatter();
+  const subtitleLines = [
+    formatTimes(event),
+    formatStartInEventZone(event),
+    event.recurrence && event.status === 'active' && formatRecurrence(i18n, event.recurrence),
+  ];
 
   return (
     <ListRow
       leading={<IconTile icon="calendar-outline" />}
       title={formatDates(event)}
-      subtitle={[formatTimes(event), formatStartInEventZone(event)].filter(Boolean).join('\n')}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
+      action={<AddToCalendarButton event={event} />}
     />
   );
 }

@@ -9,23 +9,16 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useCategoryOptions } from '@/hooks/use-category-options';
 import { useViewerTimeZone } from '@/hooks/use-date-formatter';
 import type { EventFormValues } from '@/schema/event-form-values';
+import { changeCategory } from '@/schema/funeral';
 import { moveStart } from '@/utils/event-schedule';
 import { formatTimeZone } from '@/utils/time-zones';
 
 export function BasicsSection() {
   const { t } = useTranslation('eventForm');
-  const { values, setFieldValue } = useFormikContext<EventFormValues>();
-  const categoryOptions = useCategoryOptions();
 
   return (
     <RowGroup>
-      <PickerRow
-        icon="pricetag-outline"
-        label={t('category')}
-        options={categoryOptions}
-        value={values.category}
-        onChange={(category) => void setFieldValue('category', category)}
-      />
+      <CategoryRow />
       <ScheduleRows />
       <FormTextRow
         name="place"
@@ -38,7 +31,23 @@ export function BasicsSection() {
   );
 }
 
-function ScheduleRows() {
+export function CategoryRow() {
+  const { t } = useTranslation('eventForm');
+  const { values, initialValues, setValues } = useFormikContext<EventFormValues>();
+  const categoryOptions = useCategoryOptions();
+
+  return (
+    <PickerRow
+      icon="pricetag-outline"
+      label={t('category')}
+      options={categoryOptions}
+      value={values.category}
+      onChange={(category) => void setValues(changeCategory(values, category, initialValues))}
+    />
+  );
+}
+
+export function ScheduleRows() {
   const { t, i18n } = useTranslation('eventForm');
   const { values, errors, setFieldValue, setValues } = useFormikContext<EventFormValues>();
   const { timeZone, allDay } = values;

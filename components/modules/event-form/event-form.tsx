@@ -9,11 +9,14 @@ import { AudienceSection } from '@/components/modules/event-form/audience-sectio
 import { BasicsSection } from '@/components/modules/event-form/basics-section';
 import { DetailsSection } from '@/components/modules/event-form/details-section';
 import { TitleField } from '@/components/modules/event-form/title-field';
+import { FuneralFields } from '@/components/modules/occasions/funeral-fields';
+import { OccasionFields } from '@/components/modules/occasions/occasion-fields';
 import { useIsUploadingImage } from '@/hooks/use-image-upload';
 import { useSubmitEvent } from '@/hooks/use-submit-event';
 import { ThemeScope } from '@/providers/theme-provider';
 import { createEventSchema } from '@/schema/event';
 import { isSharedEvent, toEventInput, type EventFormValues } from '@/schema/event-form-values';
+import { completeFuneralValues, prepareFuneralValues } from '@/schema/funeral';
 import type { Event } from '@/types/generated';
 
 interface EventFormProps {
@@ -24,25 +27,30 @@ interface EventFormProps {
 }
 
 export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
-  const { t, i18n } = useTranslation('eventForm');
-  const [initialValues] = useState(defaultValues);
+  const { t, i18n } = useTranslation(['eventForm', 'occasions']);
+  const [initialValues] = useState(() => prepareFuneralValues(i18n, defaultValues));
   const submitEvent = useSubmitEvent(editedEvent);
   const isUploadingImage = useIsUploadingImage();
+  const titleKey = editedEvent ? 'editTitle' : 'createTitle';
 
   return (
     <Form
       initialValues={initialValues}
       validationSchema={createEventSchema(i18n, editedEvent?.startAt)}
-      onSubmit={(values) => submitEvent(toEventInput(values, editedEvent && initialValues))}
+      onSubmit={(values) =>
+        submitEvent(toEventInput(completeFuneralValues(i18n, values), editedEvent && initialValues))
+      }
     >
       {({ values, setFieldValue }) => (
         <ThemeScope isFuneral={values.category === 'funeral'}>
           <UnsavedChangesGuard />
           <ScrollScreen
+            // The funeral form has other fields, so it starts at the top.
+            key={values.category === 'funeral' ? 'funeral' : 'standard'}
             header={
               <ScreenHeader
                 backButton="close"
-                title={t(editedEvent ? 'editTitle' : 'createTitle')}
+                title={t(values.category === 'funeral' ? 'occasions:funeral.formTitle' : titleKey)}
               />
             }
             footer={
@@ -52,15 +60,22 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
               />
             }
           >
-            <CoverPicker
-              category={values.category}
-              url={values.coverUrl}
-              onChange={(url) => void setFieldValue('coverUrl', url)}
-            />
-            <TitleField />
-            <BasicsSection />
-            <AudienceSection editedEvent={editedEvent} />
-            <DetailsSection />
+            {values.category === 'funeral' ? (
+              <FuneralFields editedEvent={editedEvent} />
+            ) : (
+              <>
+                <CoverPicker
+                  category={values.category}
+                  url={values.coverUrl}
+                  onChange={(url) => void setFieldValue('coverUrl', url)}
+                />
+                <TitleField />
+                <BasicsSection />
+                <OccasionFields />
+                <AudienceSection editedEvent={editedEvent} />
+                <DetailsSection />
+              </>
+            )}
           </ScrollScreen>
         </ThemeScope>
       )}

@@ -1,0 +1,26 @@
+import type { ComponentProps } from 'react';
+
+import { EventRow } from '@/components/common/event-row';
+import { PagedList } from '@/components/common/paged-list';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { sizes } from '@/config/theme';
+import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
+import type { Event } from '@/types/generated';
+
+type MonthlyEventListProps = Pick<ComponentProps<typeof PagedList<Event>>, 'query' | 'emptyState'>;
+
+/** Event rows under the name of the month in which they start. */
+export function MonthlyEventList(props: MonthlyEventListProps) {
+  const { formatMonthWithYear } = useDateFormatter();
+  const { getCalendarDates } = useEventTimeFormatter();
+
+  return (
+    <PagedList
+      getKey={(event) => event.id}
+      getSectionTitle={(event) => formatMonthWithYear(getCalendarDates(event).startDate)}
+      renderItem={(event) => <EventRow event={event} />}
+      skeleton={<SkeletonRows leadingSize={sizes.eventThumbnail} />}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EventThumbnail } from '@/components/common/event-cover';
+import { useDayLabel } from '@/components/modules/calendar/use-day-label';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { radius, spacing, type ColorName } from '@/config/theme';
+import type { CalendarDayDetails } from '@/hooks/use-calendar';
+import { createStyles } from '@/hooks/use-theme';
+import { joinDetails } from '@/utils/text';
+
+const THUMBNAIL_SIZE = 28;
+/** The new moon and the full moon, which Korean wall calendars mark. */
+const LABELED_LUNAR_DAYS = [1, 15];
+
+interface DayCellProps {
+  date: string;
+  today: string;
+  details: CalendarDayDetails | undefined;
+  isSunday: boolean;
+  isSelected: boolean;
+  onSelect: (date: string) => void;
+}
+
+export const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { date, today, details, isSelected, onSelect } = props;
+  const { t } = useTranslation(['calendar', 'dates']);
+  const styles = useStyles();
+  const dayLabel = useDayLabel(date, details?.lunarDate);
+  const count = details?.events.length ?? 0;
+  const isToday = date === today;
+
+  return (
+    <Pressable
+      aria-label={joinDetails(
+        dayLabel,
+        isToday && t('dates:today'),
+        count > 0 && t('eventCount', { count }),
+      )}
+      aria-selected={isSelected}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, isToday && styles.today, isSelected && styles.selected]}
+    >
+      <Text color={selectNumberColor(props)} weight={isToday || isSelected ? 'bold' : 'medium'}>
+        {Number(date.slice(-2))}
+      </Text>
+      {details && <DayMark details={details} isSelected={isSelected} />}
+    </Pressable>
+  );
+});
+
+/** The cover of the day's first event, or else the lunar date. */
+function DayMark({ details, isSelected }: { details: CalendarDayDetails; isSelected: boolean }) {
+  const { t } = useTranslation('calendar');
+  const styles = useStyles();
+  const { events, lunarDate } = details;
+  const [firstEvent] = events;
+
+  if (firstEvent) {
+    return (
+      <View>
+        <EventThumbnail
+          category={firstEvent.category}
+          url={firstEvent.coverThumbnailUrl}
+          size={THUMBNAIL_SIZE}
+        />
+        {events.length > 1 && (
+          <View style={styles.countBadge}>
+            <Text variant="micro" maxFontSizeMultiplier={1.3}>
+              {events.length}
+            </Text>
+          </View>
+        )}
+      </View>
+    );
+  }
+  if (!LABELED_LUNAR_DAYS.includes(lunarDate.day)) {
+    return null;
+  }
+  return (
+    <Text
+      variant="micro"
+      weight="medium"
+      color={isSelected ? 'onPrimary' : 'textMuted'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {t(lunarDate.isLeapMonth ? 'shortLeapLunarDate' : 'shortLunarDate', lunarDate)}
+    </Text>
+  );
+}
+
+function selectNumberColor({ date, today, isSunday, isSelected }: DayCellProps): ColorName {
+  if (isSelected) {
+    return 'onPrimary';
+  }
+  if (date === today) {
+    return 'primary';
+  }
+  if (isSunday) {
+    return 'danger';
+  }
+  return date < today ? 'textMuted' : 'text';
+}
+
+const useStyles = createStyles((colors) => ({
+  cell: {
+    flex: 1,
+    minHeight: 62,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.tile,
+  },
+  today: { backgroundColor: colors.primaryTint },
+  selected: { backgroundColor: colors.primary },
+  countBadge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -3,
+    minWidth: 16,
+    alignItems: 'center',
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventRow } from '@/components/common/event-row';
+import { List } from '@/components/common/list';
+import { QueryFallback, StaleDataBanner } from '@/components/common/query-state';
+import { ScreenBackground } from '@/components/common/screen';
+import { TabHeader } from '@/components/common/screen-header';
+import { MonthGrid } from '@/components/modules/calendar/month-grid';
+import { SearchButton } from '@/components/modules/calendar/search-button';
+import { useDayLabel } from '@/components/modules/calendar/use-day-label';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { SectionTitle } from '@/components/ui/section-title';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { sizes } from '@/config/theme';
+import { useCalendarMonth } from '@/hooks/use-calendar';
+import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
+
+/** Home as a month: the events of all three tabs, and those of the selected day as a list. */
+export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
+  const { t } = useTranslation('calendar');
+  const { formatCalendarDate, formatMonthWithYear } = useDateFormatter();
+  const { formatTimes } = useEventTimeFormatter();
+  const today = formatCalendarDate(new Date());
+  const [selectedDate, setSelectedDate] = useState(today);
+  const { query, daysByDate } = useCalendarMonth(selectedDate);
+  const selectedDay = daysByDate.get(selectedDate);
+  const dayLabel = useDayLabel(selectedDate, selectedDay?.lunarDate);
+  const skeleton = <SkeletonRows rowCount={1} leadingSize={sizes.eventThumbnail} />;
+
+  return (
+    <ScreenBackground>
+      <TabHeader title={formatMonthWithYear(selectedDate)}>
+        <SearchButton />
+        <IconButton icon="list-outline" accessibilityLabel={t('showList')} onPress={onShowList} />
+      </TabHeader>
+      <List
+        items={selectedDay?.events ?? []}
+        getKey={(event) => event.id}
+        renderItem={(event) => <EventRow event={event} overline={formatTimes(event)} />}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            <MonthGrid
+              selectedDate={selectedDate}
+              today={today}
+              daysByDate={daysByDate}
+              onSelect={setSelectedDate}
+            />
+            <SectionTitle aria-live="polite">{dayLabel}</SectionTitle>
+          </>
+        }
+        emptyState={
+          selectedDay ? (
+            <EmptyDay date={selectedDate} />
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} />
+          )
+        }
+      />
+    </ScreenBackground>
+  );
+}
+
+function EmptyDay({ date }: { date: string }) {
+  const { t } = useTranslation(['calendar', 'common']);
+  const navigation = useNavigation();
+
+  return (
+    <HStack gap="sm" justify="space-between" wrap>
+      <Text color="textMuted">{t('emptyDay')}</Text>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="add"
+        label={t('common:actions.createEvent')}
+        onPress={() => navigation.navigate('CreateEvent', { date })}
+      />
+    </HStack>
+  );
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { DayCell } from '@/components/modules/calendar/day-cell';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { sizes, spacing } from '@/config/theme';
+import type { CalendarDayDetails } from '@/hooks/use-calendar';
+import { DAYS_PER_WEEK, listMonthWeeks, moveByMonths } from '@/utils/month-grid';
+
+const MIN_SWIPE_DISTANCE = 32;
+
+interface MonthGridProps {
+  /** The grid shows the month of this date. */
+  selectedDate: string;
+  today: string;
+  daysByDate: Map<string, CalendarDayDetails>;
+  onSelect: (date: string) => void;
+}
+
+export function MonthGrid({ selectedDate, today, daysByDate, onSelect }: MonthGridProps) {
+  const { t } = useTranslation(['calendar', 'dates']);
+  const changeMonth = (offset: number) => onSelect(moveByMonths(selectedDate, offset, today));
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => changeMonth(translationX < 0 ? 1 : -1));
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View collapsable={false} style={styles.grid}>
+        <HStack justify="space-between">
+          <IconButton
+            variant="plain"
+            icon="chevron-back"
+            accessibilityLabel={t('previousMonth')}
+            onPress={() => changeMonth(-1)}
+          />
+          <Button
+            variant="text"
+            size="small"
+            label={t('dates:today')}
+            onPress={() => onSelect(today)}
+          />
+          <IconButton
+            variant="plain"
+            icon="chevron-forward"
+            accessibilityLabel={t('nextMonth')}
+            onPress={() => changeMonth(1)}
+          />
+        </HStack>
+        <WeekdayHeader />
+        {listMonthWeeks(selectedDate).map((week, weekIndex) => (
+          <HStack key={weekIndex} align="stretch">
+            {week.map((date, weekday) =>
+              date ? (
+                <DayCell
+                  key={date}
+                  date={date}
+                  today={today}
+                  details={daysByDate.get(date)}
+                  isSunday={weekday === 0}
+                  isSelected={date === selectedDate}
+                  onSelect={onSelect}
+                />
+              ) : (
+                <View key={weekday} style={styles.column} />
+              ),
+            )}
+          </HStack>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function WeekdayHeader() {
+  const { t } = useTranslation('calendar');
+
+  return (
+    <HStack aria-hidden style={styles.weekdays}>
+      {[...t('weekdayInitials')].map((initial, weekday) => (
+        <Text key={weekday} variant="label" color="textMuted" align="center" style={styles.column}>
+          {initial}
+        </Text>
+      ))}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On a narrow phone the grid extends into the gutter, so that every day is a full tap target.
+  grid: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * sizes.tapTarget,
+    alignSelf: 'center',
+    marginTop: -spacing.sm,
+  },
+  weekdays: { paddingBottom: spacing.xs },
+  column: { flex: 1 },
+});
