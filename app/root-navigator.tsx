@@ -1,3 +1,4 @@
+import { AudiencePickerScreen } from '@/app/audience/audience-picker-screen';
 import {
   initialVerificationScreen,
   signedOutScreens,
@@ -20,6 +21,7 @@ export function RootNavigator() {
           <RootStack.Screen name="Main" component={MainTabs} />
           {eventScreens}
           {verifyPhoneScreen}
+          <RootStack.Screen name="AudiencePicker" component={AudiencePickerScreen} />
         </>
       )}
     </RootStack.Navigator>

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { AppConfig } from '@/types/app-config';
 import type { Gateways } from '@/types/gateways';
+import { createResultChannel, type ResultChannel } from '@/utils/result-channel';
 
 import { type ApiClient, createApiClient } from './api-client';
 import { type ContactsService, createContactsService } from './contacts/contacts-service';
@@ -23,6 +24,7 @@ export interface CoreServices {
 
 export interface AppServices extends CoreServices {
   contacts: ContactsService;
+  audienceSelection: ResultChannel<string[]>;
   /** Loads the preferences, the session and the account's local data, without a request. */
   restore: () => Promise<void>;
 }
@@ -32,6 +34,7 @@ export function createAppServices(gateways: Gateways, config: AppConfig): AppSer
   return {
     ...core,
     contacts: createContactsService(core),
+    audienceSelection: createResultChannel(),
     async restore() {
       await core.preferences.restore();
       await core.session.restore();

@@ -1,3 +1,4 @@
+export { audience } from './audience';
 export { calendar } from './calendar';
 export { common } from './common';
 export { dates } from './dates';

@@ -83,6 +83,7 @@ export const entry: Translation<typeof english> = {
     textsTitle: '마음대로 문자를 보내지 않아요',
     textsMessage: '직접 초대한 사람에게만 보내요.',
     progress: '연락처 동기화 중',
+    noAccess: '연락처에 접근할 수 없어요.',
     limited: '일부 연락처만 허용했어요.',
     addMore: '더 추가',
     truncated: '번호가 많아 {{maxCount, number}}개까지만 동기화했어요.',

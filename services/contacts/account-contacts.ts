@@ -14,6 +14,9 @@ import {
 } from './contact-snapshot';
 import { readContacts } from './read-contacts';
 
+// The upload accounts for the rest.
+const READ_SHARE_OF_PROGRESS = 0.9;
+
 /** The contact data of one session. After `close`, unfinished work has no effect. */
 export interface AccountContacts {
   /** Reads the device and uploads the hashes. A failure is reported as `syncError`. */
@@ -54,7 +57,7 @@ export async function openAccountContacts(
       gateway: gateways.contacts,
       region: getDefaultRegion(session.store.getState().user?.phoneE164),
       hashPhoneNumber: await createHasher(),
-      onProgress: (syncProgress) => setState({ syncProgress }),
+      onProgress: (fraction) => setState({ syncProgress: fraction * READ_SHARE_OF_PROGRESS }),
     });
     await updateSnapshot({ deviceContacts });
     if (isClosed) return;

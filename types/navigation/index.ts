@@ -1,10 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AudienceParamList } from './audience';
 import type { EntryParamList } from './entry';
 import type { EventsParamList } from './events';
 import type { MainParamList } from './main';
 
-export type RootStackParamList = MainParamList & EntryParamList & EventsParamList;
+export type RootStackParamList = MainParamList &
+  AudienceParamList &
+  EntryParamList &
+  EventsParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

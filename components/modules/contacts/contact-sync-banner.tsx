@@ -1,23 +1,28 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { useContactsState } from '@/hooks/use-contacts';
+import { useContactsAccessAction, useContactsState } from '@/hooks/use-contacts';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import { hasErrorCode } from '@/services/api-error';
 import { MAX_SYNCED_CONTACTS } from '@/services/contacts/contact-snapshot';
+import { hasContactsAccess } from '@/store/contacts-store';
 
-/** Explains why people can be missing: a failed sync, limited access or too many numbers. */
+/** Explains why people can be missing: no or limited access, a failed sync, too many numbers. */
 export function ContactSyncBanner() {
   const { t } = useTranslation(['entry', 'common']);
   const { contacts } = useServices();
   const getErrorMessage = useErrorMessage();
   const { showErrorToast } = useToast();
   const syncError = useContactsState((state) => state.syncError);
-  const isLimited = useContactsState((state) => state.permission === 'limited');
+  const permission = useContactsState((state) => state.permission);
+  const accessAction = useContactsAccessAction();
   const isTruncated = useContactsState((state) => state.isTruncated);
 
+  if (!hasContactsAccess(permission)) {
+    return <Banner icon="people-outline" message={t('contacts.noAccess')} action={accessAction} />;
+  }
   // Screens have their own offline banner, and the sync repeats when the connection returns.
   if (syncError && !hasErrorCode(syncError, 'network_unavailable')) {
     return (
@@ -28,7 +33,7 @@ export function ContactSyncBanner() {
       />
     );
   }
-  if (isLimited) {
+  if (permission === 'limited') {
     const onPress = () => contacts.addMoreContacts().catch(showErrorToast);
     return (
       <Banner

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import type { AudienceSelection } from '@/hooks/use-audience-selection';
+import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
+import { useServices } from '@/providers/services-provider';
+
+/** Returns the selection to the caller. Leaving in any other way asks first and returns null. */
+export function ConfirmSelectionButton({ selection }: { selection: AudienceSelection }) {
+  const { t } = useTranslation(['audience', 'common']);
+  const navigation = useNavigation();
+  const { audienceSelection } = useServices();
+  const { hashes, addedCount, removedCount } = selection;
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const isOnlyAdding = addedCount > 0 && removedCount === 0;
+
+  useUnsavedChangesGuard(addedCount + removedCount > 0 && !isConfirmed);
+  useEffect(() => () => audienceSelection.send(null), [audienceSelection]);
+  // The screen can close only after the render that releases the guard.
+  useEffect(() => {
+    if (!isConfirmed) return;
+    navigation.goBack();
+    audienceSelection.send([...hashes]);
+  }, [audienceSelection, hashes, isConfirmed, navigation]);
+
+  return (
+    <Button
+      label={isOnlyAdding ? t('add', { count: addedCount }) : t('common:actions.done')}
+      onPress={() => setIsConfirmed(true)}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow, RemovableChip } from '@/components/ui/chip';
+import type { AudienceSelection } from '@/hooks/use-audience-selection';
+import { useContactNameResolver } from '@/hooks/use-contacts';
+
+// The row is not virtualized. The first chip lists the whole selection.
+const MAX_CHIP_COUNT = 12;
+
+interface SelectedPeopleProps {
+  selection: AudienceSelection;
+  isFilterActive: boolean;
+  onToggleFilter: () => void;
+}
+
+/** A filter for the selected people, followed by the most recently selected ones. */
+export function SelectedPeople({ selection, isFilterActive, onToggleFilter }: SelectedPeopleProps) {
+  const { t } = useTranslation('audience');
+  const resolveName = useContactNameResolver();
+  const recentHashes = [...selection.hashes].slice(-MAX_CHIP_COUNT).reverse();
+
+  return (
+    <ChipRow>
+      <Chip
+        label={t('showSelected', { selectedCount: selection.hashes.size })}
+        isSelected={isFilterActive}
+        isDisabled={selection.hashes.size === 0}
+        onPress={onToggleFilter}
+      />
+      {recentHashes.map((hash) => (
+        <RemovableChip
+          key={hash}
+          label={resolveName(hash) || t('unknownPerson')}
+          onRemove={() => selection.toggleHash(hash)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,33 @@
+export const audience = {
+  titles: { share: 'Share with', invite: 'Invite people' },
+  counter: '{{selectedCount, number}} / {{maxCount, number}}',
+  search: 'Name or number',
+  member: 'Member',
+  nonMember: { share: 'Not a member', invite: 'By text' },
+  unknownPerson: 'Not in your contacts',
+  add_one: 'Add {{count, number}} person',
+  add_other: 'Add {{count, number}} people',
+  showSelected: 'Selected · {{selectedCount, number}}',
+  addNumber: 'Add {{phoneNumber}}',
+  addNumbers: 'Add {{numberCount, number}} numbers',
+  typedNumberHint: 'It won’t be saved to your contacts.',
+  emptyTitle: 'No contacts to show',
+  noMatchTitle: 'Nobody matches',
+  emptyMessage: 'Type or paste full phone numbers to add anyone.',
+  limit: {
+    share: 'You can choose up to {{maxCount, number}} people.',
+    invite: 'You can invite up to {{maxCount, number}} people. A link reaches everyone else.',
+    unsavedInvite:
+      'You can invite up to {{maxCount, number}} people. After saving, share a link with everyone else.',
+    shareLink: 'Share a link',
+  },
+  earlierEvent: {
+    title: 'Use an earlier list',
+    subtitle: 'Add the people from another of your events',
+    empty: 'You have no other events yet.',
+    showMore: 'Show more',
+    noPeople: 'That event has no list of people.',
+    added_one: 'Selected {{count, number}} person from that event',
+    added_other: 'Selected {{count, number}} people from that event',
+  },
+} as const;
