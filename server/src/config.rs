@@ -1,6 +1,7 @@
 use std::collections::HashMap;
 use std::fmt::Display;
 use std::net::SocketAddr;
+use std::num::NonZeroU32;
 use std::str::FromStr;
 use std::time::Duration;
 
@@ -13,6 +14,7 @@ use crate::app_links::AppLinksConfig;
 use crate::sms::{AllowedCountries, RecipientTemplate};
 
 const MIN_JWT_SECRET_BYTES: usize = 32;
+const DEFAULT_IP_RATE_LIMIT: NonZeroU32 = NonZeroU32::new(600).unwrap();
 
 pub struct Config {
     pub database_url: SecretString,
@@ -27,7 +29,7 @@ pub struct Config {
     pub verification_sms_daily_limit: u32,
     pub event_sms_daily_limit: u32,
     pub app_links: AppLinksConfig,
-    pub ip_rate_limit_per_minute: u32,
+    pub ip_rate_limit_per_minute: NonZeroU32,
 }
 
 impl Config {
@@ -60,7 +62,8 @@ impl Config {
                 .parse_or("VERIFICATION_SMS_DAILY_LIMIT", 5_000)?,
             event_sms_daily_limit: variables.parse_or("EVENT_SMS_DAILY_LIMIT", 50_000)?,
             app_links: AppLinksConfig::from_variables(variables)?,
-            ip_rate_limit_per_minute: variables.parse_or("IP_RATE_LIMIT_PER_MINUTE", 600)?,
+            ip_rate_limit_per_minute: variables
+                .parse_or("IP_RATE_LIMIT_PER_MINUTE", DEFAULT_IP_RATE_LIMIT)?,
         })
     }
 

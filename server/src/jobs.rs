@@ -33,9 +33,14 @@ const JOBS: &[Job] = &[
         run_step: |state| Box::pin(crate::images::delete_unused_images(state)),
     },
     Job {
-        name: "delete_expired_sessions",
+        name: "delete_expired_records",
         poll_interval: Duration::from_hours(1),
-        run_step: |state| Box::pin(crate::auth::delete_expired_sessions(state)),
+        run_step: |state| Box::pin(crate::retention::delete_expired_records(state)),
+    },
+    Job {
+        name: "evict_idle_addresses",
+        poll_interval: Duration::from_mins(1),
+        run_step: |state| Box::pin(crate::limits::evict_idle_addresses(state)),
     },
     Job {
         name: "group_host_activities",

@@ -4,6 +4,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn configure_routes(config: &mut ServiceConfig) {
     crate::app_links::configure_routes(config);
     crate::auth::configure_routes(config);
+    crate::blocks::configure_routes(config);
     crate::calendar::configure_routes(config);
     crate::contacts::configure_routes(config);
     crate::events::configure_routes(config);
@@ -15,6 +16,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::invitations::configure_routes(config);
     crate::live::configure_routes(config);
     crate::recurrence::configure_routes(config);
+    crate::reports::configure_routes(config);
     crate::rsvps::configure_routes(config);
     crate::share_links::configure_routes(config);
     crate::system::configure_routes(config);

@@ -9,6 +9,7 @@ use utoipa_actix_web::AppExt;
 
 use crate::error::{ApiError, ErrorCode};
 use crate::http::log_request;
+use crate::limits::limit_request_rate;
 use crate::routes::configure_routes;
 use crate::state::AppState;
 use crate::web::render_page_errors;
@@ -31,6 +32,7 @@ pub fn create_app(
         .app_data(state)
         .app_data(PathConfig::default().error_handler(|_, _| ApiError::not_found("route").into()))
         .default_service(web::to(async || HttpResponse::from_error(ApiError::not_found("route"))))
+        .wrap(from_fn(limit_request_rate))
         .wrap(from_fn(track_request))
         .wrap(from_fn(log_request))
         .wrap(from_fn(render_page_errors))

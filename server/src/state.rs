@@ -11,6 +11,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::connect_database;
 use crate::images::ImageStore;
+use crate::limits::IpRateLimiter;
 use crate::live::{LiveHub, start_live_updates};
 use crate::sms::SmsSender;
 
@@ -25,6 +26,7 @@ pub struct AppState {
     pub token_codec: TokenCodec,
     /// Parses one ledger file at a time.
     pub import_pool: BlockingPool,
+    pub ip_rate_limiter: IpRateLimiter,
     pub live: LiveHub,
     /// Cancelled when the server starts to shut down.
     pub shutdown: CancellationToken,
@@ -46,6 +48,7 @@ impl AppState {
             password_hasher: PasswordHasher::default(),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             import_pool: BlockingPool::new(1),
+            ip_rate_limiter: IpRateLimiter::new(config.ip_rate_limit_per_minute),
             live: LiveHub::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),

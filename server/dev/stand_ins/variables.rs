@@ -26,6 +26,8 @@ pub fn create_default_variables(
         ("JWT_SECRET", "development-only-secret-of-32-bytes"),
         ("PHONE_HASH_SALT", "development-salt"),
         ("MEDIA_STORAGE_URL", media_url.as_str()),
+        // Demo data and tests send every account's requests from one address.
+        ("IP_RATE_LIMIT_PER_MINUTE", "100000"),
         ("SMS_ALLOWED_COUNTRIES", "*"),
         ("SMS_FROM_ADDRESS", "gibyeol@example.com"),
         ("SMS_RECIPIENT_TEMPLATE", "{digits}@sms.example.com"),

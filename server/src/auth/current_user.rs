@@ -44,7 +44,7 @@ impl FromRequest for CurrentUser {
     }
 }
 
-fn get_bearer_token(request: &HttpRequest) -> Option<&str> {
+pub fn get_bearer_token(request: &HttpRequest) -> Option<&str> {
     let (scheme, token) = request.headers().get(AUTHORIZATION)?.to_str().ok()?.split_once(' ')?;
     scheme.eq_ignore_ascii_case("bearer").then_some(token)
 }

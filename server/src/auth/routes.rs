@@ -3,14 +3,14 @@ use actix_web::{HttpResponse, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::CurrentUser;
+use super::credentials::check_password;
 use super::models::{Session, SignInRequest, SignUpRequest};
-use super::queries::{NewUser, find_credentials, insert_user};
+use super::queries::{Credentials, NewUser, find_credentials_by_username, insert_user};
 use super::sessions::{create_session, delete_session};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::ValidJson;
+use crate::live::LiveUpdate;
 use crate::state::AppState;
-use crate::users::get_user;
-use crate::values::UserId;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(sign_up).service(sign_in).service(sign_out);
@@ -28,16 +28,19 @@ async fn sign_up(
     state: Data<AppState>,
     ValidJson(request): ValidJson<SignUpRequest>,
 ) -> ApiResult<HttpResponse> {
+    let username = request.username.to_lowercase();
+    let password_hash = state.password_hasher.hash_password(request.password).await?;
     let user = NewUser {
-        username: &request.username,
-        password_hash: &state.password_hasher.hash_password(request.password).await?,
+        username: &username,
+        password_hash: &password_hash,
         display_name: &request.display_name,
         language: request.language,
     };
     let user_id = insert_user(&state.pool, user, state.clock.now())
         .await?
         .ok_or_else(|| ApiError::for_field(ErrorCode::UsernameTaken, "username", "is taken"))?;
-    Ok(HttpResponse::Created().json(start_session(&state, user_id).await?))
+    let credentials = Credentials { user_id, username, password_hash, suspended_at: None };
+    Ok(HttpResponse::Created().json(create_session(&state, &credentials).await?))
 }
 
 /// Exchanges a username and password for a bearer token.
@@ -52,11 +55,13 @@ async fn sign_in(
     state: Data<AppState>,
     ValidJson(request): ValidJson<SignInRequest>,
 ) -> ApiResult<Json<Session>> {
-    let hasher = &state.password_hasher;
-    if let Some(credentials) = find_credentials(&state.pool, &request.username).await?
-        && hasher.verify_password(request.password, &credentials.password_hash).await?
+    let username = request.username.to_lowercase();
+    let credentials = find_credentials_by_username(&state.pool, &username).await?;
+    let password_hash = credentials.as_ref().map(|credentials| credentials.password_hash.as_str());
+    if check_password(&state, &username, password_hash, request.password).await?
+        && let Some(credentials) = credentials
     {
-        return Ok(Json(start_session(&state, credentials.user_id).await?));
+        return create_session(&state, &credentials).await.map(Json);
     }
     Err(ApiError::new(ErrorCode::InvalidCredentials, "username or password is wrong"))
 }
@@ -66,12 +71,6 @@ async fn sign_in(
 #[post("/auth/sign-out")]
 async fn sign_out(state: Data<AppState>, user: CurrentUser) -> ApiResult<HttpResponse> {
     delete_session(&state.pool, user.session_id).await?;
+    state.live.publish(LiveUpdate::Account(user.id));
     Ok(HttpResponse::NoContent().finish())
-}
-
-async fn start_session(state: &AppState, user_id: UserId) -> ApiResult<Session> {
-    Ok(Session {
-        token: create_session(state, user_id).await?,
-        user: get_user(&state.pool, user_id).await?,
-    })
 }

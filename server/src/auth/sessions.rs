@@ -2,26 +2,41 @@ use chrono::TimeDelta;
 use sqlx::PgExecutor;
 
 use super::CurrentUser;
+use super::models::Session;
+use super::queries::Credentials;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
+use crate::users::get_user;
 use crate::values::{SessionId, UserId};
 
 const IDLE_TIMEOUT: TimeDelta = TimeDelta::days(730);
 /// `last_used_at` is written at most this often, so that a read request stays read-only.
 const RENEWAL_INTERVAL: TimeDelta = TimeDelta::days(1);
 
-/// Starts a session and returns its bearer token.
-pub async fn create_session(state: &AppState, user_id: UserId) -> ApiResult<String> {
+/// Starts a session for `credentials`, which the caller has checked.
+pub async fn create_session(state: &AppState, credentials: &Credentials) -> ApiResult<Session> {
+    if credentials.suspended_at.is_some() {
+        return Err(ApiError::new(ErrorCode::AccountSuspended, "the account is suspended"));
+    }
     let session_id = SessionId::generate();
-    sqlx::query!(
-        "INSERT INTO sessions (id, user_id, last_used_at) VALUES ($1, $2, $3)",
+    // A sign-in that races a password change must not leave a session of the old password.
+    let result = sqlx::query!(
+        "INSERT INTO sessions (id, user_id, last_used_at)
+         SELECT $1, id, $4 FROM users WHERE id = $2 AND password_hash = $3 FOR SHARE",
         session_id.0,
-        user_id.0,
+        credentials.user_id.0,
+        credentials.password_hash,
         state.clock.now(),
     )
     .execute(&state.pool)
     .await?;
-    Ok(state.token_codec.encode_token(session_id)?)
+    if result.rows_affected() == 0 {
+        return Err(ApiError::new(ErrorCode::InvalidCredentials, "the password has changed"));
+    }
+    Ok(Session {
+        token: state.token_codec.encode_token(session_id)?,
+        user: get_user(&state.pool, credentials.user_id).await?,
+    })
 }
 
 /// Resolves a bearer token to its user and renews the session.
@@ -53,6 +68,21 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Curr
 
 pub async fn delete_session(db: impl PgExecutor<'_>, session_id: SessionId) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM sessions WHERE id = $1", session_id.0).execute(db).await?;
+    Ok(())
+}
+
+pub async fn delete_user_sessions(
+    db: impl PgExecutor<'_>,
+    user_id: UserId,
+    kept_session_id: Option<SessionId>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2",
+        user_id.0,
+        kept_session_id.map(|id| id.0),
+    )
+    .execute(db)
+    .await?;
     Ok(())
 }
 

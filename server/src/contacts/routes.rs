@@ -11,11 +11,14 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use super::queries::{
     ContactChanges, apply_contact_changes, filter_member_hashes, list_contact_hashes,
 };
+use crate::audience::bind_audience_entries;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::guests::bind_guests;
 use crate::http::{ValidJson, limit_entry_count};
 use crate::limits::{Quota, Window, lock_subject};
 use crate::state::AppState;
+use crate::users::refresh_feed_and_reminders;
 use crate::values::PhoneHash;
 
 const MAX_CONTACT_COUNT: usize = 10_000;
@@ -73,7 +76,14 @@ async fn sync_contacts(
         NEW_CONTACT_QUOTA.consume(&mut transaction, subject, added_count, now).await?;
     }
     apply_contact_changes(&mut *transaction, user.id, &changes, now).await?;
+    if let Some(phone_hash) = user.phone_hash {
+        // An entry that was inserted during the user's verification is still unbound.
+        bind_audience_entries(&mut *transaction, user.id, phone_hash, now).await?;
+        bind_guests(&mut transaction, user.id).await?;
+    }
+    let reminded_user_ids = refresh_feed_and_reminders(&mut transaction, user.id, now).await?;
     transaction.commit().await?;
+    state.live.publish_feeds(reminded_user_ids);
 
     let member_hashes = if user.is_verified() {
         filter_member_hashes(&state.pool, &request.contact_hashes).await?

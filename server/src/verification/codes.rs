@@ -83,22 +83,22 @@ fn build_sms_body(request: &CodeRequest, code: &str) -> String {
     t!(key, locale = request.language.as_str(), code = code).into()
 }
 
-/// Checks a code and returns an open transaction that has deleted it and holds the number's lock.
-/// The code stays valid unless the caller commits. A wrong code is counted before the error returns.
+/// Checks a code. Returns its user and an open transaction that has deleted it and holds the
+/// number's lock, so the code stays valid unless the caller commits. A wrong code is counted.
 pub async fn redeem_code(
     state: &AppState,
     attempt: CodeAttempt<'_>,
-) -> ApiResult<PgTransaction<'static>> {
+) -> ApiResult<(PgTransaction<'static>, UserId)> {
     let phone_hash = attempt.phone_number.to_hash(&state.config.phone_hash_salt);
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     lock_subject(&mut transaction, phone_hash.as_bytes()).await?;
     let failure_count = require_unlocked_number(&mut *transaction, phone_hash, now).await?;
 
-    let expires_at = sqlx::query_scalar!(
+    let stored_code = sqlx::query!(
         "DELETE FROM verification_codes
          WHERE purpose = $1 AND user_id = $2 AND phone_e164 = $3 AND code_hash = $4
-         RETURNING expires_at",
+         RETURNING user_id, expires_at",
         attempt.purpose,
         attempt.user_id.map(|id| id.0),
         attempt.phone_number.as_str(),
@@ -107,10 +107,10 @@ pub async fn redeem_code(
     .fetch_optional(&mut *transaction)
     .await?;
 
-    match expires_at {
-        Some(expires_at) if now < expires_at => {
+    match stored_code {
+        Some(stored_code) if now < stored_code.expires_at => {
             reset_failures(&mut *transaction, phone_hash).await?;
-            Ok(transaction)
+            Ok((transaction, stored_code.user_id))
         }
         Some(_) => Err(create_expired_code_error()),
         None => {

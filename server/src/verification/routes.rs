@@ -9,9 +9,9 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use super::codes::{
     CodeAttempt, CodePurpose, CodeRequest, create_expired_code_error, redeem_code, send_code,
 };
-use super::phone_assignment::{assign_phone_number, release_phone_number};
+use super::phone_assignment::{PhoneAssignment, assign_phone_number};
 use crate::auth::CurrentUser;
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::ApiResult;
 use crate::http::ValidJson;
 use crate::state::AppState;
 use crate::users::{User, get_user};
@@ -82,19 +82,10 @@ async fn confirm_verification(
         phone_number: &phone_number,
         code: &request.code,
     };
-    let mut transaction = redeem_code(&state, attempt).await?;
-
-    let phone_hash = phone_number.to_hash(&state.config.phone_hash_salt);
-    let now = state.clock.now();
-    let previous_owner_id =
-        release_phone_number(&mut transaction, phone_hash, user.id, now).await?;
-    if previous_owner_id.is_some() && request.allow_phone_number_transfer != Some(true) {
-        transaction.rollback().await?;
-        let message = "another account holds the number; set allowPhoneNumberTransfer to move it";
-        return Err(ApiError::new(ErrorCode::PhoneNumberInUse, message));
-    }
-    assign_phone_number(&mut transaction, user.id, &phone_number, phone_hash, now).await?;
-    transaction.commit().await?;
+    let (transaction, user_id) = redeem_code(&state, attempt).await?;
+    let allows_transfer = request.allow_phone_number_transfer.unwrap_or_default();
+    let assignment = PhoneAssignment { user_id, phone_number, allows_transfer };
+    assign_phone_number(&state, transaction, assignment).await?;
     Ok(Json(get_user(&state.pool, user.id).await?))
 }
 

@@ -8,6 +8,10 @@ mod contacts;
 mod gifts;
 mod http;
 mod invitations;
+mod ip_rate_limit;
+mod safety;
 #[path = "../../dev/stand_ins/mod.rs"]
 mod stand_ins;
 mod support;
+mod users;
+mod verification;

@@ -1,11 +1,14 @@
 use std::sync::atomic::{AtomicU32, Ordering};
 
 use gibyeol_server::values::PhoneNumber;
+use reqwest::Method;
 use serde_json::{Value, json};
 
-use super::{ApiClient, TestServer};
+use super::{ApiClient, TestResponse, TestServer, send_request};
 
 pub const PASSWORD: &str = "correct horse";
+/// Has the length of a code, and never equals one.
+pub const WRONG_CODE: &str = "00000x";
 
 pub struct TestUser {
     pub id: String,
@@ -78,4 +81,14 @@ pub fn extract_code(sms_body: &str) -> String {
 pub async fn sync_contacts(owner: &TestUser, contacts: &[&TestUser]) -> Value {
     let hashes: Vec<_> = contacts.iter().map(|contact| &contact.phone_hash).collect();
     owner.client.post("/contacts/sync", json!({ "contactHashes": hashes })).await.expect_success()
+}
+
+pub async fn sign_in(server: &TestServer, username: &str, password: &str) -> TestResponse {
+    let body = json!({ "username": username, "password": password });
+    server.anonymous.post("/auth/sign-in", body).await
+}
+
+pub async fn delete_account(user: &TestUser, password: &str) -> TestResponse {
+    let request = user.client.build_request(Method::DELETE, "/me");
+    send_request(request.json(&json!({ "password": password }))).await
 }
