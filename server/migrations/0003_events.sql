@@ -28,6 +28,9 @@ CREATE TABLE events (
     cover_image_id uuid REFERENCES images,
     visibility visibility NOT NULL,
     reminder_offsets_min integer[] NOT NULL,
+    -- The time that an all-day event's offsets count from. The server computes it, because
+    -- PostgreSQL's time zone data can lack a name that phones report, such as Asia/Calcutta.
+    reminder_base_at timestamptz,
     sms_reminder_enabled boolean NOT NULL DEFAULT true,
     -- Family members, gift accounts and funeral facts. They are only read and written as a whole.
     occasion jsonb NOT NULL DEFAULT '{}',

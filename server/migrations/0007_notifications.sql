@@ -36,11 +36,7 @@ WHERE entry.bound_at IS NULL;
 -- The only definition of who is reminded and when, past times included.
 CREATE VIEW expected_reminders (event_id, user_id, recipient_hash, offset_min, fire_at) AS
 SELECT person.event_id, person.user_id, person.recipient_hash, offset_min,
-    CASE
-        WHEN e.all_day
-        THEN ((e.start_at AT TIME ZONE e.time_zone)::date + time '09:00') AT TIME ZONE e.time_zone
-        ELSE e.start_at
-    END - make_interval(mins => offset_min)
+    coalesce(e.reminder_base_at, e.start_at) - make_interval(mins => offset_min)
 FROM (
     SELECT id AS event_id, host_id AS user_id, NULL::bytea AS recipient_hash FROM events
     UNION
@@ -76,11 +72,12 @@ CREATE TABLE reminders (
 
 CREATE INDEX ON reminders (user_id, fire_at) WHERE user_id IS NOT NULL;
 CREATE INDEX ON reminders (event_id, recipient_hash) WHERE recipient_hash IS NOT NULL;
-CREATE INDEX ON reminders (fire_at) WHERE NOT delivered;
+CREATE INDEX ON reminders (delivered, fire_at);
 
 -- A row copies the event's summary, so it outlives the event and reveals no later edit to a user
 -- who has lost access.
 CREATE TABLE notifications (
+    -- For a reminder or an invitation, the ID of that row.
     id uuid PRIMARY KEY,
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     kind notification_kind NOT NULL,
@@ -94,8 +91,6 @@ CREATE TABLE notifications (
     all_day boolean,
     -- The text of an announcement, or the new place.
     message text,
-    -- The offset of a reminder.
-    offset_min integer,
     -- The number of RSVPs or guestbook entries that the row groups.
     activity_count integer,
     created_at timestamptz NOT NULL,
@@ -132,20 +127,20 @@ CREATE TABLE host_activities (
 CREATE INDEX ON host_activities (guest_id);
 
 CREATE TABLE devices (
-    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+    -- Identifies the installation across its sessions.
     token uuid NOT NULL,
-    session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE,
-    registered_at timestamptz NOT NULL,
-    PRIMARY KEY (user_id, token)
+    registered_at timestamptz NOT NULL
 );
 
 CREATE TABLE announcements (
-    id uuid PRIMARY KEY,
     event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    id uuid NOT NULL,
     audience announcement_audience NOT NULL,
     message text NOT NULL,
     recipient_count integer NOT NULL,
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (event_id, id)
 );
 
 CREATE INDEX ON announcements (event_id, created_at, id);

@@ -43,6 +43,26 @@ const JOBS: &[Job] = &[
         run_step: |state| Box::pin(crate::limits::evict_idle_addresses(state)),
     },
     Job {
+        name: "deliver_due_reminders",
+        poll_interval: Duration::from_secs(1),
+        run_step: |state| Box::pin(crate::reminders::deliver_due_reminders(state)),
+    },
+    Job {
+        name: "attempt_push_invitations",
+        poll_interval: Duration::from_millis(500),
+        run_step: |state| Box::pin(crate::notifications::attempt_push_invitations(state)),
+    },
+    Job {
+        name: "attempt_push_notifications",
+        poll_interval: Duration::from_millis(500),
+        run_step: |state| Box::pin(crate::notifications::attempt_push_notifications(state)),
+    },
+    Job {
+        name: "expire_notifications",
+        poll_interval: Duration::from_mins(1),
+        run_step: |state| Box::pin(crate::notifications::expire_notifications(state)),
+    },
+    Job {
         name: "group_host_activities",
         poll_interval: Duration::from_secs(1),
         run_step: |state| Box::pin(crate::notifications::group_host_activities(state)),

@@ -1,5 +1,6 @@
 //! The Gibyeol server. Each feature directory holds its routes, payload types and SQL.
 
+pub mod announcements;
 pub mod app_links;
 pub mod audience;
 pub mod auth;
@@ -26,6 +27,7 @@ pub mod jobs;
 pub mod limits;
 pub mod live;
 pub mod logging;
+pub mod notices;
 pub mod notifications;
 pub mod occasions;
 pub mod operator;

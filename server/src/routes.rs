@@ -2,6 +2,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 /// Registers every route, for both the running server and the OpenAPI document.
 pub fn configure_routes(config: &mut ServiceConfig) {
+    crate::announcements::configure_routes(config);
     crate::app_links::configure_routes(config);
     crate::auth::configure_routes(config);
     crate::blocks::configure_routes(config);
@@ -15,7 +16,10 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::insights::configure_routes(config);
     crate::invitations::configure_routes(config);
     crate::live::configure_routes(config);
+    crate::notices::configure_routes(config);
+    crate::notifications::configure_routes(config);
     crate::recurrence::configure_routes(config);
+    crate::reminders::configure_routes(config);
     crate::reports::configure_routes(config);
     crate::rsvps::configure_routes(config);
     crate::share_links::configure_routes(config);

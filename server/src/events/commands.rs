@@ -12,6 +12,7 @@ use crate::feed::{delete_event_feed_entries, fan_out_event};
 use crate::images::require_own_images;
 use crate::invitations::{delete_unsent_invitations, rewrite_queued_texts};
 use crate::live::{LiveUpdate, list_viewer_ids};
+use crate::notices::{NoticeKind, send_notice};
 use crate::reminders::{ReminderScope, sync_reminders};
 use crate::state::AppState;
 use crate::values::{EventId, UserId};
@@ -92,6 +93,9 @@ pub async fn edit_event(
     }
     fan_out_event(&mut *transaction, event_id, now).await?;
     sync_reminders(&mut transaction, ReminderScope::Event(event_id), now).await?;
+    if let Some(notice_kind) = NoticeKind::from_edit(&stored_draft, &draft) {
+        send_notice(&mut transaction, state, event_id, notice_kind).await?;
+    }
     transaction.commit().await?;
 
     state.live.publish(LiveUpdate::Event(event_id));
@@ -105,6 +109,7 @@ pub async fn cancel_event(state: &AppState, event: &HostedEvent) -> ApiResult<()
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     lock_event(&mut transaction, event.id).await?;
+    send_notice(&mut transaction, state, event.id, NoticeKind::Cancelled).await?;
     if !mark_event_cancelled(&mut *transaction, event.id, now).await? {
         return Ok(());
     }
@@ -119,6 +124,7 @@ pub async fn cancel_event(state: &AppState, event: &HostedEvent) -> ApiResult<()
 pub async fn delete_event(state: &AppState, event: &HostedEvent) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
     lock_event(&mut transaction, event.id).await?;
+    send_notice(&mut transaction, state, event.id, NoticeKind::Deleted).await?;
     let viewer_ids = list_viewer_ids(&mut *transaction, event.id).await?;
     delete_event_feed_entries(&mut *transaction, event.id).await?;
     delete_event_row(&mut *transaction, event.id).await?;

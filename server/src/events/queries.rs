@@ -32,9 +32,11 @@ pub async fn insert_event(
         "INSERT INTO events (
              id, host_id, title, category, start_at, end_at, time_zone, all_day, place, meeting_url,
              description, cover_image_id, visibility, reminder_offsets_min, sms_reminder_enabled,
-             occasion, recurrence, created_at, updated_at
+             occasion, recurrence, created_at, updated_at, reminder_base_at
          )
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $18)
+         VALUES (
+             $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $18, $19
+         )
          ON CONFLICT (id) DO NOTHING",
         event_id.0,
         host_id.0,
@@ -54,6 +56,7 @@ pub async fn insert_event(
         Json(&draft.occasion) as _,
         draft.recurrence.map(Json) as _,
         now,
+        draft.schedule.get_reminder_base_time(),
     )
     .execute(&mut *connection)
     .await?;
@@ -77,7 +80,8 @@ pub async fn update_event_row(
          SET title = $2, category = $3, start_at = $4, end_at = $5, time_zone = $6, all_day = $7,
              place = $8, meeting_url = $9, description = $10, cover_image_id = $11,
              visibility = $12, reminder_offsets_min = $13, sms_reminder_enabled = $14,
-             occasion = $15, recurrence = $16, updated_at = $17, version = version + 1
+             occasion = $15, recurrence = $16, updated_at = $17, reminder_base_at = $18,
+             version = version + 1
          WHERE id = $1",
         event_id.0,
         draft.title,
@@ -96,6 +100,7 @@ pub async fn update_event_row(
         Json(&draft.occasion) as _,
         draft.recurrence.map(Json) as _,
         now,
+        draft.schedule.get_reminder_base_time(),
     )
     .execute(&mut *connection)
     .await?;

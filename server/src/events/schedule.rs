@@ -44,6 +44,12 @@ impl Schedule {
         self.to_wall_time(self.end_at).date()
     }
 
+    /// Returns 09:00 on the first day of an all-day event, from which its reminder offsets count.
+    pub fn get_reminder_base_time(&self) -> Option<DateTime<Utc>> {
+        let wall_time = self.get_start_date().and_hms_opt(9, 0, 0)?;
+        self.all_day.then(|| self.to_instant(wall_time))
+    }
+
     /// Returns the schedule with the same wall times that starts on `start_date`.
     pub fn move_to_date(self, start_date: NaiveDate) -> Self {
         let offset = start_date - self.get_start_date();

@@ -14,7 +14,6 @@ pub struct NewNotification<'a> {
     pub event_id: EventId,
     pub kind: NotificationKind,
     pub message: Option<&'a str>,
-    pub offset_min: Option<i32>,
     pub activity_count: Option<i64>,
     /// The time of the first push attempt. With `None`, the caller publishes the live update.
     pub next_attempt_at: Option<DateTime<Utc>>,
@@ -28,7 +27,6 @@ impl NewNotification<'_> {
             event_id,
             kind,
             message: None,
-            offset_min: None,
             activity_count: None,
             next_attempt_at: None,
         }
@@ -47,11 +45,10 @@ pub async fn insert_notifications(
     }
     sqlx::query!(
         "INSERT INTO notifications (
-             id, user_id, kind, message, offset_min, activity_count, next_attempt_at, created_at,
+             id, user_id, kind, message, activity_count, next_attempt_at, created_at,
              host_id, event_id, title, category, start_at, time_zone, all_day
          )
-         SELECT n.id, n.user_id, n.kind, n.message, n.offset_min, n.activity_count,
-             n.next_attempt_at, $2,
+         SELECT n.id, n.user_id, n.kind, n.message, n.activity_count, n.next_attempt_at, $2,
              e.host_id, e.id, e.title, e.category, e.start_at, e.time_zone, e.all_day
          FROM jsonb_populate_recordset(NULL::notifications, $1) n
          JOIN events e ON e.id = n.event_id

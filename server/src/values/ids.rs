@@ -38,6 +38,7 @@ macro_rules! define_id {
 }
 
 // Version 7 keeps index inserts sequential. Version 4 is for IDs that must be unguessable.
+define_id!(AnnouncementId, Uuid::now_v7);
 define_id!(EventId, Uuid::now_v7);
 define_id!(GiftRecordId, Uuid::now_v7);
 define_id!(GuestbookEntryId, Uuid::now_v7);

@@ -1,0 +1,12 @@
+//! Tells an event's guests that it changed or will not take place. Announcements use the same
+//! recipients and the same delivery.
+
+mod changes;
+mod dispatch;
+mod preview;
+mod recipients;
+
+pub use changes::{NoticeKind, send_account_deletion_notices, send_notice};
+pub use dispatch::{HostMessage, notify_members, text_non_members};
+pub use preview::configure_routes;
+pub use recipients::{AnnouncementAudience, list_recipients};
