@@ -53,7 +53,9 @@ impl AppLinksConfig {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct LinkTarget {
-    event_id: EventId,
+    /// Null when the account cannot see the event, which then opens only on the web.
+    #[schema(required)]
+    event_id: Option<EventId>,
 }
 
 #[utoipa::path(tag = "links", security(()), responses((status = OK, body = Object)))]
@@ -81,8 +83,7 @@ async fn get_android_asset_links(state: Data<AppState>) -> ApiResult<Json<Value>
     }])))
 }
 
-/// Resolves the token of a link to its event. A token grants no access in the app, so the answer is
-/// 404 unless the account can see that event anyway.
+/// Resolves the token of an invitation link or share link. A token grants no access in the app.
 #[utoipa::path(tag = "links", responses((status = OK, body = LinkTarget)))]
 #[get("/links/{token}")]
 async fn get_link_target(
@@ -90,10 +91,8 @@ async fn get_link_target(
     user: CurrentUser,
     token: Path<String>,
 ) -> ApiResult<Json<LinkTarget>> {
-    if let Some(link) = resolve_link(&state.pool, &token).await?
-        && let Some(event) = find_visible_event(&state.pool, link.event_id, user).await?
-    {
-        return Ok(Json(LinkTarget { event_id: event.id }));
-    }
-    Err(ApiError::not_found("event"))
+    let link =
+        resolve_link(&state.pool, &token).await?.ok_or_else(|| ApiError::not_found("link"))?;
+    let event = find_visible_event(&state.pool, link.event_id, user).await?;
+    Ok(Json(LinkTarget { event_id: event.map(|event| event.id) }))
 }

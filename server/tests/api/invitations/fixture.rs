@@ -100,8 +100,7 @@ impl Fixture {
     }
 
     pub async fn block_host(&self, blocker: &TestUser) {
-        let query = sqlx::query("INSERT INTO blocks VALUES ($1::uuid, $2::uuid, now())");
-        query.bind(&blocker.id).bind(&self.host.id).execute(&self.server.state.pool).await.unwrap();
+        blocker.client.post(&self.build_path("/blocks"), json!({})).await.expect_success();
     }
 
     pub async fn get_draft(&self) -> Value {

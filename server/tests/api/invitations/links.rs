@@ -39,7 +39,9 @@ async fn forwarded_link_does_not_resolve_for_an_account_without_access() {
     let link_path = create_invitation_link(&fixture).await;
     let stranger = create_verified_user(&fixture.server, "stranger").await;
 
-    get_link_target(&stranger, &link_path).await.assert_error(404, "not_found");
+    let response = get_link_target(&stranger, &link_path).await;
+
+    assert_eq!(response.expect_success(), json!({ "eventId": null }));
 }
 
 #[tokio::test]

@@ -62,6 +62,7 @@ async fn host_gets_the_link_in_place_of_a_fourth_retry() {
 #[tokio::test]
 async fn retry_ignores_an_invitation_of_another_event() {
     let fixture = create_failed_invitation(SmsSendError::PermanentRefusal).await;
+    fixture.server.sms.set_failure(None).await;
     let other_host = create_verified_user(&fixture.server, "other").await;
     let path = build_event_path(&create_event(&other_host, json!({})).await, "/invitations/retry");
 
