@@ -51,9 +51,7 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
-    infoPlist: {
-      ...PERMISSION_TEXTS.en,
-    },
+    infoPlist: { ...PERMISSION_TEXTS.en },
   },
   android: {
     package: appId,

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { DatePickerProps } from '@/types/gateways';
 
-function IosDatePicker(props: DatePickerProps): ReactNode {
+export function IosDatePicker(props: DatePickerProps): ReactNode {
   return (
     <DateTimePicker
       display="spinner"
@@ -41,7 +41,7 @@ function openAndroidDialog(props: DatePickerProps): void {
   });
 }
 
-function AndroidDatePicker(props: DatePickerProps): ReactNode {
+export function AndroidDatePicker(props: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() => openAndroidDialog(props));
   useEffect(() => openDialog(), []);
   return null;

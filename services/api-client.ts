@@ -1,4 +1,4 @@
-import { type AxiosError, isAxiosError, isCancel } from 'axios';
+import { type AxiosError, type AxiosResponse, isAxiosError, isCancel } from 'axios';
 
 import type { NetworkGateway } from '@/types/gateways';
 import { type Client, createClient } from '@/types/generated/client';
@@ -39,6 +39,17 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return createResponseError(response);
   }
 
+  // Otherwise a slow mutation could write one account's data into the next account's cache.
+  async function requireSameSession(response: AxiosResponse): Promise<AxiosResponse> {
+    const sentAuthorization = response.config.headers.Authorization;
+    const authorization = await getAuthorization();
+    if (sentAuthorization && authorization && sentAuthorization !== authorization) {
+      const message = 'the session changed before the response arrived';
+      throw new ApiError({ code: 'unauthorized', status: 401, message });
+    }
+    return response;
+  }
+
   client.instance.interceptors.request.use(async (request) => {
     if (!options.network.isOnline()) {
       throw new ApiError({ code: 'network_unavailable', message: 'the device is offline' });
@@ -46,7 +57,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     request.headers.Authorization = await getAuthorization();
     return request;
   });
-  client.instance.interceptors.response.use(undefined, async (error: unknown) => {
+  client.instance.interceptors.response.use(requireSameSession, async (error: unknown) => {
     throw !isCancel(error) && isAxiosError(error) ? await convertError(error) : error;
   });
   return client;

@@ -43,7 +43,7 @@ export function createAppServices(gateways: Gateways, config: AppConfig): AppSer
 }
 
 function createCoreServices(gateways: Gateways, config: AppConfig): CoreServices {
-  const { network, storage } = gateways;
+  const { files, network, storage } = gateways;
   const apiClient = createApiClient({
     baseUrl: config.apiBaseUrl,
     network,
@@ -51,7 +51,7 @@ function createCoreServices(gateways: Gateways, config: AppConfig): CoreServices
     onUnauthorized: () => void session.end('expired'),
   });
   const tokenStorage = createTokenCache(gateways.tokenStorage);
-  const session: SessionService = createSessionService({ apiClient, storage, tokenStorage });
+  const session: SessionService = createSessionService({ apiClient, files, storage, tokenStorage });
   const queryClient = createQueryClient(network);
   session.addListener(
     createQueryPersistence({ queryClient, storage, appVersion: config.appVersion }),

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import { createSessionStore, type SessionState, type SessionStatus } from '@/store/session-store';
-import type { KeyValueStorageGateway, TokenStorageGateway } from '@/types/gateways';
+import type { Gateways } from '@/types/gateways';
 import { getCurrentUser, type Session, signOut, type User } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
 import { createSerialExecutor } from '@/utils/serial-executor';
@@ -39,19 +39,19 @@ export interface SessionService {
   refreshUser: () => Promise<void>;
 }
 
-interface SessionDependencies {
+interface SessionDependencies extends Pick<Gateways, 'files' | 'storage' | 'tokenStorage'> {
   apiClient: ApiClient;
-  storage: KeyValueStorageGateway;
-  tokenStorage: TokenStorageGateway;
 }
 
 export function createSessionService(dependencies: SessionDependencies): SessionService {
-  const { apiClient, storage, tokenStorage } = dependencies;
+  const { apiClient, files, storage, tokenStorage } = dependencies;
   const store = createSessionStore();
   const listeners: SessionListener[] = [];
   const runSerially = createSerialExecutor();
+  let lastUserId: string | undefined;
 
   async function activateUser(user: User, status: SessionStatus): Promise<void> {
+    lastUserId = user.id;
     store.setState({ user });
     await Promise.allSettled(listeners.map(async (listener) => listener.onSessionStart(user)));
     store.setState({ status });
@@ -82,9 +82,12 @@ export function createSessionService(dependencies: SessionDependencies): Session
     await Promise.allSettled(
       listeners.map(async (listener) => listener.onSessionEnd(user, reason)),
     );
-    if (reason === 'accountDeleted') {
-      await removeKeysWithPrefix(storage, getAccountKey(user.id, ''));
-    }
+  }
+
+  // A 401 for the deleted account can end the session before the deletion's response arrives.
+  async function removeLastAccountData(): Promise<void> {
+    if (lastUserId) await removeKeysWithPrefix(storage, getAccountKey(lastUserId, ''));
+    await files.clearCache().catch(ignoreError);
   }
 
   async function updateUser(user: User): Promise<void> {
@@ -99,7 +102,11 @@ export function createSessionService(dependencies: SessionDependencies): Session
     getToken: async () => (store.getState().user ? tokenStorage.getToken() : null),
     restore: () => runSerially(restoreSession),
     start: (session) => runSerially(() => startSession(session)),
-    end: (reason) => runSerially(() => endSession(reason)),
+    end: (reason) =>
+      runSerially(async () => {
+        await endSession(reason);
+        if (reason === 'accountDeleted') await removeLastAccountData();
+      }),
     async signOut() {
       await signOut({ client: apiClient, timeout: SIGN_OUT_TIMEOUT_MS }).catch(ignoreError);
       await runSerially(() => endSession('signedOut'));

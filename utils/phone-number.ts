@@ -11,7 +11,8 @@ const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 const SCIENTIFIC_NOTATION = /^\s*\d(\.\d+)?e\+?\d+\s*$/i;
 // Digits that are dialed after the call connects, such as a conference PIN.
 const POST_DIAL_DIGITS = /(,,|[,;](?=[\d,;*]*#)|(?<=\d)[pw]+)[\d,;*#]*/gi;
-const NUMBER_SEPARATORS = /[,;|~\n\t]/;
+// A single-line input turns pasted line breaks into spaces, so a space before 01x separates too.
+const NUMBER_SEPARATORS = /[,;|~\n\t]|(?<=\d{4}) +(?=01\d \d{3,4} \d{4})/;
 // Carrier service codes, such as *23# (hide the caller ID) and *281 (second line).
 const SERVICE_CODE = /^[*#]\d{2,3}(#|(?=[\s(+0-]))/;
 // Without its area code, 2345-6789 would be parsed as the Seoul number 02-345-6789.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Form, FormTextField } from '@/components/common/form';
-import { Logo } from '@/components/common/logo';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
@@ -25,7 +24,6 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         header={<ScreenHeader />}
         footer={<CredentialsSubmitButton label={t('signIn.action')} error={signIn.error} />}
       >
-        <Logo size={56} />
         <ScreenIntro title={t('signIn.title')}>{t('signIn.message')}</ScreenIntro>
         <FormTextField
           name="username"

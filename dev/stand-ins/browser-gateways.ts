@@ -32,6 +32,7 @@ const browserFiles: FilesGateway = {
   },
   sharePdf: ({ html }) =>
     openTab(createObjectUrl({ content: html, mimeType: 'text/html;charset=utf-8' })),
+  clearCache: async () => undefined,
 };
 
 /** The stand-ins, with the browser's own storage, pickers, downloads and tabs. */

@@ -22,5 +22,6 @@ export function createFilesStandIn(store: DeviceStore, log: DeviceLog): FilesGat
       formData.append(fieldName, readLocalFile(file), file.name),
     shareFile: async (file) => void log.sharedFiles.push(file),
     sharePdf: async (document) => void log.sharedPdfs.push(document),
+    clearCache: async () => undefined,
   };
 }

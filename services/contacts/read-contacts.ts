@@ -33,7 +33,9 @@ export async function readContacts(options: ReadContactsOptions): Promise<KnownC
   }
   options.onProgress(1);
   await yieldToEventLoop();
-  return sortByName([...contactsByNumber.values()]);
+  const contacts = sortByName([...contactsByNumber.values()]);
+  await yieldToEventLoop();
+  return contacts;
 }
 
 async function listAllContacts(gateway: ReadContactsOptions['gateway']): Promise<DeviceContact[]> {

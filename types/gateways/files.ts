@@ -21,4 +21,6 @@ export interface FilesGateway {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Prints `html` to an A4 PDF file and opens the share sheet. */
   sharePdf: (document: PrintedDocument) => Promise<void>;
+  /** Removes the app's copies of shared and picked files, and the downloaded images. */
+  clearCache: () => Promise<void>;
 }

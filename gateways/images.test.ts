@@ -1,0 +1,71 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { imagesGateway } from './images';
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+function mockPickedImages(imageCount: number, size = { width: 800, height: 600 }) {
+  const assets = imageCount > 0 ? Array(imageCount).fill({ uri: 'file:///photo.heic' }) : null;
+  const saveAsync = jest.fn(async () => ({ uri: 'file:///result.jpg' }));
+  const context = {
+    resize: jest.fn(),
+    renderAsync: async () => ({ ...size, saveAsync, release: jest.fn() }),
+    release: jest.fn(),
+  };
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ assets } as never);
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+  return { resize: context.resize, saveAsync };
+}
+
+describe('imagesGateway', () => {
+  it('converts a picked image to JPEG', async () => {
+    const { saveAsync } = mockPickedImages(1);
+
+    const files = await imagesGateway.pickImages(1);
+
+    expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+    expect(files).toMatchObject([{ uri: 'file:///result.jpg', mimeType: 'image/jpeg' }]);
+  });
+
+  it.each([
+    [{ width: 4032, height: 3024 }, [[{ width: 2048 }]]],
+    [{ width: 3024, height: 4032 }, [[{ height: 2048 }]]],
+    [{ width: 2048, height: 1000 }, []],
+  ])('limits the longer side of %j to 2,048 px', async (size, expectedCalls) => {
+    const { resize } = mockPickedImages(1, size);
+
+    await imagesGateway.pickImages(1);
+
+    expect(resize.mock.calls).toEqual(expectedCalls);
+  });
+
+  it('enforces the limit when the picker ignores it', async () => {
+    mockPickedImages(5);
+
+    expect(await imagesGateway.pickImages(3)).toHaveLength(3);
+  });
+
+  it('returns no image when the user cancels', async () => {
+    mockPickedImages(0);
+
+    expect(await imagesGateway.pickImages(3)).toEqual([]);
+  });
+
+  it('does not open the camera when the permission is denied', async () => {
+    jest
+      .mocked(ImagePicker.requestCameraPermissionsAsync)
+      .mockResolvedValue({ granted: false } as never);
+
+    expect(await imagesGateway.takePhoto()).toBeNull();
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+});
