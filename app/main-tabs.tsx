@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { HomeScreen } from '@/app/home/home-screen';
+import { SettingsScreen } from '@/app/settings/settings-screen';
 import { TabBar } from '@/components/common/tab-bar';
 import { ContactsGate } from '@/components/modules/contacts/contacts-gate';
 import type { RootScreenProps } from '@/types/navigation';
@@ -19,6 +20,7 @@ export function MainTabs({ navigation }: RootScreenProps<'Main'>) {
         component={HomeScreen}
         layout={({ children }) => <ContactsGate>{children}</ContactsGate>}
       />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -6,7 +6,10 @@ import {
 } from '@/app/entry/entry-screens';
 import { eventScreens } from '@/app/events/event-screens';
 import { MainTabs } from '@/app/main-tabs';
+import { passwordResetScreens } from '@/app/password-reset/password-reset-screens';
 import { RootStack } from '@/app/root-stack';
+import { safetyScreens } from '@/app/safety/safety-screens';
+import { settingsScreens } from '@/app/settings/settings-screens';
 import { useSessionStatus } from '@/hooks/use-session';
 
 export function RootNavigator() {
@@ -15,11 +18,14 @@ export function RootNavigator() {
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       {sessionStatus === 'signedOut' && signedOutScreens}
+      {sessionStatus === 'signedOut' && passwordResetScreens}
       {sessionStatus === 'verifying' && initialVerificationScreen}
       {sessionStatus === 'signedIn' && (
         <>
           <RootStack.Screen name="Main" component={MainTabs} />
           {eventScreens}
+          {safetyScreens}
+          {settingsScreens}
           {verifyPhoneScreen}
           <RootStack.Screen name="AudiencePicker" component={AudiencePickerScreen} />
         </>

@@ -6,6 +6,7 @@ import { createResultChannel, type ResultChannel } from '@/utils/result-channel'
 
 import { type ApiClient, createApiClient } from './api-client';
 import { type ContactsService, createContactsService } from './contacts/contacts-service';
+import { registerLanguageSync } from './language-sync';
 import { createPreferencesService, type PreferencesService } from './preferences';
 import { createQueryClient } from './query-client';
 import { createQueryPersistence } from './query-persistence';
@@ -31,6 +32,7 @@ export interface AppServices extends CoreServices {
 
 export function createAppServices(gateways: Gateways, config: AppConfig): AppServices {
   const core = createCoreServices(gateways, config);
+  registerLanguageSync(core);
   return {
     ...core,
     contacts: createContactsService(core),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PasswordField } from '@/components/common/credential-fields';
 import { Form, FormTextField } from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
@@ -8,7 +9,7 @@ import { CredentialsSubmitButton } from '@/components/modules/entry/credentials-
 import { LinkPrompt } from '@/components/modules/entry/link-prompt';
 import { useSignUp } from '@/hooks/use-auth';
 import { useOpenPrivacyNotice } from '@/hooks/use-privacy-notice';
-import { createSignUpSchema, MIN_PASSWORD_LENGTH } from '@/schema/credentials';
+import { createSignUpSchema } from '@/schema/credentials';
 
 export function CreateAccountScreen() {
   const { t, i18n } = useTranslation('entry');
@@ -46,17 +47,7 @@ export function CreateAccountScreen() {
           autoCorrect={false}
           returnKeyType="next"
         />
-        <FormTextField
-          name="password"
-          label={t('fields.password')}
-          hint={t('fields.passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
-          icon="lock-closed-outline"
-          secureTextEntry
-          autoComplete="new-password"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
-        />
+        <PasswordField isNew />
         <LinkPrompt
           message={t('createAccount.privacy')}
           label={t('createAccount.privacyLink')}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Form, FormTextField } from '@/components/common/form';
+import { PasswordField, UsernameField } from '@/components/common/credential-fields';
+import { Form } from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { CredentialsSubmitButton } from '@/components/modules/entry/credentials-submit-button';
+import { ForgotPasswordLink } from '@/components/modules/entry/forgot-password-link';
 import { LinkPrompt } from '@/components/modules/entry/link-prompt';
 import { useSignIn } from '@/hooks/use-auth';
 import { createSignInSchema } from '@/schema/credentials';
@@ -25,25 +27,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         footer={<CredentialsSubmitButton label={t('signIn.action')} error={signIn.error} />}
       >
         <ScreenIntro title={t('signIn.title')}>{t('signIn.message')}</ScreenIntro>
-        <FormTextField
-          name="username"
-          label={t('fields.username')}
-          icon="at-outline"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="next"
-        />
-        <FormTextField
-          name="password"
-          label={t('fields.password')}
-          icon="lock-closed-outline"
-          secureTextEntry
-          autoComplete="current-password"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
-        />
+        <UsernameField />
+        <PasswordField />
+        <ForgotPasswordLink />
         <LinkPrompt
           message={t('signIn.alternative')}
           label={t('createAccount.action')}

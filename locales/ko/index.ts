@@ -8,4 +8,7 @@ export { eventDetail } from './event-detail';
 export { eventForm } from './event-form';
 export { home } from './home';
 export { occasions } from './occasions';
+export { passwordReset } from './password-reset';
+export { safety } from './safety';
+export { settings } from './settings';
 export { timeZones } from './time-zones';

@@ -1,11 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AccountsParamList } from './accounts';
 import type { AudienceParamList } from './audience';
 import type { EntryParamList } from './entry';
 import type { EventsParamList } from './events';
 import type { MainParamList } from './main';
 
 export type RootStackParamList = MainParamList &
+  AccountsParamList &
   AudienceParamList &
   EntryParamList &
   EventsParamList;

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useHostMenuActions } from '@/components/modules/event-detail/use-host-menu-actions';
+import { useSafetyActions } from '@/components/modules/safety/use-safety-actions';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import { useContactName } from '@/hooks/use-contacts';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Event } from '@/types/generated';
 
@@ -10,11 +12,12 @@ export function EventMenu({ event }: { event: Event }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const hostMenu = useHostMenuActions(event);
-  const actions = event.isHost ? hostMenu.actions : [];
+  const getSafetyActions = useSafetyActions();
+  const authorName = useContactName(event.host.phoneHash, event.host.displayName);
+  const actions = event.isHost
+    ? hostMenu.actions
+    : getSafetyActions({ eventId: event.id, authorName, canBlock: true });
 
-  if (actions.length === 0) {
-    return null;
-  }
   return (
     <>
       <IconButton

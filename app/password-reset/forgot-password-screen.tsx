@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { UsernameField } from '@/components/common/credential-fields';
+import { Form, FormTextField, SubmitButton } from '@/components/common/form';
+import { ScreenHeader } from '@/components/common/screen-header';
+import { ScreenIntro } from '@/components/common/screen-intro';
+import { ScrollScreen } from '@/components/common/scroll-screen';
+import { LinkPrompt } from '@/components/modules/entry/link-prompt';
+import { usePhoneRegion } from '@/hooks/use-contacts';
+import { useStartPasswordReset } from '@/hooks/use-password';
+import { createUsernameRule } from '@/schema/credentials';
+import { createPhoneNumberRule } from '@/schema/phone-number';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'ForgotPassword'>) {
+  const { t, i18n } = useTranslation(['passwordReset', 'entry']);
+  const startReset = useStartPasswordReset();
+  const phoneNumberRule = createPhoneNumberRule(i18n, usePhoneRegion());
+
+  async function sendCode(values: { username: string; phoneE164: string }) {
+    const phoneE164 = phoneNumberRule.cast(values.phoneE164);
+    await startReset.mutateAsync(phoneE164);
+    navigation.navigate('ResetPassword', { username: values.username, phoneE164 });
+  }
+
+  return (
+    <Form
+      initialValues={{ username: route.params.username, phoneE164: '' }}
+      validationSchema={object({ username: createUsernameRule(i18n), phoneE164: phoneNumberRule })}
+      onSubmit={sendCode}
+    >
+      <ScrollScreen
+        header={<ScreenHeader />}
+        footer={<SubmitButton label={t('entry:verify.sendCode')} />}
+      >
+        <ScreenIntro title={t('start.title')}>{t('start.message')}</ScreenIntro>
+        <UsernameField />
+        <FormTextField
+          name="phoneE164"
+          label={t('entry:verify.phoneNumber')}
+          placeholder={t('entry:verify.phoneNumberPlaceholder')}
+          hint={t('entry:verify.phoneNumberHint')}
+          icon="call-outline"
+          autoComplete="tel"
+          inputMode="tel"
+          returnKeyType="go"
+        />
+        <LinkPrompt
+          message={t('start.alternative')}
+          label={t('recover.title')}
+          onPress={() => navigation.navigate('RecoverAccount')}
+        />
+      </ScrollScreen>
+    </Form>
+  );
+}

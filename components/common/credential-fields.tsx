@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import type { ReturnKeyTypeOptions } from 'react-native';
+
+import { FormTextField } from '@/components/common/form';
+import { MIN_PASSWORD_LENGTH } from '@/schema/credentials';
+
+/** The form field for the username of an existing account. */
+export function UsernameField() {
+  const { t } = useTranslation('entry');
+
+  return (
+    <FormTextField
+      name="username"
+      label={t('fields.username')}
+      icon="at-outline"
+      autoComplete="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="next"
+    />
+  );
+}
+
+interface PasswordFieldProps {
+  name?: string;
+  label?: string;
+  /** Shows the length rule and lets a password manager suggest a password. */
+  isNew?: boolean;
+  returnKeyType?: ReturnKeyTypeOptions;
+}
+
+export function PasswordField({
+  name = 'password',
+  label,
+  isNew,
+  returnKeyType = 'go',
+}: PasswordFieldProps) {
+  const { t } = useTranslation('entry');
+
+  return (
+    <FormTextField
+      name={name}
+      label={label ?? t('fields.password')}
+      hint={isNew ? t('fields.passwordHint', { minLength: MIN_PASSWORD_LENGTH }) : undefined}
+      icon="lock-closed-outline"
+      secureTextEntry
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType={returnKeyType}
+    />
+  );
+}
