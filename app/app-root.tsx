@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RootNavigator } from '@/app/root-navigator';
 import { SheetHost } from '@/components/common/sheet-host';
 import { ToastHost } from '@/components/common/toast-host';
+import { IncomingLinkHandler } from '@/components/modules/invitations/incoming-link-handler';
 import { fontSources } from '@/config/fonts';
 import { useLanguage, usePreferences } from '@/hooks/use-preferences';
 import { useSessionStatus } from '@/hooks/use-session';
@@ -67,6 +68,7 @@ function AppContent({ children }: PropsWithChildren) {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <SheetHost>
         <RootNavigator />
+        <IncomingLinkHandler />
         {children}
       </SheetHost>
       <ToastHost />

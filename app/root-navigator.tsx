@@ -5,6 +5,7 @@ import {
   verifyPhoneScreen,
 } from '@/app/entry/entry-screens';
 import { eventScreens } from '@/app/events/event-screens';
+import { invitationScreens } from '@/app/invitations/invitation-screens';
 import { MainTabs } from '@/app/main-tabs';
 import { passwordResetScreens } from '@/app/password-reset/password-reset-screens';
 import { RootStack } from '@/app/root-stack';
@@ -24,6 +25,7 @@ export function RootNavigator() {
         <>
           <RootStack.Screen name="Main" component={MainTabs} />
           {eventScreens}
+          {invitationScreens}
           {safetyScreens}
           {settingsScreens}
           {verifyPhoneScreen}

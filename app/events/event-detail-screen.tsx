@@ -11,6 +11,10 @@ import { MeetingRow } from '@/components/modules/event-detail/meeting-row';
 import { PlaceRow } from '@/components/modules/event-detail/place-row';
 import { ReachCard } from '@/components/modules/event-detail/reach-card';
 import { TimeRow } from '@/components/modules/event-detail/time-row';
+import {
+  SendInvitationsFooter,
+  ShareLinkButton,
+} from '@/components/modules/invitations/event-buttons';
 import { FuneralFacts } from '@/components/modules/occasions/funeral-facts';
 import { OccasionSections } from '@/components/modules/occasions/occasion-sections';
 import type { RootScreenProps } from '@/types/navigation';
@@ -22,7 +26,16 @@ export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventD
   return (
     <EventLoader key={eventId} eventId={eventId}>
       {(event, query) => (
-        <EventDetailLayout event={event} headerActions={<EventMenu event={event} />}>
+        <EventDetailLayout
+          event={event}
+          footer={event.isHost && <SendInvitationsFooter event={event} />}
+          headerActions={
+            <>
+              {event.isHost && <ShareLinkButton event={event} />}
+              <EventMenu event={event} />
+            </>
+          }
+        >
           <StaleDataBanner query={query} />
           <EventHeading event={event} />
           {reach && <ReachCard event={event} reach={reach} onDismiss={dismissReach} />}

@@ -7,6 +7,7 @@ export { errors } from './errors';
 export { eventDetail } from './event-detail';
 export { eventForm } from './event-form';
 export { home } from './home';
+export { invitations } from './invitations';
 export { occasions } from './occasions';
 export { passwordReset } from './password-reset';
 export { safety } from './safety';

@@ -4,9 +4,11 @@ import type { AccountsParamList } from './accounts';
 import type { AudienceParamList } from './audience';
 import type { EntryParamList } from './entry';
 import type { EventsParamList } from './events';
+import type { InvitationsParamList } from './invitations';
 import type { MainParamList } from './main';
 
 export type RootStackParamList = MainParamList &
+  InvitationsParamList &
   AccountsParamList &
   AudienceParamList &
   EntryParamList &

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useInviteAction } from '@/components/modules/invitations/use-invite-action';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { HStack } from '@/components/ui/stack';
 import type { Event } from '@/types/generated';
@@ -8,6 +9,7 @@ import type { Event } from '@/types/generated';
 export function HostActions({ event }: { event: Event }) {
   const { t } = useTranslation('eventDetail', { keyPrefix: 'hostActions' });
   const navigation = useNavigation();
+  const inviteAction = useInviteAction(event);
   const params = { eventId: event.id };
   const isActive = event.status === 'active';
 
@@ -20,10 +22,11 @@ export function HostActions({ event }: { event: Event }) {
           onPress={() => navigation.navigate('EditEvent', params)}
         />
       )}
+      {isActive && <HostAction icon="person-add-outline" label={t('invite')} {...inviteAction} />}
     </HStack>
   );
 }
 
-function HostAction(props: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>) {
+function HostAction(props: Pick<ButtonProps, 'icon' | 'label' | 'isLoading' | 'onPress'>) {
   return <Button variant="secondary" size="medium" style={{ flexGrow: 1 }} {...props} />;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReachMoreButtons } from '@/components/modules/invitations/event-buttons';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -56,6 +57,7 @@ export function ReachCard({
           />
         </RowGroup>
       )}
+      <ReachMoreButtons event={event} />
     </Card>
   );
 }

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { EventLoader } from '@/components/common/event-loader';
+import { QueryFallback } from '@/components/common/query-state';
+import { ScreenHeader } from '@/components/common/screen-header';
+import { ScrollScreen } from '@/components/common/scroll-screen';
+import { InvitationComposer } from '@/components/modules/invitations/invitation-composer';
+import { InvitationSkeleton } from '@/components/modules/invitations/invitation-card-preview';
+import { ConnectionNeededBanner } from '@/components/modules/invitations/send-actions';
+import { useInvitationDraftQuery } from '@/hooks/use-invitations';
+import type { Event } from '@/types/generated';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function InvitationSendScreen({ route }: RootScreenProps<'InvitationSend'>) {
+  return (
+    <EventLoader eventId={route.params.eventId}>
+      {(event) => <InvitationSendContent event={event} />}
+    </EventLoader>
+  );
+}
+
+function InvitationSendContent({ event }: { event: Event }) {
+  const { t } = useTranslation('invitations');
+  const query = useInvitationDraftQuery(event.id);
+  const header = <ScreenHeader title={t('send.title', { context: event.category })} />;
+
+  if (query.data) {
+    return <InvitationComposer header={header} event={event} draft={query.data} />;
+  }
+  return (
+    <ScrollScreen header={header} footer={<ConnectionNeededBanner />}>
+      <QueryFallback query={query} skeleton={<InvitationSkeleton />} />
+    </ScrollScreen>
+  );
+}

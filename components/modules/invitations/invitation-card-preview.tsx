@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EventCover } from '@/components/common/event-cover';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
+import { VStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { radius, spacing } from '@/config/theme';
+import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
+import type { Event, InvitationCard } from '@/types/generated';
+import { joinDetails } from '@/utils/text';
+
+interface InvitationCardPreviewProps {
+  event: Event;
+  card: InvitationCard;
+  onEdit: () => void;
+}
+
+export function InvitationCardPreview({ event, card, onEdit }: InvitationCardPreviewProps) {
+  const { t } = useTranslation('invitations');
+  const { formatStart } = useEventTimeFormatter();
+
+  return (
+    <Card style={styles.card}>
+      <EventCover
+        category={event.category}
+        url={card.imageUrl ?? event.coverUrl}
+        style={styles.cover}
+      >
+        <IconButton
+          variant="onImage"
+          icon="create-outline"
+          accessibilityLabel={t('card.edit')}
+          onPress={onEdit}
+        />
+      </EventCover>
+      <VStack style={styles.texts}>
+        <Text variant="heading" align="center">
+          {event.title}
+        </Text>
+        <Text variant="small" color="textMuted" align="center">
+          {joinDetails(formatStart(event), event.place)}
+        </Text>
+        {!!card.message && (
+          <Text align="center" style={styles.message}>
+            {card.message}
+          </Text>
+        )}
+      </VStack>
+    </Card>
+  );
+}
+
+export function InvitationSkeleton() {
+  return (
+    <>
+      <Skeleton height={244} borderRadius={radius.cover} />
+      <SkeletonRows rowCount={4} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden', borderRadius: radius.cover },
+  cover: { aspectRatio: 2, alignItems: 'flex-end', justifyContent: 'flex-end', padding: 10 },
+  texts: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  message: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

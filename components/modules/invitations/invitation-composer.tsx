@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollScreen } from '@/components/common/scroll-screen';
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { useContactsState } from '@/hooks/use-contacts';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import type { Event, InvitationDraft } from '@/types/generated';
+import { planInvitations, type InvitationPlan } from '@/utils/invitation-plan';
+
+import { ChannelSummary } from './channel-summary';
+import { InvitationCardPreview } from './invitation-card-preview';
+import { InvitationCardSheet } from './invitation-card-sheet';
+import { RelationChips } from './relation-chips';
+import { SendActions } from './send-actions';
+import { ShareLinkSheet } from './share-link-sheet';
+import { SmsPreview } from './sms-preview';
+
+interface InvitationComposerProps {
+  header: ReactNode;
+  event: Event;
+  draft: InvitationDraft;
+}
+
+export function InvitationComposer({ header, event, draft }: InvitationComposerProps) {
+  const { t } = useTranslation('invitations');
+  const contactsByHash = useContactsState((state) => state.contactsByHash);
+  const cardSheet = useDisclosure();
+  const plan = planInvitations(draft, contactsByHash);
+  const cardProps = { event, card: draft.card };
+  const cardPreview = <InvitationCardPreview {...cardProps} onEdit={cardSheet.open} />;
+  // Mourners act on the text, so it comes before the card.
+  const isFuneral = event.category === 'funeral';
+
+  return (
+    <ScrollScreen header={header} footer={<ComposerFooter event={event} plan={plan} />}>
+      <Text role="heading" variant="title">
+        {t('send.heading', { context: event.category })}
+      </Text>
+      {!isFuneral && cardPreview}
+      <SmsPreview draft={draft} />
+      <RelationChips {...cardProps} onEnterOther={cardSheet.open} />
+      <ChannelSummary category={event.category} plan={plan} quota={draft.smsQuota} />
+      {isFuneral && cardPreview}
+      <InvitationCardSheet {...cardProps} isOpen={cardSheet.isOpen} onClose={cardSheet.close} />
+    </ScrollScreen>
+  );
+}
+
+function ComposerFooter({ event, plan }: { event: Event; plan: InvitationPlan }) {
+  const { t } = useTranslation('invitations');
+  const shareLinkSheet = useDisclosure();
+  const { recipients, overQuotaCount, missingNumberCount } = plan;
+
+  return (
+    <>
+      {overQuotaCount > 0 && (
+        <Banner
+          message={t('send.overQuota', { count: overQuotaCount })}
+          action={{ label: t('shareLink.title'), onPress: shareLinkSheet.open }}
+        />
+      )}
+      {missingNumberCount > 0 && (
+        <Banner message={t('send.missingNumbers', { count: missingNumberCount })} />
+      )}
+      {recipients.length + overQuotaCount + missingNumberCount === 0 && (
+        <Banner tone="neutral" message={t('send.nobodyLeft')} />
+      )}
+      {recipients.length > 0 && <SendActions event={event} recipients={recipients} />}
+      <ShareLinkSheet
+        eventId={event.id}
+        isOpen={shareLinkSheet.isOpen}
+        onClose={shareLinkSheet.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { List } from '@/components/common/list';
+import { Banner } from '@/components/ui/banner';
+import { useContactsState } from '@/hooks/use-contacts';
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useResendInvitationsMutation } from '@/hooks/use-invitations';
+import { useToast } from '@/hooks/use-toast';
+import { useServices } from '@/providers/services-provider';
+import type { Event, Invitation, InvitationDraft } from '@/types/generated';
+
+import { DeliveryProgress } from './delivery-progress';
+import { InvitationCardPreview } from './invitation-card-preview';
+import { InvitationCardSheet } from './invitation-card-sheet';
+import { InviteeRow } from './invitee-row';
+import { useInviteeResults } from './use-invitee-results';
+
+interface InvitationResultsProps {
+  event: Event;
+  draft: InvitationDraft;
+  invitations: Invitation[];
+  banner: ReactNode;
+  onRefresh: () => unknown;
+}
+
+export function InvitationResults({
+  event,
+  draft,
+  invitations,
+  banner,
+  onRefresh,
+}: InvitationResultsProps) {
+  const { t } = useTranslation('invitations', { keyPrefix: 'results' });
+  const { formatDateTime } = useDateFormatter();
+  const cardSheet = useDisclosure();
+  const results = useInviteeResults(invitations, draft.pendingInvitees);
+  const { runAction, retryInvitations } = useInvitationActions(event.id, draft.smsText);
+  const retryableIds = invitations.filter(({ action }) => action === 'retry').map(({ id }) => id);
+  const { delayedCount, nextReleaseAt } = draft.smsQuota;
+  const cardProps = { event, card: draft.card };
+
+  return (
+    <>
+      <List
+        items={results}
+        getKey={(result) => result.phoneHash}
+        renderItem={(result) => <InviteeRow result={result} onAction={runAction} />}
+        hasDividers
+        onRefresh={onRefresh}
+        header={
+          <>
+            {banner}
+            <InvitationCardPreview {...cardProps} onEdit={cardSheet.open} />
+            <DeliveryProgress results={results} />
+            {delayedCount > 0 && nextReleaseAt && (
+              <Banner
+                icon="time-outline"
+                message={t('delayed', { count: delayedCount, time: formatDateTime(nextReleaseAt) })}
+              />
+            )}
+            {retryableIds.length > 1 && (
+              <Banner
+                tone="danger"
+                icon="alert-circle-outline"
+                message={t('retryable', { count: retryableIds.length })}
+                action={{ label: t('retryAll'), onPress: () => retryInvitations(retryableIds) }}
+              />
+            )}
+          </>
+        }
+      />
+      <InvitationCardSheet {...cardProps} isOpen={cardSheet.isOpen} onClose={cardSheet.close} />
+    </>
+  );
+}
+
+function useInvitationActions(eventId: string, smsText: string) {
+  const { links } = useServices().gateways;
+  const { showErrorToast } = useToast();
+  const contactsByHash = useContactsState((state) => state.contactsByHash);
+  const { mutateAsync: resendInvitations } = useResendInvitationsMutation(eventId);
+
+  function sendFromPhone({ recipientHash, recipientPhoneE164, linkUrl }: Invitation) {
+    const phoneE164 = recipientPhoneE164 ?? contactsByHash.get(recipientHash)?.phoneE164;
+    const body = `${smsText}\n\n${linkUrl}`;
+    return phoneE164 ? links.composeSms(phoneE164, body) : links.shareText(body);
+  }
+
+  async function runAction(invitation: Invitation) {
+    if (invitation.action === 'send_from_phone') {
+      await sendFromPhone(invitation);
+    } else if (invitation.action) {
+      await resendInvitations({ action: invitation.action, invitationIds: [invitation.id] });
+    }
+  }
+
+  return {
+    runAction: (invitation: Invitation) => runAction(invitation).catch(showErrorToast),
+    retryInvitations: (invitationIds: string[]) =>
+      resendInvitations({ action: 'retry', invitationIds }).catch(showErrorToast),
+  };
+}

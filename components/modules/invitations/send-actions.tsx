@@ -1,0 +1,81 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/banner';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useDateFormatter, useViewerTimeZone } from '@/hooks/use-date-formatter';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsUpdatingCard, useSendInvitationsMutation } from '@/hooks/use-invitations';
+import { useIsOnline } from '@/hooks/use-network';
+import type { Event, InvitationRecipient } from '@/types/generated';
+import { playSuccessHaptic } from '@/utils/haptics';
+import { getMorningSendTime } from '@/utils/invitation-plan';
+
+interface SendActionsProps {
+  event: Event;
+  recipients: InvitationRecipient[];
+}
+
+/** Sends now or, at night, in the morning, then shows the results. */
+export function SendActions({ event, recipients }: SendActionsProps) {
+  const { t } = useTranslation('invitations');
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const { formatTime } = useDateFormatter();
+  const isOnline = useIsOnline();
+  const isUpdatingCard = useIsUpdatingCard();
+  const currentTime = useCurrentTime();
+  const morningSendTime = getMorningSendTime(event, currentTime, useViewerTimeZone());
+  const { mutate, isPending, error, variables } = useSendInvitationsMutation(event.id);
+  const context = event.category;
+
+  function showResults() {
+    playSuccessHaptic();
+    navigation.dispatch(StackActions.popTo('Invitations', { eventId: event.id }));
+  }
+
+  const getButtonProps = (sendAt: string | null): Omit<ButtonProps, 'label'> => ({
+    isLoading: isPending && variables.sendAt === sendAt,
+    isDisabled: !isOnline || isUpdatingCard || (isPending && variables.sendAt !== sendAt),
+    onPress: () => mutate({ recipients, sendAt }, { onSuccess: showResults }),
+  });
+
+  return (
+    <>
+      <ConnectionNeededBanner />
+      {isOnline && error && (
+        <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
+      )}
+      {morningSendTime ? (
+        <>
+          <HStack gap="xs" justify="center">
+            <Icon name="moon-outline" size={16} color="textMuted" />
+            <Text variant="small" color="textMuted" style={{ flexShrink: 1 }}>
+              {t('send.nightNote', { context, time: formatTime(currentTime) })}
+            </Text>
+          </HStack>
+          <Button label={t('send.inMorning')} {...getButtonProps(morningSendTime)} />
+          <Button variant="outline" label={t('send.now')} {...getButtonProps(null)} />
+        </>
+      ) : (
+        <Button
+          icon="paper-plane-outline"
+          label={t('sendCount', { context, count: recipients.length })}
+          {...getButtonProps(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ConnectionNeededBanner() {
+  const { t } = useTranslation('errors');
+  const isOnline = useIsOnline();
+  return (
+    !isOnline && <Banner icon="cloud-offline-outline" message={t('codes.network_unavailable')} />
+  );
+}

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconIllustration } from '@/components/common/empty-state';
+import { QueryFallback } from '@/components/common/query-state';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useConfirm } from '@/hooks/use-confirm';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useSetShareLinkMutation, useShareLinkQuery } from '@/hooks/use-links';
+import { useRequireVerification } from '@/hooks/use-verification';
+
+import { ShareLinkDetails } from './share-link-details';
+
+interface ShareLinkSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  eventId: string;
+}
+
+export function ShareLinkSheet({ eventId, isOpen, onClose }: ShareLinkSheetProps) {
+  const { t } = useTranslation('invitations');
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('shareLink.title')}>
+      <ShareLinkContent eventId={eventId} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpen'>) {
+  const { t } = useTranslation('invitations', { keyPrefix: 'shareLink' });
+  const confirm = useConfirm();
+  const requireVerification = useRequireVerification();
+  const getErrorMessage = useErrorMessage();
+  const query = useShareLinkQuery(eventId);
+  const { mutate: setShareLink, isPending, error } = useSetShareLinkMutation(eventId);
+  const errorBanner = error && (
+    <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
+  );
+
+  function createLink() {
+    if (requireVerification()) {
+      setShareLink({ isEnabled: true });
+    } else {
+      onClose();
+    }
+  }
+
+  async function revokeLink() {
+    const isConfirmed = await confirm({
+      title: t('revokeTitle'),
+      message: t('revokeMessage'),
+      confirmLabel: t('revokeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      setShareLink({ isEnabled: false });
+    }
+  }
+
+  if (!query.data) {
+    return <QueryFallback query={query} skeleton={<Skeleton height={360} />} />;
+  }
+  if (!query.data.url) {
+    return (
+      <>
+        <EmptyState
+          illustration={<IconIllustration icon="qr-code-outline" />}
+          title={t('introTitle')}
+          message={t('intro')}
+        />
+        {errorBanner}
+        <Button label={t('create')} isLoading={isPending} onPress={createLink} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ShareLinkDetails eventId={eventId} url={query.data.url} />
+      {errorBanner}
+      <Button
+        variant="dangerText"
+        size="small"
+        label={t('revoke')}
+        isLoading={isPending}
+        onPress={revokeLink}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { eventKeys } from '@/hooks/use-events';
+import { useServices } from '@/providers/services-provider';
+import { createShareLink, getLinkTarget, getShareLink, revokeShareLink } from '@/types/generated';
+import type { ShareLink } from '@/types/generated';
+
+const linkKeys = {
+  shareLink: (eventId: string) => ['links', 'share', eventId],
+  target: (token: string) => ['links', 'target', token],
+};
+
+export function useShareLinkQuery(id: string) {
+  const { apiClient } = useServices();
+  return useQuery({
+    queryKey: linkKeys.shareLink(id),
+    queryFn: async () => (await getShareLink({ client: apiClient, path: { id } })).data,
+  });
+}
+
+export function useSetShareLinkMutation(id: string) {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: async ({ isEnabled }: { isEnabled: boolean }): Promise<ShareLink> => {
+      const options = { client: apiClient, path: { id } };
+      if (isEnabled) {
+        return (await createShareLink(options)).data;
+      }
+      await revokeShareLink(options);
+      return { url: null };
+    },
+    onSuccess: (shareLink) => {
+      queryClient.setQueryData(linkKeys.shareLink(id), shareLink);
+      void queryClient.invalidateQueries({ queryKey: eventKeys.detail(id) });
+    },
+  });
+}
+
+/** Never cached, because access can change between two openings of a link. */
+export function useLinkTargetQuery(token: string) {
+  const { apiClient } = useServices();
+  return useQuery({
+    queryKey: linkKeys.target(token),
+    queryFn: async () => (await getLinkTarget({ client: apiClient, path: { token } })).data,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}

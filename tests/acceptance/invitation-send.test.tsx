@@ -1,0 +1,149 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { DeviceState } from '@/dev/stand-ins/device-state';
+import { createTestEvent } from '@/tests/support/events';
+import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
+import { saveNonMember } from '@/tests/support/invitations';
+import { renderApp } from '@/tests/support/render-app';
+import { setUpTestServer } from '@/tests/support/test-server';
+import { findTimeZoneAtHour } from '@/tests/support/time-zones';
+import { createVerifiedUser, saveContacts } from '@/tests/support/users';
+import { getEvent, getInvitationDraft, listInvitations, type EventInput } from '@/types/generated';
+
+const server = setUpTestServer();
+
+/** Opens an event whose invite list holds one member and one non-member. */
+async function openEvent(overrides?: Partial<EventInput>, deviceState?: Partial<DeviceState>) {
+  const host = await createVerifiedUser(server, 'Mina');
+  const member = await createVerifiedUser(server, 'Junho');
+  await saveContacts(host, [member]);
+  const grandma = await saveNonMember(server, host, 'Grandma');
+  const inviteList = [member.phoneHash, grandma.phoneHash];
+  const event = await createTestEvent(host, { inviteList, reminderOffsetsMin: [], ...overrides });
+  const app = await renderApp(server, {
+    user: host,
+    deviceState: { timeZone: findTimeZoneAtHour(12), ...deviceState },
+  });
+  await app.navigate('EventDetail', { eventId: event.id });
+  return { ...app, grandma, request: { client: host.client, path: { id: event.id } } };
+}
+
+it('sends the previewed text to a non-member and a push to a member', async () => {
+  const { grandma } = await openEvent();
+  await pressButton('Send 2 invitations');
+  await screen.findByText('1 by text');
+  const preview = screen.getByText(/^\[Invitation\] Mina/).children.join('');
+
+  await pressButton('Send 2 invitations');
+
+  expect(await screen.findByText('Waiting for their phone')).toBeOnTheScreen();
+  await server.runJobs();
+  const [message] = await server.listSmsMessages(grandma.phoneE164);
+  expect(message?.body.replace(/\n\nhttp\S+$/, '')).toBe(preview);
+});
+
+it('shows how many texts remain after this send', async () => {
+  await openEvent();
+
+  await pressButton('Send 2 invitations');
+
+  expect(await screen.findByText('You can send 499 more today.')).toBeOnTheScreen();
+});
+
+it('saves the message and the image of the card', async () => {
+  const { request } = await openEvent();
+  await pressButton('Send 2 invitations');
+
+  await pressButton('Edit message and image');
+  await fillField('Message', 'Please come hungry');
+  await pressButton(/library/i);
+  await screen.findByRole('button', { name: /Remove/ });
+  await pressButton('Save');
+
+  expect(await screen.findByText('Please come hungry')).toBeOnTheScreen();
+  expect((await getInvitationDraft(request)).data.card.imageUrl).toContain(server.baseUrl);
+});
+
+it('names the chosen relation in a funeral notice', async () => {
+  await openEvent({ category: 'funeral', funeral: { deceasedName: 'Youngsoo' } });
+  await pressButton('Send 2 notices');
+
+  await pressButton('father');
+
+  expect(await screen.findByText(/Youngsoo, father of Mina/)).toBeOnTheScreen();
+});
+
+it('schedules the invitations for 8 AM at night', async () => {
+  const { grandma } = await openEvent({}, { timeZone: findTimeZoneAtHour(3) });
+  await pressButton('Send 2 invitations');
+  await screen.findByText('1 by text');
+
+  await pressButton('Send at 8 AM');
+
+  expect(await screen.findByText(/By text · 8:00\sAM/)).toBeOnTheScreen();
+  await server.runJobs();
+  expect(await server.listSmsMessages(grandma.phoneE164)).toEqual([]);
+});
+
+it('says "Connection needed" and disables sending while offline', async () => {
+  const { device } = await openEvent();
+  await pressButton('Send 2 invitations');
+  await screen.findByText('1 by text');
+
+  await changeDeviceState(device, { isOnline: false });
+
+  expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send 2 invitations' })).toBeDisabled();
+});
+
+it('saves the people chosen through Invite without sending anything', async () => {
+  const { grandma, request } = await openEvent({ inviteList: [] });
+
+  await pressButton('Invite');
+  await pressButton(/Grandma/, 'checkbox');
+  await pressButton('Add 1 person');
+
+  await screen.findByText('1 by text');
+  expect((await getEvent(request)).data.inviteList).toEqual([grandma.phoneHash]);
+  expect((await listInvitations(request)).data.items).toEqual([]);
+});
+
+it('keeps the chosen people when saving the list fails', async () => {
+  const { device } = await openEvent({ inviteList: [] });
+  await pressButton('Invite');
+  await pressButton(/Grandma/, 'checkbox');
+  await changeDeviceState(device, { isOnline: false });
+  await pressButton('Add 1 person');
+  await screen.findByText('Your list wasn’t saved');
+
+  await changeDeviceState(device, { isOnline: true });
+  await pressButton('Try again');
+
+  expect(await screen.findByText('1 by text')).toBeOnTheScreen();
+});
+
+it('removes an invitee after a confirmation', async () => {
+  const { grandma, request } = await openEvent();
+  await pressButton('Invite');
+  await pressButton('Add people');
+
+  await pressButton(/Junho/, 'checkbox');
+  await pressButton('Done');
+  await pressButton('Remove');
+
+  await waitFor(async () =>
+    expect((await getEvent(request)).data.inviteList).toEqual([grandma.phoneHash]),
+  );
+});
+
+it('offers the share link at invitee 301', async () => {
+  const inviteList = Array.from({ length: 300 }, (_, index) => String(index).padStart(64, '0'));
+  await openEvent({ inviteList });
+  await pressButton('Invite');
+  await pressButton('Add people');
+
+  await pressButton(/Grandma/, 'checkbox');
+  await pressButton('Share a link');
+
+  expect(await screen.findByRole('button', { name: 'Create link' })).toBeOnTheScreen();
+});

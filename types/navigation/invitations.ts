@@ -1,0 +1,5 @@
+export type InvitationsParamList = {
+  Invitations: { eventId: string };
+  InvitationSend: { eventId: string };
+  IncomingLink: { token: string };
+};
