@@ -11,6 +11,7 @@ export interface DevApi {
   /** Returns the sent messages, oldest first. */
   listSmsMessages: (phoneE164?: string) => Promise<SmsMessage[]>;
   readVerificationCode: (phoneE164: string) => Promise<string>;
+  readLink: (phoneE164: string) => Promise<string>;
   setSmsGatewayRefusing: (isRefusing: boolean) => Promise<void>;
   advanceClock: (advanceSeconds: number) => Promise<void>;
   runJobs: () => Promise<void>;
@@ -31,6 +32,11 @@ export function createDevApi(baseUrl: string): DevApi {
       const code = (await listSmsMessages(phoneE164)).at(-1)?.body.match(/\b\d{6}\b/)?.[0];
       if (!code) throw new Error(`the last message to ${phoneE164} has no verification code`);
       return code;
+    },
+    async readLink(phoneE164) {
+      const url = (await listSmsMessages(phoneE164)).at(-1)?.body.match(/http\S+/)?.[0];
+      if (!url) throw new Error(`the last message to ${phoneE164} has no link`);
+      return url;
     },
     setSmsGatewayRefusing: async (isRefusing) =>
       void (await http.put('/sms-gateway', { isRefusing })),

@@ -25,8 +25,8 @@ web:
       en: The problem is on our side. Please try again in a moment.
     rejected_title: { ko: 요청을 처리하지 못했어요, en: That didn’t go through }
     rejected_body:
-      ko: 이전 화면으로 돌아가 내용이 너무 길지 않은지 확인하고 다시 보내 주세요.
-      en: Go back, check that your text isn’t too long, and send it again.
+      ko: 이전 화면으로 돌아가 입력하신 내용을 확인하고 다시 시도해 주세요.
+      en: Go back, check what you entered, and try again.
     resubmit:
       ko: 이 화면을 새로 고치면 입력하신 내용을 다시 보내요.
       en: Reloading this page sends what you typed again.

@@ -17,7 +17,7 @@ function enhanceReloadButton(button) {
 
 /** @param {HTMLButtonElement} button */
 function enhanceCopyButton(button) {
-  const source = document.getElementById(button.dataset.copy);
+  const source = button.parentElement.querySelector('[data-copy-source]');
   const label = button.textContent;
   button.hidden = false;
   button.addEventListener('click', () => {
@@ -75,7 +75,7 @@ function enhancePhotoViewer(viewer) {
 
 document.querySelectorAll('[data-view-url]').forEach(reportView);
 document.querySelectorAll('[data-reload]').forEach(enhanceReloadButton);
-document.querySelectorAll('[data-copy]').forEach(enhanceCopyButton);
+document.querySelectorAll('[data-copied-label]').forEach(enhanceCopyButton);
 document.querySelectorAll('[data-step]').forEach(enhanceStepButton);
 document.querySelectorAll('form').forEach(preventDoubleSubmit);
 document.querySelectorAll('.viewer').forEach(enhancePhotoViewer);

@@ -15,3 +15,4 @@ mod stand_ins;
 mod support;
 mod users;
 mod verification;
+mod web;

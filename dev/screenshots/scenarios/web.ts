@@ -1,0 +1,115 @@
+import { getDemoTime } from '@/dev/demo-data/context';
+import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import type { DemoMemberName } from '@/dev/demo-data/people';
+import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
+import { hashPhoneNumber } from '@/dev/server/accounts';
+import { cancelEvent, createEvent, sendInvitations } from '@/types/generated';
+
+type DemoEventName = keyof typeof DEMO_EVENT_IDS;
+type PageAction = (page: ScenarioControls['page']) => Promise<unknown>;
+
+const HOST_NAMES: Partial<Record<DemoEventName, DemoMemberName>> = {
+  wedding: 'seoyeon',
+  funeral: 'dohyun',
+  firstBirthday: 'mina',
+  reunion: 'junho',
+  orientation: 'han',
+};
+
+let recipientCount = 0;
+
+/** Invites a new number and opens the link in its text. */
+async function openInvitation(
+  { page, demo }: ScenarioControls,
+  hostName: DemoMemberName,
+  eventId: string,
+): Promise<void> {
+  const { server, members } = demo;
+  const phoneE164 = `+8210${55_510_000 + ++recipientCount}`;
+  const recipients = [{ phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) }];
+  const { client } = members[hostName];
+  await sendInvitations({ client, path: { id: eventId }, body: { recipients } });
+  await server.runJobs();
+  await page.goto(await server.readLink(phoneE164));
+}
+
+function createScenario(
+  name: string,
+  eventName: DemoEventName,
+  ...actions: PageAction[]
+): Scenario {
+  return {
+    name,
+    username: null,
+    async act(controls) {
+      await openInvitation(controls, HOST_NAMES[eventName] ?? 'jiwoo', DEMO_EVENT_IDS[eventName]);
+      for (const runAction of actions) await runAction(controls.page);
+    },
+  };
+}
+
+function scrollToElement(selector: string): PageAction {
+  return (page) => page.locator(selector).evaluate((element) => element.scrollIntoView());
+}
+
+function clickElement(selector: string): PageAction {
+  return (page) => page.locator(selector).first().click();
+}
+
+const submitRsvp = clickElement('#rsvp [type=submit]');
+
+const fillRsvpWithOtherNumber: PageAction = async (page) => {
+  await page.check('[value=yes]');
+  await page.check('[value=bride]');
+  await page.fill('#rsvp-name', '김순자');
+  await page.fill('#rsvp-phoneNumber', '010-5552-0170');
+};
+
+export const scenarios: Scenario[] = [
+  createScenario('wedding', 'wedding'),
+  createScenario('wedding-greeting', 'wedding', scrollToElement('.sections')),
+  createScenario('wedding-month', 'wedding', scrollToElement('section:has(.month)')),
+  createScenario('wedding-gallery', 'wedding', scrollToElement('section:has(.gallery)')),
+  createScenario('wedding-viewer', 'wedding', clickElement('.gallery a')),
+  createScenario(
+    'wedding-accounts',
+    'wedding',
+    clickElement('#accounts summary'),
+    scrollToElement('#accounts'),
+  ),
+  createScenario('wedding-guestbook', 'wedding', scrollToElement('#guestbook')),
+  createScenario('rsvp', 'wedding', fillRsvpWithOtherNumber, scrollToElement('#rsvp')),
+  createScenario('rsvp-errors', 'wedding', submitRsvp),
+  createScenario('rsvp-other-number', 'wedding', fillRsvpWithOtherNumber, submitRsvp),
+  createScenario('rsvp-saved', 'wedding', fillRsvpWithOtherNumber, submitRsvp, submitRsvp),
+  createScenario('funeral', 'funeral'),
+  createScenario('birthday', 'firstBirthday'),
+  createScenario('meetup', 'reunion', clickElement('.sender summary')),
+  createScenario('school', 'orientation'),
+  createScenario('opt-out', 'wedding', clickElement('[href$=opt-out]')),
+  createScenario('report', 'funeral', clickElement('[href$=report]')),
+  createScenario('unavailable', 'reunion', (page) => page.goto(`${page.url()}x`)),
+  {
+    name: 'cancelled',
+    username: null,
+    async act(controls) {
+      const { client } = controls.demo.members.taeho;
+      const startAt = getDemoTime(5, '09:00');
+      const title = controls.demo.localize('북한산 등산', 'Bukhansan hike');
+      const { data: event } = await createEvent({
+        client,
+        body: {
+          title,
+          category: 'other',
+          startAt,
+          endAt: startAt,
+          timeZone: 'Asia/Seoul',
+          visibility: 'private',
+        },
+      });
+      await openInvitation(controls, 'taeho', event.id);
+      await cancelEvent({ client, path: { id: event.id } });
+      await controls.page.reload();
+    },
+  },
+];

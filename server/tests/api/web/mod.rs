@@ -1,0 +1,14 @@
+mod access;
+mod assets;
+mod browser;
+mod content;
+mod error_pages;
+mod fixture;
+mod forwarded_links;
+mod guestbook;
+mod occasions;
+mod opt_outs;
+mod reports;
+mod rsvp;
+mod security;
+mod views;
