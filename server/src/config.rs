@@ -30,6 +30,8 @@ pub struct Config {
     pub event_sms_daily_limit: u32,
     pub app_links: AppLinksConfig,
     pub ip_rate_limit_per_minute: NonZeroU32,
+    /// The operator's name and address for the privacy page.
+    pub privacy_contact: Option<String>,
 }
 
 impl Config {
@@ -64,6 +66,7 @@ impl Config {
             app_links: AppLinksConfig::from_variables(variables)?,
             ip_rate_limit_per_minute: variables
                 .parse_or("IP_RATE_LIMIT_PER_MINUTE", DEFAULT_IP_RATE_LIMIT)?,
+            privacy_contact: variables.parse_optional("PRIVACY_CONTACT")?,
         })
     }
 

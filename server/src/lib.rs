@@ -31,6 +31,7 @@ pub mod notices;
 pub mod notifications;
 pub mod occasions;
 pub mod operator;
+pub mod privacy;
 pub mod recurrence;
 pub mod reminders;
 pub mod reports;

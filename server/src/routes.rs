@@ -18,6 +18,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     crate::live::configure_routes(config);
     crate::notices::configure_routes(config);
     crate::notifications::configure_routes(config);
+    crate::privacy::configure_routes(config);
     crate::recurrence::configure_routes(config);
     crate::reminders::configure_routes(config);
     crate::reports::configure_routes(config);

@@ -5,6 +5,7 @@ use crate::error::ApiResult;
 use crate::feed::delete_user_feed_entries;
 use crate::limits::delete_usage;
 use crate::live::LiveUpdate;
+use crate::notices::send_account_deletion_notices;
 use crate::state::AppState;
 use crate::values::{PhoneHash, UserId};
 use crate::verification::reset_failures;
@@ -21,6 +22,7 @@ pub async fn delete_account(state: &AppState, user_id: UserId) -> ApiResult<()> 
 
     let viewer_ids = list_host_viewer_ids(&mut *transaction, user_id, state.clock.now()).await?;
     delete_messages(&mut transaction, user_id).await?;
+    send_account_deletion_notices(&mut transaction, state, user_id).await?;
     delete_user_feed_entries(&mut *transaction, user_id).await?;
     delete_usage(&mut *transaction, user_id.0.as_bytes()).await?;
     delete_usage(&mut *transaction, user.username.as_bytes()).await?;

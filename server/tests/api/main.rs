@@ -5,10 +5,12 @@
 mod auth;
 mod config;
 mod contacts;
+mod executable;
 mod gifts;
 mod http;
 mod invitations;
 mod ip_rate_limit;
+mod privacy;
 mod safety;
 #[path = "../../dev/stand_ins/mod.rs"]
 mod stand_ins;

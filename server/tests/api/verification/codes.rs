@@ -116,3 +116,14 @@ async fn job_deletes_the_records_of_an_abandoned_verification() {
         assert_eq!(server.count_rows(table_name).await, 0, "{table_name}");
     }
 }
+
+#[actix_web::test]
+async fn start_returns_503_when_the_smtp_server_stalls() {
+    let smtp_server = TestSmtpServer::start().await;
+    smtp_server.set_behavior(SmtpBehavior::Stall);
+    let variables = [("SMTP_URL", smtp_server.url.as_str()), ("SMTP_TIMEOUT_MS", "100")];
+    let server = spawn_test_server_with(&variables).await;
+    let user = create_user(&server, "minji").await;
+
+    start_verification(&user, &user.phone_e164).await.assert_error(503, "sms_send_failed");
+}
