@@ -35,7 +35,7 @@ const fixedColors = {
   onImageMuted: '#F6DDD8',
   onImageTint: 'rgba(255, 255, 255, 0.18)',
   imageOverlay: 'rgba(24, 12, 11, 0.6)',
-  imagePanel: 'rgba(24, 12, 11, 0.78)',
+  imagePanel: 'rgba(24, 12, 11, 0.66)',
   onAvatar: '#3B1512',
   chartAmber: '#E9B44C',
 };
@@ -112,7 +112,7 @@ export const funeralThemes: Record<ColorScheme, Theme> = {
       success: '#45474C',
       successTint: '#EBEBEA',
       onImageMuted: '#DEDFE1',
-      imagePanel: 'rgba(12, 12, 14, 0.78)',
+      imagePanel: 'rgba(12, 12, 14, 0.66)',
     },
   },
   dark: {
@@ -131,7 +131,7 @@ export const funeralThemes: Record<ColorScheme, Theme> = {
       success: '#C6C8CC',
       successTint: '#2B2C2F',
       onImageMuted: '#DEDFE1',
-      imagePanel: 'rgba(12, 12, 14, 0.78)',
+      imagePanel: 'rgba(12, 12, 14, 0.66)',
     },
   },
 };

@@ -33,21 +33,27 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
     return startDate === endDate;
   }
 
+  /** Saturday, January 23, or Sat, Jan 23 – Mon, Jan 25 */
+  function formatDates(event: EventTime): string {
+    const { formatDate, formatLongDate } = selectFormatter(event);
+    return isSingleDay(event)
+      ? formatLongDate(event.startAt)
+      : `${formatDate(event.startAt)} – ${formatDate(event.endAt)}`;
+  }
+
   return {
     getCalendarDates,
+    formatDates,
 
-    /** Sat, Jan 23 · 12:30 PM */
-    formatStart: (event: Omit<EventTime, 'endAt'>) =>
-      event.allDay
-        ? joinDetails(selectFormatter(event).formatDate(event.startAt), t('allDay'))
-        : viewerFormatter.formatDateTime(event.startAt),
-
-    /** Saturday, January 23, or Sat, Jan 23 – Mon, Jan 25 */
-    formatDates: (event: EventTime) => {
-      const { formatDate, formatLongDate } = selectFormatter(event);
-      return isSingleDay(event)
-        ? formatLongDate(event.startAt)
-        : `${formatDate(event.startAt)} – ${formatDate(event.endAt)}`;
+    /** Sat, Jan 23 · 12:30 PM. An all-day event shows "All day", or its dates if it has several. */
+    formatStart: (event: Omit<EventTime, 'endAt'> & Partial<EventTime>) => {
+      const { startAt, endAt = startAt } = event;
+      if (!event.allDay) {
+        return viewerFormatter.formatDateTime(startAt);
+      }
+      return isSingleDay({ ...event, endAt })
+        ? joinDetails(selectFormatter(event).formatDate(startAt), t('allDay'))
+        : formatDates({ ...event, endAt });
     },
 
     /** 12:30 – 2:30 PM, or All day */
@@ -58,7 +64,9 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
         return t('allDay');
       }
       if (!isSingleDay(event)) {
-        return `${formatTime(startAt)} – ${formatShortDate(endAt)} ${formatTime(endAt)}`;
+        return [startAt, endAt]
+          .map((time) => `${formatShortDate(time)} ${formatTime(time)}`)
+          .join(' – ');
       }
       return startAt === endAt ? formatTime(startAt) : formatTimeRange(startAt, endAt);
     },

@@ -7,7 +7,6 @@ const PRESET_OFFSETS_MIN = [
   10,
   30,
   minutesInHour,
-  2 * minutesInHour,
   3 * minutesInHour,
   minutesInDay,
   3 * minutesInDay,

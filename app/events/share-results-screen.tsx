@@ -12,12 +12,16 @@ import type { RootScreenProps } from '@/types/navigation';
 
 export function ShareResultsScreen({ route }: RootScreenProps<'ShareResults'>) {
   const { t } = useTranslation('eventDetail');
+  // The people whom the event did not reach come first.
+  const recipients = [...route.params.recipients].sort(
+    (first, second) => Number(first.result === 'shared') - Number(second.result === 'shared'),
+  );
 
   return (
     <Screen header={<ScreenHeader title={t('shareResults.title')} />}>
       <List
         hasDividers
-        items={route.params.recipients}
+        items={recipients}
         getKey={(recipient) => recipient.phoneHash}
         renderItem={(recipient) => <RecipientRow {...recipient} />}
       />

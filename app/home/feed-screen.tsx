@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/common/empty-state';
 import { EVENT_CARD_HEIGHT, EventCard } from '@/components/common/event-card';
 import { EventRow } from '@/components/common/event-row';
 import { PagedList } from '@/components/common/paged-list';
+import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
 import { Button } from '@/components/ui/button';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { radius, sizes } from '@/config/theme';
@@ -39,6 +40,7 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
         index === 0 ? <EventCard event={event} /> : <EventRow event={event} />
       }
       onRefresh={() => invalidateEventLists(queryClient)}
+      header={tab === 'contacts' && <ContactSyncBanner />}
       skeleton={
         <>
           <Skeleton height={EVENT_CARD_HEIGHT} borderRadius={radius.cover} />

@@ -9,6 +9,7 @@ import { SearchButton } from '@/components/modules/calendar/search-button';
 import { HomeTabBar } from '@/components/modules/home/home-tab-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useEventFeedQuery } from '@/hooks/use-events';
 import type { HomeTabParamList } from '@/types/navigation/main';
 
 const Tab = createBottomTabNavigator<HomeTabParamList>();
@@ -16,6 +17,9 @@ const Tab = createBottomTabNavigator<HomeTabParamList>();
 export function HomeScreen() {
   const { t } = useTranslation(['home', 'calendar']);
   const calendar = useDisclosure();
+  // A tab mounts on its first visit. Loading its feed earlier makes it available offline.
+  useEventFeedQuery('invited', 'upcoming');
+  useEventFeedQuery('mine', 'upcoming');
 
   if (calendar.isOpen) {
     return <MonthCalendar onShowList={calendar.close} />;

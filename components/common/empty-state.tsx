@@ -72,7 +72,7 @@ const useStyles = createStyles((colors) => ({
   },
   illustration: { marginBottom: spacing.xl },
   message: { maxWidth: 300 },
-  action: { minWidth: 168, marginTop: spacing.md },
+  action: { minWidth: 220, marginTop: spacing.md },
   orbit: {
     padding: 18,
     borderWidth: 1,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { BlurView } from 'expo-blur';
+import { StyleSheet, View } from 'react-native';
 
 import { EventCover } from '@/components/common/event-cover';
 import { EventStatusPill } from '@/components/common/event-status-pill';
@@ -9,12 +10,11 @@ import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
-import { useHostName } from '@/hooks/use-host-name';
+import { useEventByline } from '@/hooks/use-host-name';
 import { createStyles } from '@/hooks/use-theme';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
 import { hasCountdown } from '@/utils/event-time-formatter';
-import { joinDetails } from '@/utils/text';
 
 export const EVENT_CARD_HEIGHT = 330;
 
@@ -41,10 +41,12 @@ export function EventCard({ event }: { event: Event }) {
 function EventCardPanel({ event }: { event: Event }) {
   const styles = useStyles();
   const { formatStart } = useEventTimeFormatter();
-  const hostName = useHostName(event);
+  const byline = useEventByline(event);
 
   return (
     <View style={styles.panel}>
+      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+      <View style={[StyleSheet.absoluteFill, styles.panelTint]} />
       <Text variant="label" color="onImageMuted">
         {formatStart(event)}
       </Text>
@@ -53,7 +55,7 @@ function EventCardPanel({ event }: { event: Event }) {
       </Text>
       <HStack gap="sm">
         <Text variant="small" color="onImage" numberOfLines={1} style={styles.details}>
-          {joinDetails(hostName, event.place)}
+          {byline}
         </Text>
         <EventStatusPill event={event} tone="onImage" />
       </HStack>
@@ -75,7 +77,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 13,
     borderRadius: radius.card,
-    backgroundColor: colors.imagePanel,
+    overflow: 'hidden',
   },
+  panelTint: { backgroundColor: colors.imagePanel },
   details: { flex: 1, paddingVertical: 3 },
 }));

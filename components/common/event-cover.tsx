@@ -6,6 +6,9 @@ import { defaultCovers } from '@/config/covers';
 import { createStyles } from '@/hooks/use-theme';
 import type { Category } from '@/types/generated';
 
+/** The subject of a default cover lies above its center. */
+const DEFAULT_COVER_POSITION = { top: '28%', left: '50%' } as const;
+
 interface CoverSource {
   category: Category;
   /** Without a URL, or when it fails to load, the default cover of `category` appears. */
@@ -20,12 +23,13 @@ interface EventCoverProps extends CoverSource, PropsWithChildren {
 export function EventCover({ category, url, style, children }: EventCoverProps) {
   const styles = useStyles();
   const [failedUrl, setFailedUrl] = useState<CoverSource['url']>(null);
-  const source = url && url !== failedUrl ? { uri: url } : defaultCovers[category];
+  const hasPhoto = !!url && url !== failedUrl;
 
   return (
     <View style={[styles.frame, style]}>
       <Image
-        source={source}
+        source={hasPhoto ? { uri: url } : defaultCovers[category]}
+        contentPosition={hasPhoto ? 'center' : DEFAULT_COVER_POSITION}
         alt=""
         recyclingKey={url ?? category}
         onError={() => setFailedUrl(url)}

@@ -5,10 +5,9 @@ import { EventStatusPill } from '@/components/common/event-status-pill';
 import { ListRow } from '@/components/ui/list-row';
 import { sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
-import { useHostName } from '@/hooks/use-host-name';
+import { useEventByline } from '@/hooks/use-host-name';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
-import { joinDetails } from '@/utils/text';
 
 interface EventRowProps {
   event: Event;
@@ -20,14 +19,14 @@ interface EventRowProps {
 export function EventRow({ event, overline }: EventRowProps) {
   const navigation = useNavigation();
   const { formatStart } = useEventTimeFormatter();
-  const hostName = useHostName(event);
+  const byline = useEventByline(event);
 
   return (
     <ThemeScope isFuneral={event.category === 'funeral'}>
       <ListRow
         overline={overline ?? formatStart(event)}
         title={event.title}
-        subtitle={joinDetails(hostName, event.place)}
+        subtitle={byline}
         numberOfLines={2}
         leading={
           <EventThumbnail

@@ -62,7 +62,13 @@ export function List<Item>({
           {renderItem(item, index)}
         </>
       )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* This child adds the gap below the header only when the header renders something. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       ListFooterComponent={<>{footer}</>}
       refreshControl={refreshControl}
@@ -79,7 +85,7 @@ export function List<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: spacing.xxl },
-  header: { gap: spacing.md, paddingVertical: spacing.xs },
-  emptyState: { flexGrow: 1, paddingTop: spacing.sm },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
+  emptyState: { flexGrow: 1 },
   sectionTitle: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -53,11 +53,11 @@ export function Gutter({ style, ...viewProps }: ViewProps) {
   return <View style={[styles.gutter, style]} {...viewProps} />;
 }
 
-/** The height of the home bar, or 0 in a tab, where the tab bar already covers it. */
+/** What the home bar needs beyond a footer's padding. In a tab, the tab bar already covers it. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
-  return isInTab ? 0 : insets.bottom;
+  return isInTab ? 0 : Math.max(insets.bottom - spacing.md, 0);
 }
 
 const useStyles = createStyles((colors) => ({

@@ -80,7 +80,7 @@ const useStyles = createStyles((colors) => ({
   hidden: { opacity: 0 },
   disabled: { opacity: 0.4 },
 
-  large: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
+  large: { minHeight: sizes.button, paddingHorizontal: spacing.md },
   medium: { minHeight: 46, paddingHorizontal: spacing.md },
   small: { minHeight: sizes.chip, paddingHorizontal: 14 },
 

@@ -74,7 +74,7 @@ function listDemoEvents({ members, nonMembers, localize }: DemoContext): DemoEve
       meetingUrl: 'https://meet.example.com/seoyeon-doyun',
       description: localize(
         '서로의 가장 좋은 친구가 되어 함께 걸어가려 합니다.\n오셔서 축복해 주시면 큰 기쁨이겠습니다.',
-        'After seven years as best friends, we are getting married.\nIt would mean a lot to have you there.',
+        'After seven years as best friends, we are getting married. It would mean a lot to have you there.',
       ),
       visibility: 'public',
       inviteList: listEveryoneExcept('seoyeon'),

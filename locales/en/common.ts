@@ -28,6 +28,7 @@ export const common = {
     undo: 'Undo',
   },
   copied: 'Copied',
+  online: 'Online',
   you: 'You',
   tabs: { Home: 'Home', Gifts: 'Gifts', Notifications: 'Notifications', Settings: 'Settings' },
   tabWithBadge: '{{label}}, {{badge}} unread',

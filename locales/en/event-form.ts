@@ -48,8 +48,8 @@ export const eventForm = {
     confirm: 'Save and notify',
   },
   conflict: {
-    title: 'This event changed on another device',
-    message: 'The other version: {{summary}}',
+    title: 'Changed on another device',
+    message: 'The other version is:\n{{summary}}',
     overwrite: 'Save my version',
     keepLatest: 'Keep the other version',
   },

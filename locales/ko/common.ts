@@ -30,6 +30,7 @@ export const common: Translation<typeof english> = {
     undo: '되돌리기',
   },
   copied: '복사했어요',
+  online: '온라인',
   you: '나',
   tabs: { Home: '홈', Gifts: '경조사비', Notifications: '알림', Settings: '설정' },
   tabWithBadge: '{{label}}, 읽지 않음 {{badge}}개',

@@ -52,7 +52,7 @@ export const eventForm: Translation<typeof english> = {
   },
   conflict: {
     title: '다른 기기에서 먼저 수정했어요',
-    message: '다른 기기의 내용: {{summary}}',
+    message: '다른 기기에서 저장한 내용이에요.\n{{summary}}',
     overwrite: '지금 내용으로 저장',
     keepLatest: '다른 기기의 내용 유지',
   },

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { ReminderOffsetsRow } from '@/components/common/reminder-offsets-row';
+import { AudienceListRow } from '@/components/modules/event-form/audience-list-row';
 import { VisibilityRows } from '@/components/modules/event-form/visibility-rows';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -16,6 +17,7 @@ export function AudienceSection({ editedEvent }: { editedEvent?: Event }) {
   return (
     <RowGroup>
       <VisibilityRows editedEvent={editedEvent} />
+      <AudienceListRow list="invite" eventId={editedEvent?.id} />
       <ReminderOffsetsRow
         label={t('label')}
         offsetsMin={values.reminderOffsetsMin}

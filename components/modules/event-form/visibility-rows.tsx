@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import {
+  AudienceListRow,
+  useAudienceListField,
+} from '@/components/modules/event-form/audience-list-row';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { RadioOption } from '@/components/ui/radio-option';
@@ -24,8 +28,17 @@ const visibilityIcons: Record<Visibility, IconName> = {
 export function VisibilityRows({ editedEvent }: { editedEvent?: Event }) {
   const { t, i18n } = useTranslation(['eventForm', 'common']);
   const { value: visibility, setValue: setVisibility } = useFormField<Visibility>('visibility');
+  const shareList = useAudienceListField({ list: 'share', eventId: editedEvent?.id });
   const sheet = useDisclosure();
   const hasShareLink = editedEvent?.hasShareLink;
+  const needsShareList = visibility === 'selected' && shareList.phoneHashes.length === 0;
+
+  function finishSelection() {
+    sheet.close();
+    if (needsShareList) {
+      void shareList.openPicker();
+    }
+  }
 
   return (
     <>
@@ -35,6 +48,7 @@ export function VisibilityRows({ editedEvent }: { editedEvent?: Event }) {
         value={formatVisibility(i18n, { visibility, hasShareLink })}
         onPress={sheet.open}
       />
+      {visibility === 'selected' && <AudienceListRow list="share" eventId={editedEvent?.id} />}
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('visibility.question')}>
         <VStack role="radiogroup" gap="md">
           {VisibilitySchema.enum.map((option) => (
@@ -51,7 +65,10 @@ export function VisibilityRows({ editedEvent }: { editedEvent?: Event }) {
         <Text variant="small" color="textMuted">
           {t(hasShareLink ? 'visibility.shareLinkNote' : 'visibility.inviteeNote')}
         </Text>
-        <Button label={t('common:actions.done')} onPress={sheet.close} />
+        <Button
+          label={t(needsShareList ? 'visibility.choosePeople' : 'common:actions.done')}
+          onPress={finishSelection}
+        />
       </Sheet>
     </>
   );

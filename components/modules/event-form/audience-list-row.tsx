@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { AvatarStack, MAX_STACKED_AVATARS } from '@/components/ui/avatar';
+import { GroupRow } from '@/components/ui/row-group';
+import { useAudiencePicker } from '@/hooks/use-audience-picker';
+import { useContactNameResolver } from '@/hooks/use-contacts';
+import { useFormField } from '@/hooks/use-form-field';
+
+interface AudienceListOptions {
+  list: 'share' | 'invite';
+  eventId?: string;
+}
+
+/** Binds the form value `shareList` or `inviteList` to the audience picker. */
+export function useAudienceListField({ list, eventId }: AudienceListOptions) {
+  const { value: phoneHashes, error, setValue } = useFormField<string[]>(`${list}List`);
+  const pickAudience = useAudiencePicker();
+
+  async function openPicker() {
+    const pickedHashes = await pickAudience({ list, eventId, selectedHashes: phoneHashes });
+    if (pickedHashes) {
+      setValue(pickedHashes);
+    }
+  }
+
+  return { phoneHashes, error, openPicker };
+}
+
+export function AudienceListRow({ list, eventId }: AudienceListOptions) {
+  const { t } = useTranslation(['eventForm', 'common']);
+  const { phoneHashes, error, openPicker } = useAudienceListField({ list, eventId });
+  const getContactName = useContactNameResolver();
+  const count = phoneHashes.length;
+  const names = phoneHashes.slice(0, MAX_STACKED_AVATARS).map((hash) => getContactName(hash));
+
+  return (
+    <GroupRow
+      icon={list === 'share' ? 'people-outline' : 'person-add-outline'}
+      label={t(`lists.${list}`)}
+      value={count > 0 ? t('common:peopleCount', { count }) : null}
+      placeholder={t('common:actions.add')}
+      trailing={count > 0 && <AvatarStack names={names} />}
+      error={error}
+      onPress={openPicker}
+    />
+  );
+}
