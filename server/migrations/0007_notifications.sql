@@ -71,7 +71,7 @@ CREATE TABLE reminders (
 );
 
 CREATE INDEX ON reminders (user_id, fire_at) WHERE user_id IS NOT NULL;
-CREATE INDEX ON reminders (event_id, recipient_hash) WHERE recipient_hash IS NOT NULL;
+CREATE INDEX ON reminders (recipient_hash, event_id) WHERE recipient_hash IS NOT NULL;
 CREATE INDEX ON reminders (delivered, fire_at);
 
 -- A row copies the event's summary, so it outlives the event and reveals no later edit to a user
@@ -107,6 +107,10 @@ CREATE INDEX ON notifications (created_at);
 CREATE INDEX ON notifications (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
 CREATE UNIQUE INDEX ON notifications (event_id, kind)
     WHERE activity_count IS NOT NULL AND read_at IS NULL;
+
+-- A fallback text must not outlive its recipient's account.
+ALTER TABLE sms_messages
+    ADD FOREIGN KEY (notification_id) REFERENCES notifications ON DELETE CASCADE;
 
 -- What a user's inbox shows: nothing from a blocked or suspended host.
 CREATE VIEW inbox AS

@@ -14,5 +14,5 @@ pub use creation::{NewNotification, insert_notifications, notify_phone_number_mo
 pub use host_activity::{HostActivity, group_host_activities, record_host_activity};
 pub use models::NotificationKind;
 pub use push_attempts::{SMS_FALLBACK_DELAY, attempt_push_invitations, attempt_push_notifications};
-pub use retention::{delete_event_notifications, expire_notifications};
+pub use retention::expire_notifications;
 pub use routes::configure_routes;

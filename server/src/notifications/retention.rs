@@ -1,10 +1,8 @@
 use chrono::TimeDelta;
-use sqlx::PgExecutor;
 
 use super::SMS_FALLBACK_DELAY;
 use crate::error::ApiResult;
 use crate::state::AppState;
-use crate::values::EventId;
 
 const RETENTION_PERIOD: TimeDelta = TimeDelta::days(90);
 
@@ -26,19 +24,4 @@ pub async fn expire_notifications(state: &AppState) -> ApiResult<u64> {
         row_count += query.execute(&state.pool).await?.rows_affected();
     }
     Ok(row_count)
-}
-
-/// Removes every copy of an event's text from the inboxes. Call it before the event is deleted.
-pub async fn delete_event_notifications(
-    db: impl PgExecutor<'_>,
-    event_id: EventId,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "DELETE FROM notifications n USING events e
-         WHERE e.id = $1 AND n.host_id = e.host_id AND n.event_id = e.id",
-        event_id.0,
-    )
-    .execute(db)
-    .await?;
-    Ok(())
 }

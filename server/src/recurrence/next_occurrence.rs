@@ -4,6 +4,8 @@ use crate::audience::copy_audience;
 use crate::error::ApiResult;
 use crate::events::{EventDraft, find_event_content, insert_event};
 use crate::feed::fan_out_event;
+use crate::live::LiveUpdate;
+use crate::reminders::{ReminderScope, sync_reminders};
 use crate::state::AppState;
 use crate::values::EventId;
 
@@ -40,6 +42,9 @@ pub async fn create_next_occurrence(state: &AppState) -> ApiResult<u64> {
     insert_event(&mut transaction, event_id, host_id, &draft, now).await?;
     copy_audience(&mut *transaction, ended_id, event_id).await?;
     fan_out_event(&mut *transaction, event_id, now).await?;
+    sync_reminders(&mut transaction, ReminderScope::Event(event_id), now).await?;
     transaction.commit().await?;
+
+    state.live.publish(LiveUpdate::Event(event_id));
     Ok(1)
 }

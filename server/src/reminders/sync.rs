@@ -16,7 +16,8 @@ pub enum ReminderScope {
         event_id: EventId,
         phone_hash: PhoneHash,
     },
-    /// The user's own reminders, and all reminders of the events that the user hosts.
+    /// The user's own reminders, those of their number from before they joined, and all reminders
+    /// of the events that they host.
     User(UserId),
 }
 
@@ -81,6 +82,12 @@ pub async fn sync_reminders(
                 now,
                 user_id.0
             );
+            let as_recipient = build_sync_query!(
+                "recipient_hash = (SELECT phone_hash FROM users WHERE id = $2)",
+                now,
+                user_id.0
+            );
+            as_recipient.fetch_all(&mut *db).await?;
             Ok([as_viewer.fetch_all(&mut *db).await?, as_host.fetch_all(db).await?].concat())
         }
     }
