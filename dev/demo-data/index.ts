@@ -4,9 +4,13 @@ import type { Language } from '@/types/generated';
 import { loadDemoAccounts } from './accounts';
 import type { DemoContext } from './context';
 import { loadDemoEvents } from './events';
+import { loadDemoOccasions } from './occasions';
 
 // In order: a loader may rely on the data of those before it.
-const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [loadDemoEvents];
+const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
+  loadDemoEvents,
+  loadDemoOccasions,
+];
 
 /** Fills an empty database through the API. */
 export async function loadDemoData(server: DevApi, language: Language): Promise<DemoContext> {

@@ -12,6 +12,7 @@ export const calendar = {
   eventCount_one: '{{count}} event',
   eventCount_other: '{{count}} events',
   emptyDay: 'No events on this day.',
+  addEvent: 'Add an event',
   search: {
     title: 'Search',
     placeholder: 'Title, place or host',

@@ -13,6 +13,7 @@ export const calendar: Translation<typeof english> = {
   shortLeapLunarDate: '윤{{month}}.{{day}}',
   eventCount_other: '일정 {{count}}개',
   emptyDay: '이날은 일정이 없어요.',
+  addEvent: '일정 추가',
   search: {
     title: '검색',
     placeholder: '제목, 장소, 주최자',

@@ -68,7 +68,7 @@ export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
 }
 
 function EmptyDay({ date }: { date: string }) {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation('calendar');
   const navigation = useNavigation();
 
   return (
@@ -78,7 +78,7 @@ function EmptyDay({ date }: { date: string }) {
         variant="secondary"
         size="small"
         icon="add"
-        label={t('common:actions.createEvent')}
+        label={t('addEvent')}
         onPress={() => navigation.navigate('CreateEvent', { date })}
       />
     </HStack>
