@@ -4,12 +4,14 @@ import type { Language } from '@/types/generated';
 import { loadDemoAccounts } from './accounts';
 import type { DemoContext } from './context';
 import { loadDemoEvents } from './events';
+import { loadDemoInvitations } from './invitations';
 import { loadDemoOccasions } from './occasions';
 
 // In order: a loader may rely on the data of those before it.
 const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadDemoEvents,
   loadDemoOccasions,
+  loadDemoInvitations,
 ];
 
 /** Fills an empty database through the API. */
