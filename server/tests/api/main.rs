@@ -3,11 +3,15 @@
 #![expect(clippy::unwrap_used, reason = "a panic in a test helper is the failure report")]
 
 mod auth;
+mod calendar;
 mod config;
 mod contacts;
+mod events;
 mod executable;
+mod feed;
 mod gifts;
 mod http;
+mod images;
 mod invitations;
 mod ip_rate_limit;
 mod privacy;

@@ -1,6 +1,7 @@
 mod binary;
 mod client;
 mod events;
+mod images;
 mod invitations;
 mod limits;
 mod server;
@@ -10,6 +11,7 @@ mod users;
 pub use binary::*;
 pub use client::*;
 pub use events::*;
+pub use images::*;
 pub use invitations::*;
 pub use limits::*;
 pub use server::*;

@@ -1,0 +1,7 @@
+mod audience;
+mod create;
+mod edit;
+mod model;
+mod occasions;
+mod visibility;
+mod yearly;
