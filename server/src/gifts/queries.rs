@@ -182,7 +182,8 @@ pub async fn upsert_records(
     Ok(())
 }
 
-/// Replaces the records with tombstones and returns how many existed.
+/// Deletes the records and returns the number of new tombstones. An unknown ID gets one too, because
+/// the request that creates it can still be in transit.
 pub async fn delete_records(
     db: impl PgExecutor<'_>,
     owner_id: UserId,
@@ -193,11 +194,10 @@ pub async fn delete_records(
         return Ok(0);
     }
     let result = sqlx::query!(
-        "WITH deleted AS (
-             DELETE FROM gift_records WHERE owner_id = $1 AND id = ANY($2) RETURNING id, owner_id
-         )
+        "WITH deleted AS (DELETE FROM gift_records WHERE owner_id = $1 AND id = ANY($2))
          INSERT INTO deleted_gift_records (id, owner_id, revision)
-         SELECT id, owner_id, $3 FROM deleted",
+         SELECT unnest($2), $1, $3
+         ON CONFLICT DO NOTHING",
         owner_id.0,
         ids as &[GiftRecordId],
         revision,

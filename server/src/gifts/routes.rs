@@ -117,10 +117,12 @@ async fn delete_gift(
     id: Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
     let ids = [GiftRecordId(*id)];
-    write_ledger(&state, user.id, Vec::new(), &ids).await?;
-    if filter_deleted_ids(&state.pool, user.id, &ids).await?.is_empty() {
+    if list_records_by_id(&state.pool, user.id, &ids).await?.is_empty()
+        && filter_deleted_ids(&state.pool, user.id, &ids).await?.is_empty()
+    {
         return Err(ApiError::not_found(RESOURCE_NAME));
     }
+    write_ledger(&state, user.id, Vec::new(), &ids).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

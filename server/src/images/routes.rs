@@ -1,7 +1,5 @@
-use actix_multipart::MultipartError;
 use actix_multipart::form::MultipartForm;
 use actix_multipart::form::tempfile::TempFile;
-use actix_web::error::PayloadError;
 use actix_web::http::header;
 use actix_web::web::{Data, Path};
 use actix_web::{HttpResponse, get, post};
@@ -15,6 +13,7 @@ use super::queries::insert_image;
 use super::urls::ImageSize;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::http::to_upload_error;
 use crate::limits::{Quota, Window};
 use crate::state::AppState;
 use crate::values::ImageId;
@@ -58,7 +57,9 @@ async fn upload_image(
     user: CurrentUser,
     upload: actix_web::Result<MultipartForm<ImageUpload>>,
 ) -> ApiResult<HttpResponse> {
-    let TempFile { file, .. } = upload.map_err(to_upload_error)?.into_inner().file;
+    let upload =
+        upload.map_err(|error| to_upload_error(error, ErrorCode::ImageTooLarge, "15 MiB"))?;
+    let TempFile { file, .. } = upload.into_inner().file;
     let image = state.image_store.convert_upload(file.into_file()).await?;
 
     // The row comes first, so that the clean-up job also finds the files of a failed upload.
@@ -88,20 +89,4 @@ async fn get_image(state: Data<AppState>, path: Path<ImagePath>) -> ApiResult<Ht
         .insert_header((header::CACHE_CONTROL, "private, max-age=31536000, immutable"))
         .insert_header((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
         .body(jpeg))
-}
-
-fn to_upload_error(error: actix_web::Error) -> ApiError {
-    match error.as_error() {
-        Some(MultipartError::Payload(PayloadError::Overflow)) => {
-            ApiError::for_field(ErrorCode::ImageTooLarge, "file", "exceeds the maximum of 15 MiB")
-        }
-        Some(MultipartError::MissingField(field)) => ApiError::invalid_field(field, "is required"),
-        _ if error.as_response_error().status_code().is_server_error() => {
-            anyhow::anyhow!("cannot buffer the upload: {error:?}").into()
-        }
-        _ => {
-            let message = format!("the body is not a multipart form: {error}");
-            ApiError::new(ErrorCode::MalformedRequest, message)
-        }
-    }
 }

@@ -20,7 +20,7 @@ static AMOUNT_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
 });
 
 static TOKEN_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"(?:[0-9]{1,3}(?:[,' ][0-9]{3})+|[0-9]+)(?:\.[0-9]+)?|\S")
+    Regex::new(r"(?:[0-9]{1,3}(?:[,' ][0-9]{3})+|[0-9]+)(?:\.[0-9]+)?(?:[eE]\+[0-9]+)?|\S")
         .expect("TOKEN_PATTERN is valid")
 });
 
@@ -117,6 +117,7 @@ mod tests {
             "￦１００，０００",
             "KRW 100 000",
             "100000.00",
+            "1.00E+05",
             "+100,000",
         ];
         for text in texts {

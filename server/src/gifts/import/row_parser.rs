@@ -192,14 +192,13 @@ fn fill_field<T>(field: &mut Option<T>, value: Option<T>) -> bool {
 }
 
 fn parse_count(text: &str, range: RangeInclusive<i32>) -> Option<i32> {
-    text.trim_end_matches(['장', '매', '개', '번', ' '])
-        .parse()
-        .ok()
-        .filter(|count| range.contains(count))
+    let count: f64 = text.trim_end_matches(['장', '매', '개', '번', ' ']).parse().ok()?;
+    (count.fract() == 0.0).then_some(count as i32).filter(|count| range.contains(count))
 }
 
 fn parse_line<T: FromStr + Deref<Target = str>>(text: &str) -> RowResult<String> {
-    parse_text::<T>(&text.replace(char::is_control, " "))
+    let is_separator = |character: char| character.is_control() || character.is_whitespace();
+    parse_text::<T>(&text.replace(is_separator, " "))
 }
 
 fn parse_text<T: FromStr + Deref<Target = str>>(text: &str) -> RowResult<String> {

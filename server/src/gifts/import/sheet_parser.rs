@@ -112,7 +112,7 @@ fn read_title_hints(table: &Table, titles: &[Row], previous_hints: Hints) -> Hin
 /// Recognizes a row of units below the header, and a lone cell such as "보낸 돈" between records.
 fn read_subheading_hints(table: &Table, row: &Row, is_below_header: bool) -> Option<Hints> {
     if let Some(amount) = table.get_text(row, ColumnKind::Amount) {
-        let can_be_unit_row = is_below_header && get_name(table, row).is_none();
+        let can_be_unit_row = is_below_header && get_value(table, row, ColumnKind::Name).is_none();
         let unit_krw = can_be_unit_row.then(|| UNITS.find_value(amount)).flatten()?;
         return Some(Hints { unit_krw: Some(unit_krw), ..Hints::default() });
     }
@@ -124,16 +124,17 @@ fn read_subheading_hints(table: &Table, row: &Row, is_below_header: bool) -> Opt
 /// False for a total, a footnote and a prenumbered row that nobody filled in.
 fn is_record_row(table: &Table, row: &Row) -> bool {
     let has_total_label = || table.list_cells(row).any(|cell| TOTAL_LABELS.contains(&cell.text));
-    match get_name(table, row) {
+    match get_value(table, row, ColumnKind::Name) {
         _ if row.has_unclosed_quote => true,
         Some(name) if TOTAL_LABELS.contains(name) => has_date_and_method(table, row),
         Some(name) => !(HEADCOUNTS.contains(name) && has_total_label()),
-        None => table.get_text(row, ColumnKind::Amount).is_some() && !has_total_label(),
+        None => get_value(table, row, ColumnKind::Amount).is_some() && !has_total_label(),
     }
 }
 
-fn get_name<'a>(table: &Table, row: &'a Row) -> Option<&'a str> {
-    table.get_text(row, ColumnKind::Name).filter(|name| !is_placeholder(name))
+fn get_value<'a>(table: &Table, row: &'a Row, kind: ColumnKind) -> Option<&'a str> {
+    let mut texts = table.list_columns(kind).filter_map(|column| row.get_text(column.index));
+    texts.find(|text| !is_placeholder(text))
 }
 
 /// A total has neither, so such a row is a counterpart with a name like 계 (a savings club).

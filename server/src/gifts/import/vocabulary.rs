@@ -141,7 +141,7 @@ pub static CATEGORIES: LazyLock<Vocabulary<Category>> = LazyLock::new(|| {
 pub static CATEGORY_NAMES: LazyLock<Vocabulary<()>> = LazyLock::new(|| {
     Vocabulary::new(&[(
         (),
-        "결혼식? | 장례식? | 생일 | 학교(기관)? | 모임 | 약속 | 기타
+        "결혼식? | 장례식? | 생일돌? | 학교(기관)? | 모임 | 약속 | 기타
          | wedding | funeral | birthday | school | meetup | appointment | other",
     )])
 });

@@ -11,14 +11,9 @@ use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::{TestResponse, TestUser, create_user, send_request, spawn_test_server};
-
-/// Returns `object` with the fields of `changes` replaced.
-fn merge_fields(object: &Value, changes: Value) -> Value {
-    let mut merged = object.as_object().unwrap().clone();
-    merged.extend(changes.as_object().unwrap().clone());
-    merged.into()
-}
+use crate::support::{
+    TestResponse, TestUser, create_user, merge_objects, send_request, spawn_test_server,
+};
 
 fn build_gift(overrides: Value) -> Value {
     let gift = json!({
@@ -30,7 +25,7 @@ fn build_gift(overrides: Value) -> Value {
         "date": "2026-05-18",
         "category": "wedding",
     });
-    merge_fields(&gift, overrides)
+    merge_objects(gift, overrides)
 }
 
 async fn create_gift(owner: &TestUser, overrides: Value) -> Value {
@@ -42,7 +37,7 @@ fn build_gift_path(gift: &Value) -> String {
 }
 
 async fn update_gift(user: &TestUser, gift: &Value, changes: Value) -> TestResponse {
-    user.client.put(&build_gift_path(gift), merge_fields(gift, changes)).await
+    user.client.put(&build_gift_path(gift), merge_objects(gift.clone(), changes)).await
 }
 
 /// Converts an array of objects to an array of rows with the values of `field_names`.

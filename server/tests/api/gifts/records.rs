@@ -2,7 +2,9 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::{build_gift, build_gift_path, create_gift, select_fields, update_gift};
-use crate::support::{create_user, spawn_test_server};
+use crate::support::{
+    build_event_path, create_event, create_user, merge_objects, spawn_test_server,
+};
 
 #[actix_web::test]
 async fn create_gift_twice_stores_one_record_at_version_1() {
@@ -48,6 +50,32 @@ async fn create_gift_drops_the_link_to_a_missing_event() {
     let gift = create_gift(&owner, json!({ "eventId": Uuid::new_v4() })).await;
 
     assert_eq!(gift["eventId"], json!(null));
+}
+
+#[actix_web::test]
+async fn create_gift_drops_the_link_to_an_invisible_event() {
+    let server = spawn_test_server().await;
+    let host = create_user(&server, "junho").await;
+    let event = create_event(&host, json!({ "visibility": "private" })).await;
+    let owner = create_user(&server, "minji").await;
+
+    let gift = create_gift(&owner, json!({ "eventId": event["id"] })).await;
+
+    assert_eq!(gift["eventId"], json!(null));
+}
+
+#[actix_web::test]
+async fn delete_event_keeps_its_gift_records() {
+    let server = spawn_test_server().await;
+    let owner = create_user(&server, "minji").await;
+    let event = create_event(&owner, json!({ "visibility": "private" })).await;
+    let gift = create_gift(&owner, json!({ "eventId": event["id"], "eventTitle": "집들이" })).await;
+    assert_eq!(gift["eventId"], event["id"]);
+
+    owner.client.delete(&build_event_path(&event, "")).await.expect_success();
+
+    let expected = merge_objects(gift.clone(), json!({ "eventId": null }));
+    assert_eq!(owner.client.get(&build_gift_path(&gift)).await.json, expected);
 }
 
 #[actix_web::test]

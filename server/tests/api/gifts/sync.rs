@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
-use super::{build_gift, build_gift_path, create_gift, merge_fields, select_fields, update_gift};
-use crate::support::{TestResponse, TestUser, create_user, spawn_test_server};
+use super::{build_gift, build_gift_path, create_gift, select_fields, update_gift};
+use crate::support::{TestResponse, TestUser, create_user, merge_objects, spawn_test_server};
 
 async fn save_batch(owner: &TestUser, records: Vec<Value>) -> TestResponse {
     owner.client.post("/gifts/batch", json!({ "records": records })).await
@@ -20,7 +20,7 @@ async fn apply_gift_batch_saves_the_records_beside_a_conflict() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
     let gift = create_gift(&owner, json!({})).await;
-    let stale_edit = merge_fields(&gift, json!({ "version": 0, "amountKRW": 1 }));
+    let stale_edit = merge_objects(gift.clone(), json!({ "version": 0, "amountKRW": 1 }));
 
     let response = save_batch(&owner, vec![stale_edit, build_gift(json!({}))]).await;
 
@@ -53,6 +53,18 @@ async fn apply_gift_batch_returns_422_for_501_records() {
     let owner = create_user(&server, "minji").await;
 
     save_batch(&owner, build_gifts(501)).await.assert_invalid_field("records");
+}
+
+#[actix_web::test]
+async fn apply_gift_batch_refuses_a_creation_that_arrives_after_its_deletion() {
+    let server = spawn_test_server().await;
+    let owner = create_user(&server, "minji").await;
+    let gift = build_gift(json!({}));
+    owner.client.post("/gifts/batch", json!({ "deletedIds": [gift["id"]] })).await.expect_success();
+
+    let response = save_batch(&owner, vec![gift]).await;
+
+    assert_eq!(response.json["results"], json!([{ "outcome": "not_found" }]));
 }
 
 #[actix_web::test]
