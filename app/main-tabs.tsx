@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { GiftLedgerScreen } from '@/app/gifts/gift-ledger-screen';
 import { HomeScreen } from '@/app/home/home-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { TabBar } from '@/components/common/tab-bar';
@@ -20,6 +21,7 @@ export function MainTabs({ navigation }: RootScreenProps<'Main'>) {
         component={HomeScreen}
         layout={({ children }) => <ContactsGate>{children}</ContactsGate>}
       />
+      <Tab.Screen name="Gifts" component={GiftLedgerScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

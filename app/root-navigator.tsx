@@ -6,6 +6,7 @@ import {
 } from '@/app/entry/entry-screens';
 import { eventScreens } from '@/app/events/event-screens';
 import { invitationScreens } from '@/app/invitations/invitation-screens';
+import { giftScreens } from '@/app/gifts/gift-screens';
 import { MainTabs } from '@/app/main-tabs';
 import { passwordResetScreens } from '@/app/password-reset/password-reset-screens';
 import { RootStack } from '@/app/root-stack';
@@ -25,6 +26,7 @@ export function RootNavigator() {
         <>
           <RootStack.Screen name="Main" component={MainTabs} />
           {eventScreens}
+          {giftScreens}
           {invitationScreens}
           {safetyScreens}
           {settingsScreens}

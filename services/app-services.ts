@@ -7,6 +7,7 @@ import { createResultChannel, type ResultChannel } from '@/utils/result-channel'
 import { type ApiClient, createApiClient } from './api-client';
 import { type ContactsService, createContactsService } from './contacts/contacts-service';
 import { registerLanguageSync } from './language-sync';
+import { createGiftsService, type GiftsService } from './gifts/gifts-service';
 import { createPreferencesService, type PreferencesService } from './preferences';
 import { createQueryClient } from './query-client';
 import { createQueryPersistence } from './query-persistence';
@@ -25,6 +26,7 @@ export interface CoreServices {
 
 export interface AppServices extends CoreServices {
   contacts: ContactsService;
+  gifts: GiftsService;
   audienceSelection: ResultChannel<string[]>;
   /** Loads the preferences, the session and the account's local data, without a request. */
   restore: () => Promise<void>;
@@ -36,6 +38,7 @@ export function createAppServices(gateways: Gateways, config: AppConfig): AppSer
   return {
     ...core,
     contacts: createContactsService(core),
+    gifts: createGiftsService(core),
     audienceSelection: createResultChannel(),
     async restore() {
       await core.preferences.restore();

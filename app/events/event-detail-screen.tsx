@@ -11,6 +11,7 @@ import { MeetingRow } from '@/components/modules/event-detail/meeting-row';
 import { PlaceRow } from '@/components/modules/event-detail/place-row';
 import { ReachCard } from '@/components/modules/event-detail/reach-card';
 import { TimeRow } from '@/components/modules/event-detail/time-row';
+import { EventGiftRows } from '@/components/modules/gifts/event-gift-rows';
 import {
   SendInvitationsFooter,
   ShareLinkButton,
@@ -45,6 +46,7 @@ export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventD
             <TimeRow event={event} />
             <PlaceRow event={event} />
             <MeetingRow event={event} />
+            <EventGiftRows event={event} />
           </View>
           <EventDescription event={event} />
           <OccasionSections event={event} />

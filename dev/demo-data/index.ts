@@ -4,6 +4,7 @@ import type { Language } from '@/types/generated';
 import { loadDemoAccounts } from './accounts';
 import type { DemoContext } from './context';
 import { loadDemoEvents } from './events';
+import { loadDemoGifts } from './gifts';
 import { loadDemoInvitations } from './invitations';
 import { loadDemoOccasions } from './occasions';
 
@@ -12,6 +13,7 @@ const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadDemoEvents,
   loadDemoOccasions,
   loadDemoInvitations,
+  loadDemoGifts,
 ];
 
 /** Fills an empty database through the API. */

@@ -6,6 +6,7 @@ export { entry } from './entry';
 export { errors } from './errors';
 export { eventDetail } from './event-detail';
 export { eventForm } from './event-form';
+export { gifts } from './gifts';
 export { home } from './home';
 export { invitations } from './invitations';
 export { occasions } from './occasions';

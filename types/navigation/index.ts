@@ -5,6 +5,7 @@ import type { AudienceParamList } from './audience';
 import type { EntryParamList } from './entry';
 import type { EventsParamList } from './events';
 import type { InvitationsParamList } from './invitations';
+import type { GiftsParamList } from './gifts';
 import type { MainParamList } from './main';
 
 export type RootStackParamList = MainParamList &
@@ -12,7 +13,8 @@ export type RootStackParamList = MainParamList &
   AccountsParamList &
   AudienceParamList &
   EntryParamList &
-  EventsParamList;
+  EventsParamList &
+  GiftsParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

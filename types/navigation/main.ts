@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { YearFilter } from '@/types/gifts';
+
 export type HomeTabParamList = {
   contacts: undefined;
   invited: undefined;
@@ -10,7 +12,7 @@ export type HomeTab = keyof HomeTabParamList;
 
 export type MainTabParamList = {
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
-  Gifts: undefined;
+  Gifts: { year: YearFilter } | undefined;
   Notifications: undefined;
   Settings: undefined;
 };

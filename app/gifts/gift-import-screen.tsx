@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { Gutter } from '@/components/common/screen';
+import { ScreenHeader } from '@/components/common/screen-header';
+import { ScrollScreen } from '@/components/common/scroll-screen';
+import { ImportIntro } from '@/components/modules/gift-import/import-intro';
+import { ImportPreview } from '@/components/modules/gift-import/import-preview';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { useErrorMessage } from '@/hooks/use-error-message';
+import { useGiftImportPreview } from '@/hooks/use-gift-files';
+import type { RootScreenProps } from '@/types/navigation';
+
+export function GiftImportScreen({ navigation }: RootScreenProps<'GiftImport'>) {
+  const { t } = useTranslation('gifts');
+  const getErrorMessage = useErrorMessage();
+  const { previewedFile, isPending, error, chooseFile, chooseDateOrder } = useGiftImportPreview();
+  const errorBanner = error && (
+    <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
+  );
+
+  if (!previewedFile) {
+    return (
+      <ScrollScreen
+        header={<ScreenHeader title={t('import.title')} />}
+        footer={
+          <>
+            {errorBanner}
+            <Button
+              icon="document-outline"
+              label={t('import.chooseFile')}
+              isLoading={isPending}
+              onPress={chooseFile}
+            />
+          </>
+        }
+      >
+        <ImportIntro />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ImportPreview
+      key={previewedFile.file.uri}
+      previewedFile={previewedFile}
+      header={
+        <>
+          <ScreenHeader title={previewedFile.file.name}>
+            <IconButton
+              icon="folder-open-outline"
+              accessibilityLabel={t('import.chooseAnotherFile')}
+              isLoading={isPending}
+              onPress={chooseFile}
+            />
+          </ScreenHeader>
+          {errorBanner && <Gutter>{errorBanner}</Gutter>}
+        </>
+      }
+      onChooseDateOrder={chooseDateOrder}
+      onImported={() => navigation.popTo('Main', { screen: 'Gifts', params: { year: 'all' } })}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useDateFormatter } from '@/hooks/use-date-formatter';
+import { useToast } from '@/hooks/use-toast';
+import { useServices } from '@/providers/services-provider';
+import { countUnsyncedRecords } from '@/services/gifts/ledger-edits';
+import type { GiftsState } from '@/store/gifts-store';
+import type { Gift, LedgerEntry } from '@/types/gifts';
+import { type Counterpart, listCounterparts } from '@/utils/gifts/counterparts';
+import { getYear } from '@/utils/gifts/statistics';
+
+export function useGiftsState<Value>(selectValue: (state: GiftsState) => Value): Value {
+  return useStore(useServices().gifts.store, selectValue);
+}
+
+/** Every record of every year, queued edits included, newest first. */
+export function useGiftEntries(): LedgerEntry[] {
+  return useGiftsState((state) => state.entries);
+}
+
+export function useUnsyncedGiftCount(): number {
+  const ledger = useGiftsState((state) => state.ledger);
+  return useMemo(() => (ledger ? countUnsyncedRecords(ledger) : 0), [ledger]);
+}
+
+export function useCounterparts(): Counterpart[] {
+  const entries = useGiftEntries();
+  return useMemo(() => listCounterparts(entries), [entries]);
+}
+
+/** Today's calendar date in the viewer's time zone. */
+export function useToday(): string {
+  return useDateFormatter().formatCalendarDate(new Date());
+}
+
+/** `years` are the current one and those with records, newest first. */
+export function useGiftYears(): { years: number[]; defaultYear: number } {
+  const entries = useGiftEntries();
+  const currentYear = getYear(useToday());
+  return useMemo(() => {
+    const recordYears = [...new Set(entries.map(({ date }) => getYear(date)))];
+    return {
+      years: [...new Set([currentYear, ...recordYears])].sort((first, second) => second - first),
+      defaultYear: recordYears.find((year) => year <= currentYear) ?? currentYear,
+    };
+  }, [entries, currentYear]);
+}
+
+/** Returns a function that deletes a record and offers to undo that. */
+export function useDeleteGift(): (gift: Gift) => Promise<void> {
+  const { t } = useTranslation(['gifts', 'common']);
+  const { gifts } = useServices();
+  const { showErrorToast, showToast } = useToast();
+
+  return async (gift) => {
+    await gifts.deleteGift(gift.id);
+    let restoration: Promise<void> | undefined;
+    // A deleted ID stays deleted, so undo adds the content under a new one, at most once.
+    const restoreGift = () => (restoration ??= gifts.addGifts([gift]).catch(showErrorToast));
+    showToast(t('form.deleted'), {
+      action: { label: t('common:actions.undo'), onPress: restoreGift },
+    });
+  };
+}

@@ -1,0 +1,101 @@
+import type { i18n as I18n } from 'i18next';
+
+import type { LedgerEntry, ReceptionDesk } from '@/types/gifts';
+
+import { TEN_THOUSAND } from './amount';
+import { toComparableName } from './counterparts';
+import { sumByDirection } from './statistics';
+
+const COMMON_AMOUNTS_KRW = [50_000, 100_000, 200_000, 300_000];
+const MIN_PLAUSIBLE_AMOUNT_KRW = 1_000;
+const BYTE_ORDER_MARK = '\uFEFF';
+// The same escaping as the server's CSV export, which the import reverses.
+const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠\t\r\n]/;
+
+export interface Envelope extends LedgerEntry {
+  envelopeNumber: number;
+}
+
+export interface DeskSummary {
+  key: string;
+  desk: ReceptionDesk;
+  envelopeCount: number;
+  totalKRW: number;
+}
+
+/** Lists the numbered gifts received on the desk's date and category, highest number first. */
+export function listEnvelopes(entries: LedgerEntry[], desk: ReceptionDesk): Envelope[] {
+  return entries
+    .filter(({ date, category }) => date === desk.date && category === desk.category)
+    .filter(isEnvelope)
+    .sort((first, second) => second.envelopeNumber - first.envelopeNumber);
+}
+
+export function findEnvelopeByName(envelopes: Envelope[], name: string): Envelope | undefined {
+  const comparableName = toComparableName(name.normalize('NFC'));
+  return envelopes.find(
+    ({ counterpartName }) => toComparableName(counterpartName) === comparableName,
+  );
+}
+
+export function countMealTickets(envelopes: Envelope[]): number {
+  return envelopes.reduce((count, { mealTicketCount }) => count + (mealTicketCount ?? 0), 0);
+}
+
+/** A small typed number, such as 15, is offered in units of 10,000 before the common amounts. */
+export function suggestAmounts(typedKRW: number): number[] {
+  if (typedKRW === 0 || typedKRW >= MIN_PLAUSIBLE_AMOUNT_KRW) return COMMON_AMOUNTS_KRW;
+  return [...new Set([typedKRW * TEN_THOUSAND, ...COMMON_AMOUNTS_KRW])].slice(
+    0,
+    COMMON_AMOUNTS_KRW.length,
+  );
+}
+
+/** Lists the desks that have envelopes, in the order of `entries`. */
+export function listDesks(entries: LedgerEntry[]): DeskSummary[] {
+  const summariesByKey = new Map<string, DeskSummary>();
+  for (const { date, category, eventId, eventTitle, amountKRW } of entries.filter(isEnvelope)) {
+    const key = `${date} ${category}`;
+    const desk = { date, category, eventId, eventTitle };
+    const summary = summariesByKey.get(key) ?? { key, desk, envelopeCount: 0, totalKRW: 0 };
+    summary.envelopeCount += 1;
+    summary.totalKRW += amountKRW;
+    summariesByKey.set(key, summary);
+  }
+  return [...summariesByKey.values()];
+}
+
+/** Builds the list that the host imports. The device does it, because a desk often has no signal. */
+export function buildReceptionCsv(i18n: I18n, envelopes: Envelope[]): string {
+  const t = i18n.getFixedT(null, 'gifts');
+  const columns: [label: string, getValue: (envelope: Envelope) => CellValue][] = [
+    [t('fields.envelopeNumber'), ({ envelopeNumber }) => envelopeNumber],
+    [t('fields.counterpartName'), ({ counterpartName }) => counterpartName],
+    [t('fields.affiliation'), ({ affiliation }) => affiliation],
+    [t('reception.amountColumn'), ({ amountKRW }) => amountKRW],
+    [t('fields.mealTicketCount'), ({ mealTicketCount }) => mealTicketCount],
+    [t('fields.date'), ({ date }) => date],
+    [t('fields.direction'), ({ direction }) => t(`directions.${direction}`)],
+    [t('fields.category'), ({ category }) => t(`categories.${category}`)],
+    [t('fields.eventTitle'), ({ eventTitle }) => eventTitle],
+    [t('fields.method'), ({ method }) => t(`methods.${method}`)],
+    [t('fields.note'), ({ note }) => note],
+  ];
+  const rows = [
+    columns.map(([label]) => label),
+    ...envelopes.map((envelope) => columns.map(([, getValue]) => getValue(envelope))).reverse(),
+    [t('total'), null, null, sumByDirection(envelopes).received],
+  ];
+  return BYTE_ORDER_MARK + rows.map((row) => `${row.map(formatCell).join(',')}\r\n`).join('');
+}
+
+type CellValue = string | number | null | undefined;
+
+function formatCell(value: CellValue): string {
+  if (typeof value !== 'string') return String(value ?? '');
+  return `"${value.replace(FORMULA_PATTERN, "'$&").replaceAll('"', '""')}"`;
+}
+
+function isEnvelope(entry: LedgerEntry): entry is Envelope {
+  return entry.direction === 'received' && typeof entry.envelopeNumber === 'number';
+}
