@@ -64,11 +64,12 @@ export function createDevApp(automationOptions?: AutomationOptions): DevApp {
   return { services: { ...services, restore }, device, server, settings };
 }
 
-/** The server runs on the computer that serves the bundle. */
+/** The server runs on the computer that serves the bundle. `?serverPort=` selects its port. */
 function getServerUrl(): string {
-  const host = Platform.OS === 'web' ? window.location.host : Constants.expoConfig?.hostUri;
-  const { hostname } = new URL(`http://${host}`);
-  return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 8080}`;
+  const { hostname, searchParams } = new URL(
+    Platform.OS === 'web' ? window.location.href : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  return `http://${hostname}:${searchParams.get('serverPort') ?? process.env.EXPO_PUBLIC_SERVER_PORT ?? 8080}`;
 }
 
 /** Lets accounts that a developer creates find each other, whichever numbers they verified. */
