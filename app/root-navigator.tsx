@@ -7,6 +7,7 @@ import {
 import { eventScreens } from '@/app/events/event-screens';
 import { invitationScreens } from '@/app/invitations/invitation-screens';
 import { giftScreens } from '@/app/gifts/gift-screens';
+import { guestScreens } from '@/app/guests/guest-screens';
 import { MainTabs } from '@/app/main-tabs';
 import { passwordResetScreens } from '@/app/password-reset/password-reset-screens';
 import { RootStack } from '@/app/root-stack';
@@ -26,6 +27,7 @@ export function RootNavigator() {
         <>
           <RootStack.Screen name="Main" component={MainTabs} />
           {eventScreens}
+          {guestScreens}
           {giftScreens}
           {invitationScreens}
           {safetyScreens}

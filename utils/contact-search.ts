@@ -5,7 +5,10 @@ import { createNamePattern } from './name-search';
 const PHONE_NUMBER_QUERY = /^[\d\s()+.-]*\d[\d\s().-]*$/;
 
 /** Matches a part of the name, its Korean initial consonants, or a part of the number. */
-export function searchContacts(contacts: KnownContact[], query: string): KnownContact[] {
+export function searchContacts<Contact extends Pick<KnownContact, 'name' | 'phoneE164'>>(
+  contacts: Contact[],
+  query: string,
+): Contact[] {
   const namePattern = createNamePattern(query);
   if (!namePattern) return contacts;
 

@@ -12,24 +12,31 @@ import { PlaceRow } from '@/components/modules/event-detail/place-row';
 import { ReachCard } from '@/components/modules/event-detail/reach-card';
 import { TimeRow } from '@/components/modules/event-detail/time-row';
 import { EventGiftRows } from '@/components/modules/gifts/event-gift-rows';
+import { AttendanceCard } from '@/components/modules/guests/attendance-card';
+import { GuestbookRow } from '@/components/modules/guests/guestbook-row';
+import { RsvpBar } from '@/components/modules/guests/rsvp-bar';
 import {
   SendInvitationsFooter,
   ShareLinkButton,
 } from '@/components/modules/invitations/event-buttons';
 import { FuneralFacts } from '@/components/modules/occasions/funeral-facts';
 import { OccasionSections } from '@/components/modules/occasions/occasion-sections';
+import { useReportEventView } from '@/hooks/use-insights';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventDetail'>) {
   const { eventId, reach } = route.params;
   const dismissReach = () => navigation.setParams({ reach: undefined });
+  useReportEventView(eventId);
 
   return (
     <EventLoader key={eventId} eventId={eventId}>
       {(event, query) => (
         <EventDetailLayout
           event={event}
-          footer={event.isHost && <SendInvitationsFooter event={event} />}
+          footer={
+            event.isHost ? <SendInvitationsFooter event={event} /> : <RsvpBar event={event} />
+          }
           headerActions={
             <>
               {event.isHost && <ShareLinkButton event={event} />}
@@ -46,8 +53,10 @@ export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventD
             <TimeRow event={event} />
             <PlaceRow event={event} />
             <MeetingRow event={event} />
+            <GuestbookRow event={event} />
             <EventGiftRows event={event} />
           </View>
+          {event.isHost && <AttendanceCard event={event} />}
           <EventDescription event={event} />
           <OccasionSections event={event} />
         </EventDetailLayout>

@@ -4,7 +4,7 @@ import { Pill } from '@/components/ui/pill';
 import type { Tone } from '@/config/theme';
 import type { Event } from '@/types/generated';
 
-const statusTones = {
+export const statusTones = {
   yes: 'success',
   maybe: 'warning',
   no: 'neutral',

@@ -4,6 +4,7 @@ import type { Language } from '@/types/generated';
 import { loadDemoAccounts } from './accounts';
 import type { DemoContext } from './context';
 import { loadDemoEvents } from './events';
+import { loadDemoGuests } from './guests';
 import { loadDemoGifts } from './gifts';
 import { loadDemoInvitations } from './invitations';
 import { loadDemoOccasions } from './occasions';
@@ -13,6 +14,7 @@ const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadDemoEvents,
   loadDemoOccasions,
   loadDemoInvitations,
+  loadDemoGuests,
   loadDemoGifts,
 ];
 

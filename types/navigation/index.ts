@@ -6,6 +6,7 @@ import type { EntryParamList } from './entry';
 import type { EventsParamList } from './events';
 import type { InvitationsParamList } from './invitations';
 import type { GiftsParamList } from './gifts';
+import type { GuestsParamList } from './guests';
 import type { MainParamList } from './main';
 
 export type RootStackParamList = MainParamList &
@@ -13,6 +14,7 @@ export type RootStackParamList = MainParamList &
   AccountsParamList &
   AudienceParamList &
   EntryParamList &
+  GuestsParamList &
   EventsParamList &
   GiftsParamList;
 

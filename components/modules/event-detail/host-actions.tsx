@@ -15,6 +15,11 @@ export function HostActions({ event }: { event: Event }) {
 
   return (
     <HStack gap="sm" wrap>
+      <HostAction
+        icon="stats-chart-outline"
+        label={t('insights')}
+        onPress={() => navigation.navigate('Insights', params)}
+      />
       {isActive && (
         <HostAction
           icon="create-outline"

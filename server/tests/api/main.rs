@@ -10,6 +10,7 @@ mod events;
 mod executable;
 mod feed;
 mod gifts;
+mod guests;
 mod http;
 mod images;
 mod invitations;

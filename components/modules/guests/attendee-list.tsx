@@ -1,0 +1,93 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconIllustration } from '@/components/common/empty-state';
+import { List } from '@/components/common/list';
+import { AttendeeRow } from '@/components/modules/guests/attendee-row';
+import { RecordRsvpSheet } from '@/components/modules/guests/record-rsvp-sheet';
+import { useRsvpStatusOptions } from '@/components/modules/guests/use-rsvp-labels';
+import { ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { useNamedAttendees, type NamedAttendee } from '@/hooks/use-attendees';
+import type { Attendee, Event, RsvpStatus } from '@/types/generated';
+import { searchContacts } from '@/utils/contact-search';
+
+type StatusFilter = 'all' | RsvpStatus | 'noReply';
+
+interface AttendeeListProps {
+  event: Event;
+  attendees: Attendee[];
+  searchText: string;
+  header: ReactNode;
+  onRefresh: () => unknown;
+}
+
+export function AttendeeList({
+  event,
+  attendees,
+  searchText,
+  header,
+  onRefresh,
+}: AttendeeListProps) {
+  const { t } = useTranslation('insights');
+  const statusOptions = useRsvpStatusOptions(event.category);
+  const namedAttendees = useNamedAttendees(attendees);
+  const [filter, setFilter] = useState<StatusFilter>('all');
+  const [selectedAttendee, setSelectedAttendee] = useState<NamedAttendee | null>(null);
+
+  const matches = useMemo(
+    () =>
+      searchContacts(namedAttendees, searchText).filter(
+        ({ status }) => filter === 'all' || filter === (status ?? 'noReply'),
+      ),
+    [filter, namedAttendees, searchText],
+  );
+  const emptyStateKey = attendees.length === 0 ? 'empty' : 'noMatch';
+
+  return (
+    <>
+      <List
+        items={matches}
+        getKey={(attendee) => attendee.key}
+        renderItem={(attendee) => (
+          <AttendeeRow
+            attendee={attendee}
+            category={event.category}
+            onPress={event.status === 'active' ? () => setSelectedAttendee(attendee) : undefined}
+          />
+        )}
+        hasDividers
+        header={
+          <>
+            {header}
+            <ChipRow>
+              <ChoiceChips<StatusFilter>
+                options={[
+                  { value: 'all', label: t('filters.all') },
+                  ...statusOptions,
+                  { value: 'noReply', label: t('filters.noReply') },
+                ]}
+                value={filter}
+                onChange={setFilter}
+              />
+            </ChipRow>
+          </>
+        }
+        emptyState={
+          <EmptyState
+            illustration={<IconIllustration icon="people-outline" />}
+            title={t(`${emptyStateKey}.title`)}
+            message={t(`${emptyStateKey}.message`)}
+          />
+        }
+        onRefresh={onRefresh}
+      />
+      {selectedAttendee && (
+        <RecordRsvpSheet
+          event={event}
+          attendee={selectedAttendee}
+          onClose={() => setSelectedAttendee(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatTile } from '@/components/common/stat-tile';
+import { RepliesCard } from '@/components/modules/guests/replies-card';
+import { HStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { Category, Insights } from '@/types/generated';
+
+interface InsightsSummaryProps {
+  category: Category;
+  insights: Insights;
+}
+
+export function InsightsSummary({ category, insights }: InsightsSummaryProps) {
+  const { t } = useTranslation(['insights', 'rsvp']);
+  const { headcounts, appViewerCount, webViewerCount } = insights;
+
+  return (
+    <>
+      <HStack gap="sm">
+        <StatTile label={t('views')} value={String(insights.viewCount)} />
+        <StatTile
+          label={t('invited', { context: category })}
+          value={String(insights.inviteeCount)}
+        />
+        <StatTile label={t('headcount', { context: category })} value={String(headcounts.total)} />
+      </HStack>
+      <Text variant="small" color="textMuted">
+        {t('uniqueViewers', { count: insights.uniqueViewerCount, appViewerCount, webViewerCount })}
+      </Text>
+      <RepliesCard category={category} counts={insights.rsvpCounts} />
+      {category === 'wedding' && (
+        <HStack gap="sm">
+          <StatTile label={t('rsvp:side.groom')} value={String(headcounts.groomSide)} />
+          <StatTile label={t('rsvp:side.bride')} value={String(headcounts.brideSide)} />
+          <StatTile label={t('meals')} value={String(headcounts.meal)} />
+        </HStack>
+      )}
+    </>
+  );
+}

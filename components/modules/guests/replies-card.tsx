@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { DonutChart } from '@/components/modules/guests/donut-chart';
+import { useRsvpStatusOptions } from '@/components/modules/guests/use-rsvp-labels';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { HStack, VStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { Category, RsvpCounts } from '@/types/generated';
+
+const statusColors = { yes: 'success', maybe: 'chartAmber', no: 'chartNeutral' } as const;
+
+export function RepliesCard({ category, counts }: { category: Category; counts: RsvpCounts }) {
+  const { t } = useTranslation('insights');
+  const segments = useRsvpStatusOptions(category).map(({ value: status, label }) => ({
+    label,
+    value: counts[status],
+    color: statusColors[status],
+  }));
+  const replyCount = counts.yes + counts.maybe + counts.no;
+
+  return (
+    <Card>
+      <HStack gap="xl">
+        <DonutChart segments={segments}>
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            {replyCount}
+          </Text>
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.2}>
+            {t('replies', { count: replyCount })}
+          </Text>
+        </DonutChart>
+        <VStack gap="md" flex={1}>
+          {segments.map(({ label, value, color }) => (
+            <HStack key={label} gap="sm" accessible aria-label={`${label}: ${value}`}>
+              <Icon name="ellipse" size={11} color={color} />
+              <Text style={styles.label}>{label}</Text>
+              <Text variant="strong">{value}</Text>
+            </HStack>
+          ))}
+        </VStack>
+      </HStack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

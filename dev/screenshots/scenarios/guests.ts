@@ -1,0 +1,46 @@
+import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import type { Scenario, ScenarioRoute } from '@/dev/screenshots/scenario';
+
+function createRoute(
+  name: 'EventDetail' | 'Guestbook' | 'SignGuestbook' | 'Insights',
+  eventName: keyof typeof DEMO_EVENT_IDS,
+): ScenarioRoute {
+  return { name, params: { eventId: DEMO_EVENT_IDS[eventName] } };
+}
+
+const GUESTBOOK = createRoute('Guestbook', 'wedding');
+const INSIGHTS = createRoute('Insights', 'seventiethBirthday');
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'rsvp-details',
+    route: createRoute('EventDetail', 'wedding'),
+    act: ({ press, t }) => press(t('rsvp:changeDetails')),
+  },
+  { name: 'guestbook', route: GUESTBOOK },
+  { name: 'guestbook-empty', route: createRoute('Guestbook', 'orientation') },
+  { name: 'guestbook-loading', route: GUESTBOOK, pendingPath: /guestbook/ },
+  { name: 'guestbook-error', route: GUESTBOOK, failingPath: /guestbook/ },
+  {
+    name: 'guestbook-offline',
+    route: GUESTBOOK,
+    act: ({ setDeviceState }) => setDeviceState({ isOnline: false }),
+  },
+  { name: 'guestbook-sign', route: createRoute('SignGuestbook', 'funeral') },
+  { name: 'insights', route: INSIGHTS },
+  { name: 'insights-wedding', username: 'seoyeon', route: createRoute('Insights', 'wedding') },
+  {
+    name: 'insights-search',
+    route: INSIGHTS,
+    act: ({ press, t }) => press(t('common:actions.search')),
+  },
+  { name: 'insights-record', route: INSIGHTS, act: ({ press }) => press(/Aunt Mina|미나 이모/) },
+  { name: 'insights-empty', route: createRoute('Insights', 'appointment') },
+  { name: 'insights-loading', route: INSIGHTS, pendingPath: /insights/ },
+  { name: 'insights-error', route: INSIGHTS, failingPath: /insights/ },
+  {
+    name: 'insights-offline',
+    route: INSIGHTS,
+    act: ({ setDeviceState }) => setDeviceState({ isOnline: false }),
+  },
+];

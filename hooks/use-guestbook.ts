@@ -1,0 +1,55 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/providers/services-provider';
+import { shareDownload } from '@/services/file-transfer';
+import {
+  createGuestbookEntry,
+  deleteGuestbookEntry,
+  exportGuestbook,
+  listGuestbookEntries,
+  type NewGuestbookEntry,
+} from '@/types/generated';
+
+export const guestbookKeys = {
+  all: ['guestbook'],
+  entries: (eventId: string) => ['guestbook', eventId],
+} as const;
+
+export function useGuestbookQuery(eventId: string) {
+  const { apiClient: client } = useServices();
+  return useInfiniteQuery({
+    queryKey: guestbookKeys.entries(eventId),
+    queryFn: async ({ pageParam: cursor }) =>
+      (await listGuestbookEntries({ client, path: { id: eventId }, query: { cursor } })).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function useSignGuestbookMutation(eventId: string) {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (body: NewGuestbookEntry) =>
+      createGuestbookEntry({ client: apiClient, path: { id: eventId }, body }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: guestbookKeys.entries(eventId) }),
+  });
+}
+
+export function useDeleteGuestbookEntryMutation(eventId: string) {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (entryId: string) =>
+      deleteGuestbookEntry({ client: apiClient, path: { id: eventId, entryId } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: guestbookKeys.entries(eventId) }),
+  });
+}
+
+export function useExportGuestbookMutation(eventId: string) {
+  const { apiClient, gateways } = useServices();
+  return useMutation({
+    mutationFn: (fileName: string) =>
+      shareDownload(gateways.files, fileName, (options) =>
+        exportGuestbook({ client: apiClient, path: { id: eventId }, ...options }),
+      ),
+  });
+}

@@ -1,0 +1,52 @@
+export const insights = {
+  title: 'Insights',
+  exportCsv: 'Export as CSV',
+  fileName: 'attendees.csv',
+  views: 'Views',
+  invited: 'Invited',
+  invited_funeral: 'Recipients',
+  headcount: 'Headcount',
+  headcount_funeral: 'Visitors',
+  meals: 'Meals',
+  uniqueViewers_one:
+    '{{count}} unique viewer: {{appViewerCount}} in the app, {{webViewerCount}} on the web',
+  uniqueViewers_other:
+    '{{count}} unique viewers: {{appViewerCount}} in the app, {{webViewerCount}} on the web',
+  replies_one: 'reply',
+  replies_other: 'replies',
+  attendance: {
+    going: '{{headcount}} going',
+    going_funeral: '{{headcount}} visiting',
+    maybe_one: '{{count}} maybe',
+    maybe_other: '{{count}} maybe',
+    noReply_one: '{{count}} has not replied',
+    noReply_other: '{{count}} have not replied',
+  },
+  guestList: 'Guests',
+  searchPlaceholder: 'Name or number',
+  filters: { all: 'All', noReply: 'No reply' },
+  unnamedInvitee: 'Invitee not in your contacts',
+  noReplyYet: 'No reply yet',
+  source: {
+    web: 'Replied on the web',
+    webGuest: 'Web guest, number not verified',
+    host: 'Recorded by you',
+  },
+  empty: {
+    title: 'No replies yet',
+    message: 'Invite people or share the event, and their replies appear here.',
+  },
+  noMatch: { title: 'Nobody here', message: 'Try another name or filter.' },
+  record: {
+    title: 'Record a reply',
+    message: 'Heard back by phone or in person? Note it here.',
+    name: 'Name',
+    call: 'Call',
+  },
+  remove: {
+    label: 'Remove reply',
+    title: 'Remove this reply?',
+    message: 'It no longer counts. The guest can reply again.',
+    confirm: 'Remove',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export type GuestsParamList = {
+  Guestbook: { eventId: string };
+  SignGuestbook: { eventId: string };
+  Insights: { eventId: string };
+};
