@@ -2,6 +2,7 @@ import type { DevApi } from '@/dev/server/dev-api';
 import type { Language } from '@/types/generated';
 
 import { loadDemoAccounts } from './accounts';
+import { loadDemoBlocks } from './blocks';
 import type { DemoContext } from './context';
 import { loadDemoEvents } from './events';
 import { loadDemoGuests } from './guests';
@@ -11,6 +12,7 @@ import { loadDemoOccasions } from './occasions';
 
 // In order: a loader may rely on the data of those before it.
 const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
+  loadDemoBlocks,
   loadDemoEvents,
   loadDemoOccasions,
   loadDemoInvitations,

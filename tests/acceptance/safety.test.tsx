@@ -1,0 +1,99 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestEvent } from '@/tests/support/events';
+import { fillField, pressButton } from '@/tests/support/interactions';
+import { renderApp } from '@/tests/support/render-app';
+import { renderSettings } from '@/tests/support/settings';
+import { setUpTestServer } from '@/tests/support/test-server';
+import { createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
+import { createBlock, exportUserData } from '@/types/generated';
+
+const server = setUpTestServer();
+
+async function createSharedEvent() {
+  const host = await createVerifiedUser(server, 'Mina');
+  const viewer = await createVerifiedUser(server);
+  await saveContacts(viewer, [host]);
+  return { host, viewer, event: await createTestEvent(host) };
+}
+
+async function openEventMenu() {
+  const { viewer } = await createSharedEvent();
+  await renderApp(server, { user: viewer });
+  await pressButton(/Reunion dinner/);
+  await pressButton('More');
+  return viewer;
+}
+
+async function fetchRecords({ client }: TestUser) {
+  return (await exportUserData({ client })).data.records;
+}
+
+describe('blocking', () => {
+  it('returns to a feed without the events of the blocked host', async () => {
+    await openEventMenu();
+
+    await pressButton('Block Mina');
+    await pressButton('Block');
+
+    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Reunion dinner')).not.toBeOnTheScreen());
+  });
+
+  it('restores the events after unblocking in Settings', async () => {
+    const { event, viewer } = await createSharedEvent();
+    await createBlock({ client: viewer.client, path: { id: event.id }, body: {} });
+    await renderSettings(server, { user: viewer });
+
+    await pressButton('Blocked people');
+    await pressButton('Unblock Mina');
+    await screen.findByText('Unblock Mina?');
+    await pressButton('Unblock');
+    await screen.findByText('You haven’t blocked anyone');
+    await pressButton('Back');
+    await pressButton('Home', 'tab');
+
+    expect(await screen.findByText('Reunion dinner')).toBeOnTheScreen();
+  });
+});
+
+describe('reporting', () => {
+  it('sends the reason and the details', async () => {
+    const viewer = await openEventMenu();
+
+    await pressButton('Report event');
+    await pressButton('Scam or impersonation', 'radio');
+    await fillField('Details (optional)', 'Asks for money');
+    await pressButton('Send report');
+
+    await screen.findByText(/We’ve received your report/);
+    expect(await fetchRecords(viewer)).toMatchObject({
+      reports: [{ reason: 'fraud', details: 'Asks for money' }],
+      blocks: [],
+    });
+  });
+
+  it('asks for a reason', async () => {
+    await openEventMenu();
+
+    await pressButton('Report event');
+    await pressButton('Send report');
+
+    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+  });
+
+  it('also blocks the host on request', async () => {
+    const viewer = await openEventMenu();
+
+    await pressButton('Report event');
+    await pressButton('Spam or advertising', 'radio');
+    await pressButton('Also block Mina', 'switch');
+    await pressButton('Send report');
+
+    await screen.findByRole('tab', { name: 'Settings' });
+    expect(await fetchRecords(viewer)).toMatchObject({
+      reports: [{ reason: 'spam' }],
+      blocks: [{ name: 'Mina' }],
+    });
+  });
+});
