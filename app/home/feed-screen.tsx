@@ -9,6 +9,7 @@ import { EVENT_CARD_HEIGHT, EventCard } from '@/components/common/event-card';
 import { EventRow } from '@/components/common/event-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
+import { NumberMovedBanner } from '@/components/modules/settings/number-moved-banner';
 import { Button } from '@/components/ui/button';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { radius, sizes } from '@/config/theme';
@@ -40,7 +41,12 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
         index === 0 ? <EventCard event={event} /> : <EventRow event={event} />
       }
       onRefresh={() => invalidateEventLists(queryClient)}
-      header={tab === 'contacts' && <ContactSyncBanner />}
+      header={
+        <>
+          <NumberMovedBanner />
+          {tab === 'contacts' && <ContactSyncBanner />}
+        </>
+      }
       skeleton={
         <>
           <Skeleton height={EVENT_CARD_HEIGHT} borderRadius={radius.cover} />

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { GroupRow } from '@/components/ui/row-group';
 import { Spinner } from '@/components/ui/spinner';
 import { useConfirm } from '@/hooks/use-confirm';
+import { useUnsyncedGiftCount } from '@/hooks/use-gifts';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useServices } from '@/providers/services-provider';
 
@@ -12,6 +13,7 @@ export function SignOutRow() {
   const { t } = useTranslation('settings');
   const { session } = useServices();
   const { hasRecoveryCode, username, verified } = useCurrentUser();
+  const unsyncedGiftCount = useUnsyncedGiftCount();
   const confirm = useConfirm();
   const { isPending, mutate: signOut } = useMutation({ mutationFn: () => session.signOut() });
 
@@ -21,6 +23,12 @@ export function SignOutRow() {
       message: t('signOut.message', { username }),
       details: (
         <>
+          {unsyncedGiftCount > 0 && (
+            <Banner
+              icon="cloud-offline-outline"
+              message={t('signOut.unsyncedGifts', { count: unsyncedGiftCount })}
+            />
+          )}
           {!verified && !hasRecoveryCode && (
             <Banner icon="key-outline" message={t('signOut.noRecovery')} />
           )}
