@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestEvent } from '@/tests/support/events';
+import { pressButton } from '@/tests/support/interactions';
+import { renderApp } from '@/tests/support/render-app';
+import { setUpTestServer } from '@/tests/support/test-server';
+import { createVerifiedUser, saveContacts } from '@/tests/support/users';
+import { deleteEvent, type EventInput } from '@/types/generated';
+
+const server = setUpTestServer();
+
+async function openEventOfContact(input: Partial<EventInput> = {}) {
+  const host = await createVerifiedUser(server, 'Mina Choi');
+  const viewer = await createVerifiedUser(server);
+  await saveContacts(viewer, [host]);
+  const event = await createTestEvent(host, input);
+  const contacts = [{ name: 'Aunt Mina', phoneNumbers: [host.phoneE164] }];
+  const app = await renderApp(server, { user: viewer, deviceState: { contacts } });
+  await pressButton(new RegExp(event.title));
+  return { ...app, host, event };
+}
+
+describe('Event detail', () => {
+  it('names the host as the viewer saved them', async () => {
+    await openEventOfContact();
+
+    expect(await screen.findByText('Hosted by Aunt Mina · verified number')).toBeOnTheScreen();
+  });
+
+  it('opens the meeting link', async () => {
+    const { device } = await openEventOfContact({ meetingUrl: 'https://meet.example.com/a' });
+
+    await pressButton(/Join meeting/);
+
+    expect(device.log.openedUrls).toEqual(['https://meet.example.com/a']);
+  });
+
+  it('disables "Join meeting" without a link', async () => {
+    await openEventOfContact();
+
+    expect(await screen.findByRole('button', { name: /Join meeting/ })).toBeDisabled();
+  });
+
+  it('opens the place in the selected map app', async () => {
+    const { device } = await openEventOfContact({ place: 'Raon Hall' });
+
+    await pressButton(/Open in maps/);
+    await pressButton('KakaoMap');
+
+    expect(device.log.openedUrls).toEqual(['https://map.kakao.com/link/search/Raon%20Hall']);
+  });
+
+  it('copies the place', async () => {
+    const { device } = await openEventOfContact({ place: '라온홀 3층' });
+
+    await pressButton(/Open in maps/);
+    await pressButton('Copy place');
+
+    expect(device.log.copiedTexts).toEqual(['라온홀 3층']);
+  });
+
+  it('replaces a cached event that was deleted with the unavailable message', async () => {
+    const { host, event, navigate } = await openEventOfContact();
+    await pressButton('Back');
+    await deleteEvent({ client: host.client, path: { id: event.id } });
+
+    await navigate('EventDetail', { eventId: event.id });
+
+    expect(await screen.findByText('This event is no longer available')).toBeOnTheScreen();
+  });
+});
