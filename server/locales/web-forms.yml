@@ -1,4 +1,4 @@
-# The forms of the web invitation. The x-funeral locales override a text on a funeral's pages.
+# The forms of the web invitation. An x-wedding or x-funeral locale overrides a text there.
 _version: 2
 web:
   field:
@@ -7,7 +7,7 @@ web:
     phoneNumber:
       label: { ko: 휴대폰 번호, en: Phone number }
     message:
-      label: { ko: 전하실 말씀, en: Message }
+      label: { ko: 전하실 말씀, ko-x-wedding: 축하의 말씀, en: Message }
     status:
       label:
         {
@@ -38,7 +38,7 @@ web:
         }
       host: { ko: 이분이 보내는 문자, en: Texts from this host }
       all: { ko: 기별로 오는 모든 문자, en: Texts from every host }
-      none: { ko: 거부하지 않고 계속 받기, en: 'None, keep texting me' }
+      none: { ko: 없음 (계속 받기), en: 'None, keep texting me' }
     reason:
       label: { ko: 신고 사유, en: What is wrong? }
       fraud: { ko: 사기 또는 사칭, en: Scam or impersonation }

@@ -1,4 +1,4 @@
-# The sections of the web invitation. The x-funeral locales override a text on a funeral's pages.
+# The sections of the web invitation. An x-wedding or x-funeral locale overrides a text there.
 _version: 2
 web:
   cancelled:
@@ -25,9 +25,13 @@ web:
       en: Check with “%{value}” directly before you send any money.
     host: { ko: '%{value} 님의 초대', en: 'Hosted by %{value}' }
   countdown:
-    days: { ko: '%{value}일 남았어요', en: 'In %{value} days' }
-    tomorrow: { ko: 내일이에요, en: Tomorrow }
-    today: { ko: 오늘이에요, en: Today }
+    days:
+      ko: '%{value}일 남았어요'
+      ko-x-wedding: 결혼식까지 %{value}일 남았어요
+      en: In %{value} days
+      en-x-wedding: '%{value} days until the wedding'
+    tomorrow: { ko: 내일이에요, ko-x-wedding: 내일 결혼해요, en: Tomorrow }
+    today: { ko: 오늘이에요, ko-x-wedding: 오늘 결혼해요, en: Today }
     ended: { ko: 지난 일정이에요, en: This event has ended }
   meeting:
     join: { ko: 화상 모임 참여, en: Join meeting }

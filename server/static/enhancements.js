@@ -62,6 +62,8 @@ function enhancePhotoViewer(viewer) {
     link.addEventListener('click', (event) => {
       event.preventDefault();
       viewer.showModal();
+      // The back button then closes the viewer and does not leave the invitation.
+      history.pushState({ isViewerOpen: true }, '');
       showPhoto(index);
       updatePosition();
     });
@@ -71,6 +73,10 @@ function enhancePhotoViewer(viewer) {
   });
   viewer.querySelector('[data-close]').addEventListener('click', () => viewer.close());
   slides.addEventListener('scroll', updatePosition);
+  window.addEventListener('popstate', () => viewer.close());
+  viewer.addEventListener('close', () => {
+    if (history.state?.isViewerOpen) history.back();
+  });
 }
 
 document.querySelectorAll('[data-view-url]').forEach(reportView);

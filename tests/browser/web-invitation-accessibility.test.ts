@@ -50,6 +50,15 @@ describe('axe finds no violation', () => {
     expect(await listViolations(page)).toEqual([]);
   });
 
+  it('on the privacy notice', async () => {
+    const { page } = await openInvitation();
+
+    await page.getByRole('link', { name: 'Privacy' }).click();
+    await page.waitForURL('**/privacy');
+
+    expect(await listViolations(page)).toEqual([]);
+  });
+
   it('on a form with errors', async () => {
     const { page } = await openInvitation();
     await page.locator('#rsvp').getByLabel('Phone number').fill('010-5550-0199');

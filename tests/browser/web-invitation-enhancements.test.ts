@@ -87,3 +87,13 @@ it('opens the viewer on the tapped photo, advances and closes', async () => {
   await viewer.getByLabel('Close').click();
   expect(await viewer.isVisible()).toBe(false);
 });
+
+it('closes the viewer with the back button and stays on the invitation', async () => {
+  const { page, url } = await openInvitation({ photoCount: 1 });
+  await page.getByRole('link', { name: 'Photo 1' }).click();
+
+  await page.goBack();
+
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  expect(page.url()).toBe(url);
+});

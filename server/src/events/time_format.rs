@@ -54,24 +54,21 @@ impl EventContent {
         self.append_zone(format_date_time(self.start_at, self.time_zone, language))
     }
 
-    /// Returns the start with its year, followed by the parts of the end that differ.
-    pub fn format_schedule(&self, language: Language) -> String {
+    /// Returns the line under the full start date: the times and the parts of the end that differ.
+    /// A single all-day date has none.
+    pub fn format_time_range(&self, language: Language) -> Option<String> {
         let Self { start_at, end_at, time_zone: zone, .. } = *self;
         let schedule = self.get_schedule();
         let is_single_day = schedule.get_start_date() == schedule.get_end_date();
-        let start_date = format_full_date(start_at, zone, language);
-        if self.all_day && is_single_day {
-            return start_date;
-        }
         if self.all_day {
-            return format!("{start_date} – {}", format_date(end_at, zone, language));
+            return (!is_single_day).then(|| format!("– {}", format_date(end_at, zone, language)));
         }
-        let start = append_time(start_date, start_at, zone, language);
+        let start = format_time(start_at, zone, language);
         if start_at == end_at {
-            return self.append_zone(start);
+            return Some(self.append_zone(start));
         }
         let format_end = if is_single_day { format_time } else { format_date_time };
-        self.append_zone(format!("{start} – {}", format_end(end_at, zone, language)))
+        Some(self.append_zone(format!("{start} – {}", format_end(end_at, zone, language))))
     }
 
     /// Readers assume Korean time, so only another zone is named.

@@ -67,9 +67,9 @@ fn extract_lineage<'a>(
     if !members.iter().any(|member| has_relation(member, &PARENT_WORDS)) {
         return None;
     }
-    let child_index = members.iter().position(|member| {
-        has_relation(member, &CHILD_WORDS) || has_relation(member, &BIRTH_ORDER_WORDS)
-    })?;
+    // A "장남" beside a "신랑" is the groom's brother.
+    let find_index = |words| members.iter().position(|member| has_relation(member, words));
+    let child_index = find_index(&CHILD_WORDS[..]).or_else(|| find_index(&BIRTH_ORDER_WORDS))?;
     let child = members.remove(child_index);
     let parents = members.extract_if(.., |member| has_relation(member, &PARENT_WORDS));
     let parent_names: Vec<_> = parents.map(|parent| parent.name.as_str()).collect();

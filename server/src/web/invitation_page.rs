@@ -8,6 +8,7 @@ use url::Url;
 
 use super::family::{self, AccountGroup, FamilyLine};
 use super::form::FormState;
+use super::map_query::build_map_query;
 use super::month_grid::MonthGrid;
 use super::page::PageContext;
 use super::queries::{ListedEntry, get_link_details, get_linked_event};
@@ -15,7 +16,7 @@ use super::rsvp::build_rsvp_form;
 use super::visitor::Visitor;
 use crate::config::Config;
 use crate::error::ApiResult;
-use crate::events::{EventContent, EventStatus};
+use crate::events::{EventContent, EventStatus, format_full_date};
 use crate::guestbook::list_entries;
 use crate::http::PageQuery;
 use crate::images::Image;
@@ -141,6 +142,10 @@ impl<'a> InvitationPage<'a> {
         }
     }
 
+    fn format_start_date(&self) -> String {
+        format_full_date(self.event.start_at, self.event.time_zone, self.page.language)
+    }
+
     /// Returns `None` for a cancelled event and for one that began before today and still runs.
     fn format_countdown(&self) -> Option<String> {
         if self.is_cancelled() {
@@ -159,7 +164,6 @@ impl<'a> InvitationPage<'a> {
         Some(self.page.format_text(text_key, day_count))
     }
 
-    /// Returns the text that the map links search for.
     fn get_destination(&self) -> Option<&str> {
         self.event.place.as_deref().or(self.event.occasion.get_funeral_room())
     }

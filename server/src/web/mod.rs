@@ -10,6 +10,7 @@ mod guestbook;
 mod identification;
 mod invitation;
 mod invitation_page;
+mod map_query;
 mod month_grid;
 mod opt_out;
 mod page;

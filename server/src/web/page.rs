@@ -49,11 +49,13 @@ impl PageContext {
         build_asset_path(path)
     }
 
-    /// A funeral has private-use locales, which fall back to the plain language.
+    /// Weddings and funerals have private-use locales, which fall back to the plain language.
     pub fn get_text<'a>(&self, key: &'a str) -> Cow<'a, str> {
         let locale = match (self.category, self.language) {
             (Some(Category::Funeral), Language::Ko) => "ko-x-funeral",
             (Some(Category::Funeral), Language::En) => "en-x-funeral",
+            (Some(Category::Wedding), Language::Ko) => "ko-x-wedding",
+            (Some(Category::Wedding), Language::En) => "en-x-wedding",
             (_, language) => language.as_str(),
         };
         rust_i18n::t!(key, locale = locale)

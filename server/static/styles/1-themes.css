@@ -1,4 +1,4 @@
-/* A palette per category. The light `backdrop` shows around the page on a wide screen. */
+/* A palette per category. `backdrop` shows around the page on a wide screen. */
 
 :root {
   --sans-font: Quicksand, 'Gothic A1', system-ui, sans-serif;
@@ -9,6 +9,7 @@
   --background: #fffaf7;
   --card: #fff;
   --surface: #f8f2ef;
+  --section: var(--surface);
   --border: #eae2df;
   --field-border: #988b88;
   --text: #1e1514;
@@ -34,6 +35,7 @@
   --backdrop: #e3e3e1;
   --background: #f5f5f3;
   --surface: #f1f1ef;
+  --section: #ededeb;
   --border: #e0e0de;
   --field-border: #8b8c8f;
   --text: #1b1c1f;
@@ -95,12 +97,19 @@
   --accent: #8a1c18;
 }
 
+@media (max-width: 22rem) {
+  :root {
+    --gutter: 0.875rem;
+  }
+}
+
 @media (prefers-color-scheme: dark) {
   :root {
     --backdrop: #0b0909;
     --background: #151010;
     --card: #211a19;
     --surface: #2e2524;
+    --section: #ffffff06;
     --border: #382e2c;
     --field-border: #80726f;
     --text: #f7f0ee;

@@ -1,7 +1,7 @@
 .sender {
   background: var(--success-tint);
   color: var(--success);
-  font-size: 0.9375rem;
+  font-size: clamp(0.8125rem, 4.05vw, 0.9375rem);
 }
 
 .sender-unverified {
@@ -80,9 +80,10 @@
   background: var(--surface);
 }
 
+/* A short description is centered, and a long one keeps its left edge. */
 .greeting {
+  justify-self: center;
   line-height: 1.8;
-  text-align: center;
 }
 
 .card-message {
@@ -92,6 +93,7 @@
   font-family: var(--display-font);
   line-height: 1.8;
   text-align: center;
+  text-wrap: balance;
 }
 
 .card-message figcaption {

@@ -4,6 +4,8 @@
 
 /* An arch within a hairline frame. */
 [data-theme='wedding'] .cover {
+  position: relative;
+  overflow: hidden;
   padding: 0.4375rem;
   border: 1px solid #c89a6a80;
   border-radius: 16rem 16rem 1.5rem 1.5rem;
@@ -32,6 +34,18 @@
   padding-block: 3.25rem;
 }
 
+[data-theme='wedding'] .sections::before {
+  content: '';
+  display: block;
+  height: 3rem;
+  margin: 1.75rem 0 -2.5rem;
+  background: url('ornaments/branch.svg') center / contain no-repeat;
+}
+
+[data-theme='wedding'] .sections > .section-tinted:first-child {
+  background: none;
+}
+
 .eyebrow,
 [data-theme='wedding'] [data-eyebrow]::before {
   color: var(--accent);
@@ -53,12 +67,17 @@
 
 [data-theme='wedding'] .greeting,
 [data-theme='wedding'] .sections .lead,
+[data-theme='wedding'] .family .muted,
 [data-theme='wedding'] .entry .user-text {
+  /* The serif's thin strokes need the full text color. */
+  color: var(--text);
   font-family: var(--display-font);
 }
 
 [data-theme='wedding'] .greeting {
   line-height: 2.05;
+  text-align: center;
+  text-wrap: balance;
 }
 
 .month {
@@ -106,4 +125,32 @@
   color: var(--primary);
   font: 700 1.25rem var(--display-font);
   text-align: center;
+}
+
+/* Petals drift over the cover once, within the five seconds that need no pause control. */
+@media (prefers-reduced-motion: no-preference) {
+  [data-theme='wedding'] .cover:not(.cover-cancelled)::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+    background: url('ornaments/petals.svg') center / cover;
+    opacity: 0;
+    animation: drift 4.8s ease-in-out;
+    pointer-events: none;
+  }
+}
+
+@keyframes drift {
+  from {
+    transform: translate(8%, -45%) rotate(-6deg);
+  }
+
+  20%,
+  70% {
+    opacity: 1;
+  }
+
+  to {
+    transform: translate(-8%, 40%) rotate(8deg);
+  }
 }

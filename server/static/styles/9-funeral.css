@@ -14,7 +14,13 @@
   text-align: center;
 }
 
+[data-theme='funeral'] .brand {
+  filter: grayscale(1);
+}
+
 [data-theme='funeral'] .greeting {
+  text-align: center;
+  text-wrap: balance;
   font-family: var(--display-font);
 }
 

@@ -2,7 +2,7 @@
 {% let weekdays = page.get_text("web.schedule.weekdays") %}
 <section class="section section-tinted">
   <h2 data-eyebrow="Wedding day">{{ page.get_text("web.schedule.title") }}</h2>
-  <p class="lead">{{ event.format_schedule(*page.language) }}</p>
+  <p class="lead">{% include "invitation/schedule.html" %}</p>
   {# The grid only repeats the date above. #}
   <table class="month" aria-hidden="true">
     <caption>{{ event.get_schedule().get_start_date().format(&page.get_text("web.schedule.month_format")) }}</caption>

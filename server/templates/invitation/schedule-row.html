@@ -1,4 +1,4 @@
 <a class="row icon icon-chevron-forward" href="{{ visitor.build_path("/calendar.ics") }}">
   <span class="tile icon icon-calendar"></span>
-  <span class="row-text"><strong>{{ event.format_schedule(*page.language) }}</strong> <small>{{ page.get_text("web.schedule.add") }}</small></span>
+  <span class="row-text"><strong>{% include "invitation/schedule.html" %}</strong> <small>{{ page.get_text("web.schedule.add") }}</small></span>
 </a>

@@ -16,9 +16,24 @@ async fn page_shows_the_event_in_its_own_time_zone() {
 
     let page = fixture.open_invitation().await.get("").await;
 
-    for text in ["Hosted by Mina", "May 20, 2090, 6:30 PM", "Euljiro 3-ga", "Bring an old photo"] {
+    for text in [
+        "Hosted by Mina",
+        "May 20, 2090<br>6:30 PM – 8:30 PM",
+        "Euljiro 3-ga",
+        "Bring an old photo",
+    ] {
         page.assert_page(200, text);
     }
+}
+
+#[tokio::test]
+async fn all_day_event_shows_its_dates_without_times() {
+    let overrides = json!({ "startAt": "2090-05-20T09:00:00Z", "endAt": "2090-05-22T09:00:00Z", "allDay": true });
+    let fixture = Fixture::with_event(overrides).await;
+
+    let page = fixture.open_invitation().await.get("").await;
+
+    page.assert_page(200, "May 20, 2090<br>– Mon, May 22<");
 }
 
 #[tokio::test]
