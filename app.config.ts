@@ -62,6 +62,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -24,6 +24,7 @@ function createPhoneProject(displayName, platform, options) {
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/native-mocks.ts',
       '<rootDir>/tests/support/testing-library.ts',
+      '<rootDir>/tests/support/web-socket.ts',
     ],
     // The FormatJS packages are published only as ES modules.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

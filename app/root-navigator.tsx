@@ -9,6 +9,7 @@ import { invitationScreens } from '@/app/invitations/invitation-screens';
 import { giftScreens } from '@/app/gifts/gift-screens';
 import { guestScreens } from '@/app/guests/guest-screens';
 import { MainTabs } from '@/app/main-tabs';
+import { notificationScreens } from '@/app/notifications/notification-screens';
 import { passwordResetScreens } from '@/app/password-reset/password-reset-screens';
 import { RootStack } from '@/app/root-stack';
 import { safetyScreens } from '@/app/safety/safety-screens';
@@ -28,6 +29,7 @@ export function RootNavigator() {
           <RootStack.Screen name="Main" component={MainTabs} />
           {eventScreens}
           {guestScreens}
+          {notificationScreens}
           {giftScreens}
           {invitationScreens}
           {safetyScreens}

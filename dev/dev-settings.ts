@@ -20,7 +20,12 @@ export async function persistDevSettings(
   device: StandInDevice,
 ): Promise<void> {
   await persistField(settings, 'usesRealContacts');
-  for (const field of ['contactsPermission', 'cameraPermission', 'contacts'] as const) {
+  for (const field of [
+    'contactsPermission',
+    'cameraPermission',
+    'notificationPermission',
+    'contacts',
+  ] as const) {
     await persistField<DeviceState>(device, field);
   }
 }

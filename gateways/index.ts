@@ -1,5 +1,6 @@
 import type { Gateways } from '@/types/gateways';
 
+import { backgroundTaskGateway } from './background-task';
 import { calendarGateway } from './calendar';
 import { contactsGateway } from './contacts';
 import { cryptoGateway } from './crypto';
@@ -8,12 +9,14 @@ import { createAppStateGateway, createNetworkGateway, localeGateway } from './de
 import { filesGateway } from './files';
 import { imagesGateway } from './images';
 import { linksGateway } from './links';
+import { createPushGateway } from './push';
 import { keyValueStorageGateway, tokenStorageGateway } from './storage';
 
 export function createDeviceGateways(): Gateways {
   const appState = createAppStateGateway();
   return {
     appState,
+    backgroundTask: backgroundTaskGateway,
     calendar: calendarGateway,
     contacts: contactsGateway,
     crypto: cryptoGateway,
@@ -23,6 +26,7 @@ export function createDeviceGateways(): Gateways {
     links: linksGateway,
     locale: localeGateway,
     network: createNetworkGateway(appState),
+    push: createPushGateway({ crypto: cryptoGateway, storage: keyValueStorageGateway }),
     storage: keyValueStorageGateway,
     tokenStorage: tokenStorageGateway,
   };

@@ -9,6 +9,7 @@ const ACTION_TOAST_DURATION_MS = 6000;
 
 export interface ToastOptions {
   isError?: boolean;
+  icon?: 'notifications';
   action?: { label: string; onPress: () => unknown };
 }
 

@@ -8,6 +8,11 @@ import { type ApiClient, createApiClient } from './api-client';
 import { type ContactsService, createContactsService } from './contacts/contacts-service';
 import { registerLanguageSync } from './language-sync';
 import { createGiftsService, type GiftsService } from './gifts/gifts-service';
+import { createLiveService, type LiveService } from './live-updates';
+import {
+  createNotificationsService,
+  type NotificationsService,
+} from './notifications/notifications-service';
 import { createPreferencesService, type PreferencesService } from './preferences';
 import { createQueryClient } from './query-client';
 import { createQueryPersistence } from './query-persistence';
@@ -22,10 +27,12 @@ export interface CoreServices {
   queryClient: QueryClient;
   session: SessionService;
   preferences: PreferencesService;
+  live: LiveService;
 }
 
 export interface AppServices extends CoreServices {
   contacts: ContactsService;
+  notifications: NotificationsService;
   gifts: GiftsService;
   audienceSelection: ResultChannel<string[]>;
   /** Loads the preferences, the session and the account's local data, without a request. */
@@ -35,9 +42,11 @@ export interface AppServices extends CoreServices {
 export function createAppServices(gateways: Gateways, config: AppConfig): AppServices {
   const core = createCoreServices(gateways, config);
   registerLanguageSync(core);
+  const contacts = createContactsService(core);
   return {
     ...core,
-    contacts: createContactsService(core),
+    contacts,
+    notifications: createNotificationsService(core, contacts),
     gifts: createGiftsService(core),
     audienceSelection: createResultChannel(),
     async restore() {
@@ -62,5 +71,6 @@ function createCoreServices(gateways: Gateways, config: AppConfig): CoreServices
     createQueryPersistence({ queryClient, storage, appVersion: config.appVersion }),
   );
   const preferences = createPreferencesService(gateways);
-  return { config, gateways, apiClient, queryClient, session, preferences };
+  const live = createLiveService({ config, gateways, session });
+  return { config, gateways, apiClient, queryClient, session, preferences, live };
 }

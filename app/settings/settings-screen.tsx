@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
+import { NotificationSettingsRows } from '@/components/modules/notifications/notification-settings-rows';
 import { AccountRows } from '@/components/modules/settings/account-rows';
 import { ContactSyncRow } from '@/components/modules/settings/contact-sync-row';
 import { DataExportRow } from '@/components/modules/settings/data-export-row';
@@ -30,6 +31,7 @@ export function SettingsScreen() {
       <ProfileCard />
       <RowGroup title={t('sections.events')}>
         <DefaultReminderRow />
+        <NotificationSettingsRows />
         <ContactSyncRow />
       </RowGroup>
       <ContactSyncBanner />

@@ -35,14 +35,14 @@ function ToastMessage({ text1, props, isVisible, hide }: ToastConfigParams<Toast
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const { isError, action } = props;
+  const { isError, icon = 'checkmark-circle', action } = props;
 
   if (!isVisible) {
     return null;
   }
   return (
     <View style={[styles.toast, { marginBottom: Math.max(insets.bottom, keyboardHeight) }]}>
-      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={20} color="background" />
+      <Icon name={isError ? 'alert-circle' : icon} size={20} color="background" />
       <Text variant="control" color="background" style={styles.message}>
         {text1}
       </Text>

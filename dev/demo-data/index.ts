@@ -8,6 +8,7 @@ import { loadDemoEvents } from './events';
 import { loadDemoGuests } from './guests';
 import { loadDemoGifts } from './gifts';
 import { loadDemoInvitations } from './invitations';
+import { loadDemoNotifications } from './notifications';
 import { loadDemoOccasions } from './occasions';
 
 // In order: a loader may rely on the data of those before it.
@@ -18,6 +19,7 @@ const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadDemoInvitations,
   loadDemoGuests,
   loadDemoGifts,
+  loadDemoNotifications,
 ];
 
 /** Fills an empty database through the API. */

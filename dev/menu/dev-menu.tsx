@@ -10,6 +10,7 @@ import { createStyles } from '@/hooks/use-theme';
 
 import { DevicePanel } from './device-panel';
 import { LoginsPanel } from './logins-panel';
+import { PushPanel } from './push-panel';
 import { SmsLogPanel } from './sms-log-panel';
 
 export interface PanelProps {
@@ -17,7 +18,12 @@ export interface PanelProps {
   onClose: () => void;
 }
 
-const PANELS = { 'Test logins': LoginsPanel, 'SMS log': SmsLogPanel, Device: DevicePanel };
+const PANELS = {
+  'Test logins': LoginsPanel,
+  'SMS log': SmsLogPanel,
+  Device: DevicePanel,
+  Push: PushPanel,
+};
 const PANEL_NAMES = Object.keys(PANELS) as (keyof typeof PANELS)[];
 
 export function DevMenu({ app }: { app: DevApp }) {

@@ -51,6 +51,7 @@ export function createBrowserGateways(device: StandInDevice): Gateways {
         changeSystemSettings(device, {
           contactsPermission: 'granted',
           cameraPermission: 'granted',
+          notificationPermission: 'granted',
         }),
       shareText: async (text) => void window.prompt('Share sheet', text),
       composeSms: async (phoneE164, body) => void window.prompt(`Text to ${phoneE164}`, body),

@@ -22,6 +22,8 @@ export interface DeviceState {
   contacts: DeviceContact[];
   contactsPermission: ContactsPermission;
   cameraPermission: PermissionState;
+  notificationPermission: PermissionState;
+  hasExactAlarmSetting: boolean;
   /** How the user answers a permission prompt. */
   permissionAnswer: 'granted' | 'denied';
   /** What the user picks in the photo library. The camera returns the first one. */
@@ -54,6 +56,8 @@ export function createDeviceStore(initialState: Partial<DeviceState>): DeviceSto
     contacts: [],
     contactsPermission: 'granted',
     cameraPermission: 'granted',
+    notificationPermission: 'granted',
+    hasExactAlarmSetting: false,
     permissionAnswer: 'granted',
     pickedImages: [SAMPLE_IMAGE],
     pickedFile: null,
@@ -89,7 +93,7 @@ export function subscribeToField<Field extends keyof DeviceState>(
 /** Like a phone, prompts only while the permission is undetermined. */
 export function answerPermissionPrompt(
   store: DeviceStore,
-  field: 'contactsPermission' | 'cameraPermission',
+  field: 'contactsPermission' | 'cameraPermission' | 'notificationPermission',
 ): void {
   const state = store.getState();
   if (state[field] === 'undetermined') store.setState({ [field]: state.permissionAnswer });

@@ -13,10 +13,18 @@ import {
 } from './device-state';
 import { createLinksStandIn, type LinksStandIn } from './links';
 import { createFilesStandIn, createImagesStandIn } from './media';
+import {
+  type BackgroundTaskStandIn,
+  createBackgroundTaskStandIn,
+  createPushStandIn,
+  type PushStandIn,
+} from './push';
 import { createMemoryStorage, createTokenStorageStandIn } from './storage';
 
 interface StandInGateways extends Gateways {
+  backgroundTask: BackgroundTaskStandIn;
   links: LinksStandIn;
+  push: PushStandIn;
 }
 
 /** A phone in memory: `setState` changes what it reports, and `log` records what the app did. */
@@ -33,6 +41,7 @@ export function createStandInDevice(initialState: Partial<DeviceState> = {}): St
       isForeground: () => store.getState().isForeground,
       addChangeListener: (listener) => subscribeToField(store, 'isForeground', listener),
     },
+    backgroundTask: createBackgroundTaskStandIn(),
     calendar: {
       async addEvent(entry) {
         log.calendarEntries.push(entry);
@@ -53,6 +62,7 @@ export function createStandInDevice(initialState: Partial<DeviceState> = {}): St
       isOnline: () => store.getState().isOnline,
       addChangeListener: (listener) => subscribeToField(store, 'isOnline', listener),
     },
+    push: createPushStandIn(store, webCryptoStandIn.createUuid),
     storage: createMemoryStorage(),
     tokenStorage: createTokenStorageStandIn(createMemoryStorage()),
   };

@@ -1,3 +1,4 @@
+export { announcements } from './announcements';
 export { audience } from './audience';
 export { calendar } from './calendar';
 export { common } from './common';
@@ -11,6 +12,7 @@ export { guestbook } from './guestbook';
 export { home } from './home';
 export { insights } from './insights';
 export { invitations } from './invitations';
+export { notifications } from './notifications';
 export { occasions } from './occasions';
 export { passwordReset } from './password-reset';
 export { rsvp } from './rsvp';

@@ -35,7 +35,8 @@ export interface GiftsService {
   sync: () => Promise<void>;
 }
 
-export function createGiftsService({ apiClient, gateways, session }: CoreServices): GiftsService {
+export function createGiftsService(core: CoreServices): GiftsService {
+  const { apiClient, gateways, live, session } = core;
   const { appState, crypto, network, storage } = gateways;
   const store = createGiftsStore();
   const runSerially = createSerialExecutor();
@@ -87,6 +88,9 @@ export function createGiftsService({ apiClient, gateways, session }: CoreService
   }
 
   addResumeListener(gateways, () => void sync());
+  live.addListener(({ topic }) => {
+    if (topic === 'gifts' || topic === 'resync') void sync();
+  });
   session.addListener({
     async onSessionStart() {
       await runSerially(openAccount);

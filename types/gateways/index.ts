@@ -8,6 +8,7 @@ import type { AppStateGateway, LocaleGateway, NetworkGateway } from './device-st
 import type { FilesGateway } from './files';
 import type { ImagesGateway } from './images';
 import type { LinksGateway } from './links';
+import type { BackgroundTaskGateway, PushGateway } from './push';
 import type { KeyValueStorageGateway, TokenStorageGateway } from './storage';
 
 export type * from './calendar';
@@ -19,11 +20,13 @@ export type * from './device-state';
 export type * from './files';
 export type * from './images';
 export type * from './links';
+export type * from './push';
 export type * from './storage';
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export interface Gateways {
   appState: AppStateGateway;
+  backgroundTask: BackgroundTaskGateway;
   calendar: CalendarGateway;
   contacts: ContactsGateway;
   crypto: CryptoGateway;
@@ -33,6 +36,7 @@ export interface Gateways {
   links: LinksGateway;
   locale: LocaleGateway;
   network: NetworkGateway;
+  push: PushGateway;
   storage: KeyValueStorageGateway;
   tokenStorage: TokenStorageGateway;
 }

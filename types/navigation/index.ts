@@ -8,6 +8,7 @@ import type { InvitationsParamList } from './invitations';
 import type { GiftsParamList } from './gifts';
 import type { GuestsParamList } from './guests';
 import type { MainParamList } from './main';
+import type { NotificationsParamList } from './notifications';
 
 export type RootStackParamList = MainParamList &
   InvitationsParamList &
@@ -16,6 +17,7 @@ export type RootStackParamList = MainParamList &
   EntryParamList &
   GuestsParamList &
   EventsParamList &
+  NotificationsParamList &
   GiftsParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -9,10 +9,10 @@ import { AudienceSection } from '@/components/modules/event-form/audience-sectio
 import { BasicsSection } from '@/components/modules/event-form/basics-section';
 import { DetailsSection } from '@/components/modules/event-form/details-section';
 import { TitleField } from '@/components/modules/event-form/title-field';
+import { useSubmitEvent } from '@/components/modules/event-form/use-submit-event';
 import { FuneralFields } from '@/components/modules/occasions/funeral-fields';
 import { OccasionFields } from '@/components/modules/occasions/occasion-fields';
 import { useIsUploadingImage } from '@/hooks/use-image-upload';
-import { useSubmitEvent } from '@/hooks/use-submit-event';
 import { ThemeScope } from '@/providers/theme-provider';
 import { createEventSchema } from '@/schema/event';
 import { isSharedEvent, toEventInput, type EventFormValues } from '@/schema/event-form-values';

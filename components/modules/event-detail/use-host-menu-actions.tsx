@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { NoticePreview } from '@/components/modules/notifications/notice-preview';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useCancelEventMutation, useDeleteEventMutation } from '@/hooks/use-events';
 import { useToast } from '@/hooks/use-toast';
+import { getAnnouncementTitle } from '@/schema/announcement';
 import type { Event } from '@/types/generated';
 
 export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPending: boolean } {
-  const { t } = useTranslation('eventDetail', { keyPrefix: 'menu' });
+  const { t, i18n } = useTranslation('eventDetail', { keyPrefix: 'menu' });
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { showToast, showErrorToast } = useToast();
@@ -19,6 +21,7 @@ export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPe
     return confirm({
       title: t(`${action}.title`),
       message: t(`${action}.message`),
+      details: <NoticePreview eventId={event.id} />,
       confirmLabel: t(`${action}.label`),
       cancelLabel: t('keepEvent'),
       isDestructive: true,
@@ -41,6 +44,11 @@ export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPe
     }
   }
 
+  const announcementAction: SheetAction = {
+    icon: 'megaphone-outline',
+    label: getAnnouncementTitle(i18n, event),
+    onPress: () => navigation.navigate('Announcement', { eventId: event.id }),
+  };
   const duplicateAction: SheetAction = {
     icon: 'copy-outline',
     label: t('duplicate'),
@@ -59,7 +67,12 @@ export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPe
   };
 
   return {
-    actions: [duplicateAction, ...(event.status === 'active' ? [cancelAction] : []), deleteAction],
+    actions: [
+      announcementAction,
+      duplicateAction,
+      ...(event.status === 'active' ? [cancelAction] : []),
+      deleteAction,
+    ],
     isPending: cancelMutation.isPending || deleteMutation.isPending,
   };
 }

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoticePreview } from '@/components/modules/notifications/notice-preview';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { createEventQueryOptions, useSaveEventMutation } from '@/hooks/use-events';
@@ -39,6 +40,7 @@ export function useSubmitEvent(editedEvent?: Event): (input: EventInput) => Prom
     return confirm({
       title: t('change.title'),
       message: t('change.message'),
+      details: <NoticePreview eventId={id} />,
       confirmLabel: t('change.confirm'),
       cancelLabel: t('common:discard.cancel'),
     });

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventSummary } from '@/components/common/event-row';
+import { Form, FormTextField, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
+import { ScreenHeader } from '@/components/common/screen-header';
+import { ScrollScreen } from '@/components/common/scroll-screen';
+import { ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { SectionTitle } from '@/components/ui/section-title';
+import { VStack } from '@/components/ui/stack';
+import { useNoticePreviewQuery, useSendAnnouncement } from '@/hooks/use-announcements';
+import { useFormField } from '@/hooks/use-form-field';
+import { useToast } from '@/hooks/use-toast';
+import { useRequireVerification } from '@/hooks/use-verification';
+import { useServices } from '@/providers/services-provider';
+import {
+  ANNOUNCEMENT_AUDIENCES,
+  type AnnouncementValues,
+  createAnnouncementDraft,
+  createAnnouncementSchema,
+  getAnnouncementTitle,
+  MAX_ANNOUNCEMENT_LENGTH,
+} from '@/schema/announcement';
+import type { AnnouncementAudience, Event } from '@/types/generated';
+
+import { AnnouncementHistory } from './announcement-history';
+import { NoticePreview } from './notice-preview';
+
+export function AnnouncementForm({ event, onSent }: { event: Event; onSent: () => void }) {
+  const { t, i18n } = useTranslation('announcements');
+  const { showToast } = useToast();
+  const requireVerification = useRequireVerification();
+  const { mutateAsync: sendAnnouncement } = useSendAnnouncement(event.id);
+  // A retry after a lost response repeats the ID, so nobody gets the message twice.
+  const [id] = useState(useServices().gateways.crypto.createUuid);
+
+  async function submitValues(values: AnnouncementValues) {
+    if (!requireVerification()) return;
+    const { recipientCount } = await sendAnnouncement({ id, ...values });
+    showToast(t('sent', { count: recipientCount }));
+    onSent();
+  }
+
+  return (
+    <Form
+      initialValues={createAnnouncementDraft(i18n, event)}
+      validationSchema={createAnnouncementSchema(i18n)}
+      onSubmit={submitValues}
+    >
+      <UnsavedChangesGuard />
+      <AnnouncementFields event={event} />
+    </Form>
+  );
+}
+
+function AnnouncementFields({ event }: { event: Event }) {
+  const { t, i18n } = useTranslation('announcements');
+  const { value: audience, setValue: setAudience } = useFormField<AnnouncementAudience>('audience');
+  const { data: preview } = useNoticePreviewQuery(event.id, audience);
+  const count = preview && preview.memberCount + preview.textCount;
+  const options = ANNOUNCEMENT_AUDIENCES.map((value) => ({
+    value,
+    label: t(`audiences.${value}`),
+  }));
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader title={getAnnouncementTitle(i18n, event)} backButton="close" />}
+      footer={
+        <SubmitButton
+          icon="paper-plane-outline"
+          label={count ? t('sendTo', { count }) : t('send')}
+          isDisabled={count === 0}
+        />
+      }
+    >
+      <EventSummary event={event} />
+      <FormTextField
+        name="message"
+        label={t('messageLabel')}
+        placeholder={t('placeholder')}
+        hint={t('linkHint')}
+        characterLimit={MAX_ANNOUNCEMENT_LENGTH}
+        multiline
+      />
+      <VStack gap="sm">
+        <SectionTitle>{t('audienceTitle')}</SectionTitle>
+        <ChipRow>
+          <ChoiceChips options={options} value={audience} onChange={setAudience} />
+        </ChipRow>
+        <NoticePreview eventId={event.id} audience={audience} />
+      </VStack>
+      <AnnouncementHistory eventId={event.id} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EventThumbnail } from '@/components/common/event-cover';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { radius, spacing, type Tone, tones } from '@/config/theme';
+import { createStyles, useTheme } from '@/hooks/use-theme';
+import type { PushMessage, PushResponse } from '@/types/gateways';
+import type { Notification, NotificationKind } from '@/types/generated';
+
+const THUMBNAIL_SIZE = 52;
+
+const KIND_MARKS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+  reminder: { icon: 'alarm', tone: 'primary' },
+  invitation: { icon: 'mail', tone: 'primary' },
+  time_changed: { icon: 'time', tone: 'warning' },
+  place_changed: { icon: 'location', tone: 'warning' },
+  time_and_place_changed: { icon: 'calendar', tone: 'warning' },
+  cancelled: { icon: 'close-circle', tone: 'danger' },
+  deleted: { icon: 'close-circle', tone: 'danger' },
+  announcement: { icon: 'megaphone', tone: 'primary' },
+  thank_you: { icon: 'flower', tone: 'primary' },
+  rsvps: { icon: 'people', tone: 'success' },
+  guestbook_entries: { icon: 'book', tone: 'success' },
+  phone_number_moved: { icon: 'shield-half-outline', tone: 'warning' },
+};
+
+interface NotificationRowProps {
+  notification: Notification;
+  message: PushMessage;
+  onOpen: (response: PushResponse) => Promise<void>;
+}
+
+export function NotificationRow({ notification, message, onOpen }: NotificationRowProps) {
+  const { t } = useTranslation('notifications');
+  const styles = useStyles();
+  const { isRead } = notification;
+  const { title, body, meetingUrl } = message;
+
+  const row = (
+    <ListRow
+      title={title}
+      subtitle={body}
+      aria-label={[...(isRead ? [] : [t('unread')]), title, body].join(', ')}
+      leading={<NotificationThumbnail notification={notification} />}
+      trailing={<View style={[styles.dot, isRead && styles.hidden]} />}
+      isCompact={!!meetingUrl}
+      onPress={() => onOpen({ ...message, action: 'open' })}
+    />
+  );
+  if (!meetingUrl) return row;
+  return (
+    <Card style={styles.card}>
+      {row}
+      <Button
+        label={t('joinMeeting')}
+        icon="videocam-outline"
+        size="medium"
+        onPress={() => onOpen({ ...message, action: 'joinMeeting' })}
+      />
+    </Card>
+  );
+}
+
+function NotificationThumbnail({ notification: { kind, event } }: { notification: Notification }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { icon, tone } = KIND_MARKS[kind];
+  if (!event) return <IconTile icon={icon} tone={tone} size={THUMBNAIL_SIZE} />;
+
+  const { foreground, background } = tones[event.category === 'funeral' ? 'neutral' : tone];
+  return (
+    <View>
+      <EventThumbnail
+        category={event.category}
+        url={event.coverThumbnailUrl}
+        size={THUMBNAIL_SIZE}
+      />
+      <View style={[styles.mark, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} size={12} color={foreground} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { marginVertical: spacing.sm },
+  dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.primary },
+  hidden: { opacity: 0 },
+  mark: {
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.background,
+    borderRadius: radius.pill,
+  },
+}));

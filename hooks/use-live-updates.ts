@@ -1,0 +1,49 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { announcementKeys } from '@/hooks/use-announcements';
+import { eventKeys } from '@/hooks/use-events';
+import { guestbookKeys } from '@/hooks/use-guestbook';
+import { insightKeys } from '@/hooks/use-insights';
+import { invitationKeys } from '@/hooks/use-invitations';
+import { notificationKeys } from '@/hooks/use-notifications';
+import { useCurrentUser } from '@/hooks/use-session';
+import { useServices } from '@/providers/services-provider';
+import { createQueryRefresher } from '@/services/query-refresher';
+import type { LiveMessage } from '@/types/generated';
+import { ignoreError } from '@/utils/ignore-error';
+
+/** Refetches whatever the server reports as changed. Mount it once per session. */
+export function useLiveUpdates(): void {
+  const { live, queryClient, session } = useServices();
+  const userId = useCurrentUser().id;
+
+  useEffect(() => live.start(), [live, userId]);
+  useEffect(() => {
+    const refreshKey = createQueryRefresher(queryClient);
+    return live.addListener((message) => {
+      listStaleKeys(message).forEach((key) => void refreshKey(key));
+      if (message.topic === 'account') void session.refreshUser().catch(ignoreError);
+    });
+  }, [live, queryClient, session]);
+}
+
+function listStaleKeys({ topic, eventId = '' }: LiveMessage): QueryKey[] {
+  switch (topic) {
+    case 'resync':
+    case 'feed':
+      return [eventKeys.all, guestbookKeys.all, insightKeys.all, notificationKeys.all];
+    case 'event':
+      return [eventKeys.lists, eventKeys.detail(eventId), insightKeys.detail(eventId)];
+    case 'guestbook':
+      return [guestbookKeys.entries(eventId)];
+    case 'insights':
+      return [insightKeys.detail(eventId), announcementKeys.previews(eventId)];
+    case 'invitations':
+      return [invitationKeys.event(eventId), announcementKeys.previews(eventId)];
+    case 'notifications':
+      return [notificationKeys.all];
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,32 @@
+import { isPast } from 'date-fns/isPast';
+import type { i18n as I18n } from 'i18next';
+import { object } from 'yup';
+
+import { createTextRule } from '@/schema/text';
+import type { Event, NewAnnouncement } from '@/types/generated';
+import { AnnouncementAudienceSchema, NewAnnouncementSchema } from '@/types/generated/schemas.gen';
+
+export const ANNOUNCEMENT_AUDIENCES = AnnouncementAudienceSchema.enum;
+export const MAX_ANNOUNCEMENT_LENGTH = NewAnnouncementSchema.properties.message.maxLength;
+
+export type AnnouncementValues = Omit<NewAnnouncement, 'id'>;
+
+export function createAnnouncementSchema(i18n: I18n) {
+  return object({
+    message: createTextRule(i18n, {
+      maxLength: MAX_ANNOUNCEMENT_LENGTH,
+      requiredMessage: i18n.t('announcements:required'),
+    }),
+  });
+}
+
+/** Once the event has ended, the draft is a thank-you message to those who came. */
+export function createAnnouncementDraft(i18n: I18n, event: Event): AnnouncementValues {
+  if (!isPast(event.endAt)) return { audience: 'everyone', message: '' };
+  const message = i18n.t('announcements:thanksDraft', { context: event.category });
+  return { audience: 'going', message };
+}
+
+export function getAnnouncementTitle(i18n: I18n, event: Event): string {
+  return i18n.t(isPast(event.endAt) ? 'announcements:thanksTitle' : 'announcements:title');
+}

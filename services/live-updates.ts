@@ -1,0 +1,102 @@
+import type { Unsubscribe } from '@/types/gateways';
+import type { LiveMessage } from '@/types/generated';
+import { ignoreError } from '@/utils/ignore-error';
+
+import type { CoreServices } from './app-services';
+
+/** The server sends a heartbeat every 25 seconds. */
+export const RECEIVE_TIMEOUT_MS = 60_000;
+const MIN_RECONNECT_DELAY_MS = 1_000;
+export const MAX_RECONNECT_DELAY_MS = 30_000;
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+type LiveListener = (message: LiveMessage) => void;
+
+export interface LiveService {
+  /** Keeps a socket open while the app is online and in the foreground, until it is stopped. */
+  start: () => Unsubscribe;
+  /** Every connection begins with a `resync` message. */
+  addListener: (listener: LiveListener) => Unsubscribe;
+}
+
+export function createLiveService({
+  config,
+  gateways,
+  session,
+}: Pick<CoreServices, 'config' | 'gateways' | 'session'>): LiveService {
+  const { appState, network } = gateways;
+  const listeners = new Set<LiveListener>();
+  let socket: WebSocket | undefined;
+  // The receive timeout while there is a socket, and the reconnect delay while there is none.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function openSocket(): void {
+    const newSocket = new WebSocket(`${config.apiBaseUrl.replace(/^http/, 'ws')}/ws`);
+    socket = newSocket;
+    restartTimer(scheduleReconnect, RECEIVE_TIMEOUT_MS);
+    // Without a token, the server closes the socket, which schedules the next attempt.
+    socket.onopen = () => void sendToken(newSocket).catch(ignoreError);
+    socket.onmessage = ({ data }) => handleMessage(JSON.parse(data as string) as LiveMessage);
+    socket.onerror = ignoreError;
+    socket.onclose = ({ code }) => {
+      // If the session was revoked, the 401 of this request ends it.
+      if (code === UNAUTHORIZED_CLOSE_CODE) void session.refreshUser().catch(ignoreError);
+      scheduleReconnect();
+    };
+  }
+
+  async function sendToken(targetSocket: WebSocket): Promise<void> {
+    targetSocket.send(JSON.stringify({ token: await session.getToken() }));
+  }
+
+  function handleMessage(message: LiveMessage): void {
+    failureCount = 0;
+    restartTimer(scheduleReconnect, RECEIVE_TIMEOUT_MS);
+    if (message.topic !== 'heartbeat') listeners.forEach((listener) => listener(message));
+  }
+
+  function closeSocket(): void {
+    clearTimeout(timer);
+    if (!socket) return;
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+    socket = undefined;
+  }
+
+  function scheduleReconnect(): void {
+    closeSocket();
+    const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+    failureCount += 1;
+    // The jitter spreads out the clients of a server that has restarted.
+    restartTimer(openSocket, (delayMs * (1 + Math.random())) / 2);
+  }
+
+  function applyDeviceState(): void {
+    if (!appState.isForeground() || !network.isOnline()) closeSocket();
+    else if (!socket) openSocket();
+  }
+
+  return {
+    start() {
+      const subscriptions = [appState, network].map((gateway) =>
+        gateway.addChangeListener(applyDeviceState),
+      );
+      applyDeviceState();
+      return () => {
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        closeSocket();
+      };
+    },
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import type { StoreApi } from 'zustand';
+
+import { createNotificationsStore, type NotificationsState } from '@/store/notifications-store';
+import type { Unsubscribe } from '@/types/gateways';
+import type { LiveTopic } from '@/types/generated';
+import { coalesceCalls } from '@/utils/coalesce-calls';
+import { ignoreError } from '@/utils/ignore-error';
+import { addResumeListener } from '@/utils/resume-listener';
+
+import type { CoreServices } from '../app-services';
+import type { ContactsService } from '../contacts/contacts-service';
+import { createDeviceSync, type DeviceSync } from './device-sync';
+
+const PROMPT_SHOWN_KEY = 'notifications/permission-prompt-shown';
+const SYNC_TOPICS: LiveTopic[] = ['resync', 'event', 'feed', 'notifications'];
+
+export interface NotificationsService {
+  store: StoreApi<NotificationsState>;
+  /** Mirrors the reminders, then shows and acknowledges the new notifications. */
+  sync: () => Promise<void>;
+  /** Syncs now and after every change that can affect the device, until it is stopped. */
+  start: () => Unsubscribe;
+  /** Shows the system prompt, or the system settings once that prompt has been refused. */
+  requestPermission: () => Promise<void>;
+  dismissPermissionPrompt: () => void;
+  openExactAlarmSettings: () => Promise<void>;
+}
+
+export function createNotificationsService(
+  core: CoreServices,
+  contacts: ContactsService,
+): NotificationsService {
+  const { gateways, live, preferences, session } = core;
+  const { links, push, storage } = gateways;
+  const store = createNotificationsStore();
+  let deviceSync: DeviceSync | undefined;
+
+  const sync = coalesceCalls(async () => {
+    const permission = await push.getPermission();
+    store.setState({ permission });
+    const hasMessages = await deviceSync?.run();
+    if (hasMessages && permission === 'undetermined') {
+      store.setState({ isPermissionPromptDue: !(await storage.getItem(PROMPT_SHOWN_KEY)) });
+    }
+  });
+
+  /** A failed sync is repeated by the next trigger, such as the socket's reconnection. */
+  function requestSync(): void {
+    void sync().catch(ignoreError);
+  }
+
+  function dismissPermissionPrompt(): void {
+    store.setState({ isPermissionPromptDue: false });
+    void storage.setItem(PROMPT_SHOWN_KEY, 'true').catch(ignoreError);
+  }
+
+  session.addListener({
+    onSessionStart(user) {
+      deviceSync = createDeviceSync({ ...core, store, contactsStore: contacts.store }, user.id);
+    },
+    async onSessionEnd(_user, reason) {
+      deviceSync?.abort();
+      deviceSync = undefined;
+      // Waits for a sync in progress, which could otherwise schedule after `clear`.
+      await sync().catch(ignoreError);
+      store.setState(store.getInitialState());
+      if (reason !== 'unmounted') await push.clear();
+    },
+  });
+
+  return {
+    store,
+    sync,
+    dismissPermissionPrompt,
+    start() {
+      const subscriptions = [
+        addResumeListener(gateways, requestSync),
+        preferences.store.subscribe(requestSync),
+        live.addListener(({ topic }) => {
+          if (SYNC_TOPICS.includes(topic)) requestSync();
+        }),
+        session.store.subscribe(({ user }, { user: previousUser }) => {
+          if (user && user.pushEnabled !== previousUser?.pushEnabled) requestSync();
+        }),
+      ];
+      requestSync();
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    async requestPermission() {
+      dismissPermissionPrompt();
+      if (store.getState().permission === 'denied') return links.openSettings();
+      store.setState({ permission: await push.requestPermission() });
+      requestSync();
+    },
+    async openExactAlarmSettings() {
+      // An alarm stays inexact until it is scheduled again.
+      deviceSync?.invalidateSchedule();
+      await push.openExactAlarmSettings();
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+
+import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
+import { renderApp } from '@/tests/support/render-app';
+import { setUpTestServer } from '@/tests/support/test-server';
+import { createPhoneNumber, hashPhoneNumber } from '@/tests/support/users';
+import { type EventInput, listNotifications, recordRsvp, sendInvitations } from '@/types/generated';
+
+import { buildMeetingInput, createFixture } from './fixture';
+
+const server = setUpTestServer();
+
+/** Opens Event detail as the host of one member, one texted invitee and one recorded guest. */
+async function openHostedEvent(overrides?: Partial<EventInput>) {
+  const fixture = await createFixture(server, overrides);
+  const request = { client: fixture.host.client, path: { id: fixture.event.id } };
+  const phoneE164 = createPhoneNumber();
+  const recipients = [{ phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) }];
+  await fixture.saveRsvp('yes');
+  await sendInvitations({ ...request, body: { recipients } });
+  await recordRsvp({ ...request, body: { name: 'Grandma', answer: { status: 'yes' } } });
+  await server.runJobs();
+
+  const app = await renderApp(server, { user: fixture.host });
+  await app.navigate('EventDetail', { eventId: fixture.event.id });
+  return { ...fixture, ...app };
+}
+
+async function selectMenuAction(label: string) {
+  await pressButton('More');
+  await pressButton(label);
+}
+
+describe('the confirmation of a notice', () => {
+  it.each(['Cancel event', 'Delete event'])('says whom "%s" reaches', async (label) => {
+    await openHostedEvent();
+
+    await selectMenuAction(label);
+
+    expect(await screen.findByText('1 text message is sent')).toBeOnTheScreen();
+    expect(screen.getByText('1 guest is notified in the app')).toBeOnTheScreen();
+    expect(screen.getByText('Please tell them yourself: Grandma')).toBeOnTheScreen();
+  });
+
+  it('counts the texts before a changed place is saved', async () => {
+    await openHostedEvent();
+    await pressButton('Edit');
+
+    await fillField('Place', 'Raon Hall');
+    await pressButton(/^Save/);
+
+    expect(await screen.findByText('1 text message is sent')).toBeOnTheScreen();
+  });
+});
+
+describe('an announcement', () => {
+  it('reaches the selected audience', async () => {
+    const { guest } = await openHostedEvent();
+    await selectMenuAction('Message guests');
+
+    await fillField('Message', 'Parking is on level B2');
+    await pressButton('Going');
+    await pressButton('Send to 1 guest');
+
+    expect(await screen.findByText('Sent to 1 guest')).toBeOnTheScreen();
+    const { data } = await listNotifications({ client: guest.client });
+    expect(data.items).toMatchObject([{ message: 'Parking is on level B2' }]);
+  });
+
+  it('requires a message', async () => {
+    await openHostedEvent();
+    await selectMenuAction('Message guests');
+
+    await pressButton('Send to 2 guests');
+
+    expect(await screen.findByText('Write a message first.')).toBeOnTheScreen();
+  });
+
+  it('keeps its text when sending fails', async () => {
+    const { device } = await openHostedEvent();
+    await selectMenuAction('Message guests');
+    await fillField('Message', 'Parking is on level B2');
+    await screen.findByText('Send to 2 guests');
+    await changeDeviceState(device, { isOnline: false });
+
+    await pressButton('Send to 2 guests');
+
+    expect(await screen.findByText(/Connection needed/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Parking is on level B2')).toBeOnTheScreen();
+  });
+
+  it('starts from a thank-you draft once the event has ended', async () => {
+    const { event, host } = await createFixture(server, buildMeetingInput(-24));
+    const { navigate } = await renderApp(server, { user: host });
+    await navigate('EventDetail', { eventId: event.id });
+
+    await selectMenuAction('Thank your guests');
+
+    expect(await screen.findByDisplayValue(/^Thank you for being with us/)).toBeOnTheScreen();
+  });
+});

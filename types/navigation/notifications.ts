@@ -1,0 +1,3 @@
+export type NotificationsParamList = {
+  Announcement: { eventId: string };
+};
