@@ -3,6 +3,7 @@ export const rsvp = {
     yes: 'Yes',
     yes_funeral: 'Yes',
     maybe: 'Maybe',
+    maybe_funeral: 'Maybe',
     no: 'No',
     no_funeral: 'No',
   },

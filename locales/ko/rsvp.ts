@@ -6,6 +6,7 @@ export const rsvp: Translation<typeof english> = {
     yes: '참석',
     yes_funeral: '조문',
     maybe: '미정',
+    maybe_funeral: '미정',
     no: '불참',
     no_funeral: '어려움',
   },

@@ -34,7 +34,11 @@ export const scenarios: Scenario[] = [
     route: INSIGHTS,
     act: ({ press, t }) => press(t('common:actions.search')),
   },
-  { name: 'insights-record', route: INSIGHTS, act: ({ press }) => press(/Aunt Mina|미나 이모/) },
+  {
+    name: 'insights-record',
+    route: INSIGHTS,
+    act: ({ press, demo }) => press(demo.localize('미나 이모', 'Aunt Mina')),
+  },
   { name: 'insights-empty', route: createRoute('Insights', 'appointment') },
   { name: 'insights-loading', route: INSIGHTS, pendingPath: /insights/ },
   { name: 'insights-error', route: INSIGHTS, failingPath: /insights/ },
