@@ -1,5 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
 
 const VERSION = '0.1.0';
 const BRAND_COLOR = '#5D0201';
@@ -23,9 +27,10 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const appId = process.env.APP_ID ?? 'com.gibyeol.app';
-const apiBaseUrl = process.env.API_BASE_URL?.replace(/\/+$/, '');
-const linkBaseUrl = process.env.PUBLIC_BASE_URL ?? apiBaseUrl;
+const environment: Record<string, string | undefined> = process.env;
+const appId = environment.APP_ID ?? 'com.gibyeol.app';
+const apiBaseUrl = environment.API_BASE_URL?.replace(/\/+$/, '');
+const linkBaseUrl = environment.PUBLIC_BASE_URL ?? apiBaseUrl;
 // Both platforms verify app links over HTTPS only.
 const linkHosts = linkBaseUrl?.startsWith('https://') ? [new URL(linkBaseUrl).hostname] : [];
 const pickerTheme = { colorAccent: { light: BRAND_COLOR, dark: '#F2B5AC' } };
@@ -51,7 +56,10 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...PERMISSION_TEXTS.en },
+    infoPlist: {
+      ...PERMISSION_TEXTS.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: appId,
@@ -81,6 +89,11 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-contacts',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // These options leave only NSCalendarsUsageDescription, which iOS 16 needs for the event form.
+    [
+      'expo-calendar',
+      { remindersPermission: false, writeOnlyAccess: true, writeOnlyCalendarPermission: false },
+    ],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: BRAND_COLOR }],
@@ -110,11 +123,21 @@ const config: ExpoConfig = {
 };
 
 // Android's default of 6 MB is too small for a large gift ledger with contacts and cached events.
-export default withGradleProperties(config, (gradleConfig) => {
-  const key = 'AsyncStorage_db_size_in_MB';
-  gradleConfig.modResults = [
-    ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
-    { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
-  ];
-  return gradleConfig;
-});
+const withLargerAsyncStorage: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
+    ];
+    return gradleConfig;
+  });
+
+// Notifications are local. The push entitlement would require a paid developer account to sign.
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
+export default withoutPushEntitlement(withLargerAsyncStorage(config));
