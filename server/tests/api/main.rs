@@ -15,6 +15,7 @@ mod http;
 mod images;
 mod invitations;
 mod ip_rate_limit;
+mod permissions;
 mod privacy;
 mod safety;
 #[path = "../../dev/stand_ins/mod.rs"]

@@ -95,3 +95,17 @@ async fn unsuspend_user_adds_their_events_to_a_feed_synced_during_the_suspension
 
     assert_eq!(list_event_titles(&new_viewer, "/events?tab=contacts").await, ["Class reunion"]);
 }
+
+#[actix_web::test]
+async fn suspension_stops_the_links_of_the_host() {
+    let Fixture { server, host, event, .. } = create_fixture().await;
+    let event_id = event["id"].as_str().unwrap();
+    let invitation_path = invite_by_sms(&server, &host, event_id, &generate_phone_number()).await;
+    let share_link_path = create_share_link(&host, event_id).await;
+    assert_eq!(server.anonymous.get(&invitation_path).await.status, 200);
+
+    suspend_user(&server, &host).await;
+
+    assert_eq!(server.anonymous.get(&invitation_path).await.status, 404);
+    assert_eq!(server.anonymous.get(&share_link_path).await.status, 404);
+}

@@ -1,1 +1,5 @@
+mod deletion;
+mod export;
+mod fixture;
+mod reissued_number;
 mod settings;
