@@ -29,17 +29,17 @@ async function openEvent(overrides?: Partial<EventInput>, deviceState?: Partial<
 }
 
 it('sends the previewed text to a non-member and a push to a member', async () => {
-  const { grandma } = await openEvent();
+  const { grandma, request } = await openEvent();
+  const { smsText } = (await getInvitationDraft(request)).data;
   await pressButton('Send 2 invitations');
-  await screen.findByText('1 by text');
-  const preview = screen.getByText(/^\[Invitation\] Mina/).children.join('');
+  await screen.findByText(smsText);
 
   await pressButton('Send 2 invitations');
 
   expect(await screen.findByText('Waiting for their phone')).toBeOnTheScreen();
   await server.runJobs();
   const [message] = await server.listSmsMessages(grandma.phoneE164);
-  expect(message?.body.replace(/\n\nhttp\S+$/, '')).toBe(preview);
+  expect(message?.body).toBe(`${smsText}\n\n${await server.readLink(grandma.phoneE164)}`);
 });
 
 it('shows how many texts remain after this send', async () => {

@@ -17,9 +17,3 @@ export async function saveNonMember(
   owner.contacts.push({ name, phoneNumbers: [phoneE164] });
   return { phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) };
 }
-
-export function extractLink(smsBody = ''): string {
-  const link = /http\S+/.exec(smsBody)?.[0];
-  if (!link) throw new Error(`the message has no link: ${smsBody}`);
-  return link;
-}

@@ -1,5 +1,8 @@
 //! Delivery through a real SMTP connection.
 
+use std::collections::HashSet;
+use std::process::Stdio;
+
 use chrono::TimeDelta;
 use serde_json::json;
 
@@ -104,4 +107,26 @@ async fn invitation_waits_for_a_restarted_gateway_without_spending_retries_or_qu
 
     fixture.assert_invitation(json!({ "state": "sent", "retryCount": 0 })).await;
     assert_eq!(fixture.get_draft().await["smsQuota"]["remainingCount"], 499);
+}
+
+#[tokio::test]
+async fn killed_server_loses_no_invitation_and_repeats_only_those_in_flight() {
+    let smtp = TestSmtpServer::start().await;
+    let fixture = create_fixture(&smtp).await;
+    fixture.invite_numbers(&generate_phone_numbers(300)).await.expect_success();
+    smtp.set_behavior(SmtpBehavior::StallAfter(125));
+    let mut command = build_binary_command(&fixture.server);
+    let mut process = command.env("SMTP_URL", &smtp.url).stderr(Stdio::null()).spawn().unwrap();
+
+    smtp.wait_for_stall().await;
+    process.kill().unwrap();
+    process.wait().unwrap();
+    smtp.set_behavior(SmtpBehavior::Accept);
+    fixture.run_jobs_after(TimeDelta::minutes(1)).await;
+
+    let invitation_mails = smtp.list_messages().split_off(1);
+    let recipients: HashSet<_> = invitation_mails.iter().map(|mail| &mail.recipient).collect();
+    assert_eq!(recipients.len(), 300);
+    assert!((301..=310).contains(&invitation_mails.len()), "{}", invitation_mails.len());
+    assert!(fixture.list_invitations().await.iter().all(|item| item["state"] == "sent"));
 }

@@ -7,9 +7,13 @@ use std::sync::{Arc, Mutex};
 use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
 use quoted_printable::ParseMode;
-use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
+use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader, Lines};
+use tokio::net::tcp::OwnedReadHalf;
 use tokio::net::{TcpListener, TcpSocket, TcpStream};
+use tokio::sync::Notify;
 use tokio::task::{JoinHandle, JoinSet};
+
+const OK_REPLY: &str = "250 ok\r\n";
 
 #[derive(Clone, Copy, Default)]
 pub enum SmtpBehavior {
@@ -19,6 +23,8 @@ pub enum SmtpBehavior {
     RefusePermanently,
     /// Reads the message and never answers on that connection again.
     Stall,
+    /// Accepts every message, but stops answering once it holds this many.
+    StallAfter(usize),
 }
 
 #[derive(Clone, Debug)]
@@ -33,6 +39,7 @@ pub struct ReceivedMail {
 struct SmtpState {
     behavior: SmtpBehavior,
     messages: Vec<ReceivedMail>,
+    stall_signal: Arc<Notify>,
 }
 
 pub struct TestSmtpServer {
@@ -72,6 +79,11 @@ impl TestSmtpServer {
         self.state.lock().unwrap().behavior = behavior;
     }
 
+    pub async fn wait_for_stall(&self) {
+        let stall_signal = self.state.lock().unwrap().stall_signal.clone();
+        stall_signal.notified().await;
+    }
+
     /// Returns the accepted messages, oldest first.
     pub fn list_messages(&self) -> Vec<ReceivedMail> {
         self.state.lock().unwrap().messages.clone()
@@ -101,32 +113,46 @@ async fn serve_connection(stream: TcpStream, state: Arc<Mutex<SmtpState>>) -> io
     let mut recipient = String::new();
     writer.write_all(b"220 ready\r\n").await?;
     while let Some(command) = lines.next_line().await? {
-        let mut reply = "250 ok\r\n";
+        let mut reply = OK_REPLY;
         if let Some(address) = command.strip_prefix("RCPT TO:") {
             recipient = address.trim_matches(['<', '>']).to_owned();
         } else if command == "DATA" {
             writer.write_all(b"354 continue\r\n").await?;
-            let mut data_lines = Vec::new();
-            while let Some(line) = lines.next_line().await?.filter(|line| line != ".") {
-                data_lines.push(line.strip_prefix('.').unwrap_or(&line).to_owned());
-            }
-            reply = receive_mail(&state, parse_mail(&recipient, &data_lines.join("\r\n"))).await;
+            let mail = parse_mail(&recipient, &read_data(&mut lines).await?);
+            let data_reply = receive_mail(&mut state.lock().unwrap(), mail);
+            let Some(data_reply) = data_reply else { return std::future::pending().await };
+            reply = data_reply;
         }
         writer.write_all(reply.as_bytes()).await?;
     }
     Ok(())
 }
 
-async fn receive_mail(state: &Mutex<SmtpState>, mail: ReceivedMail) -> &'static str {
-    let behavior = state.lock().unwrap().behavior;
-    match behavior {
-        SmtpBehavior::Accept => {
-            state.lock().unwrap().messages.push(mail);
-            "250 accepted\r\n"
+/// Returns the reply, or `None` to stall.
+fn receive_mail(state: &mut SmtpState, mail: ReceivedMail) -> Option<&'static str> {
+    if let SmtpBehavior::Accept | SmtpBehavior::StallAfter(_) = state.behavior {
+        state.messages.push(mail);
+    }
+    match state.behavior {
+        SmtpBehavior::Accept => Some(OK_REPLY),
+        SmtpBehavior::StallAfter(count) if state.messages.len() <= count => Some(OK_REPLY),
+        SmtpBehavior::RefuseTemporarily => Some("451 try again later\r\n"),
+        SmtpBehavior::RefusePermanently => Some("550 rejected\r\n"),
+        SmtpBehavior::Stall | SmtpBehavior::StallAfter(_) => {
+            state.stall_signal.notify_one();
+            None
         }
-        SmtpBehavior::RefuseTemporarily => "451 try again later\r\n",
-        SmtpBehavior::RefusePermanently => "550 rejected\r\n",
-        SmtpBehavior::Stall => std::future::pending().await,
+    }
+}
+
+/// Reads the lines after DATA. A connection that closes before the final dot delivers nothing.
+async fn read_data(lines: &mut Lines<BufReader<OwnedReadHalf>>) -> io::Result<String> {
+    let mut data_lines = Vec::new();
+    loop {
+        match lines.next_line().await?.ok_or(io::ErrorKind::UnexpectedEof)?.as_str() {
+            "." => return Ok(data_lines.join("\r\n")),
+            line => data_lines.push(line.strip_prefix('.').unwrap_or(line).to_owned()),
+        }
     }
 }
 
