@@ -76,7 +76,7 @@ function DayMark({ details, isSelected }: { details: CalendarDayDetails; isSelec
       </View>
     );
   }
-  if (!LABELED_LUNAR_DAYS.includes(lunarDate.day)) {
+  if (!isSelected && !LABELED_LUNAR_DAYS.includes(lunarDate.day)) {
     return null;
   }
   return (

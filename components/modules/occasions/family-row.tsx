@@ -5,6 +5,7 @@ import { FormTextField } from '@/components/common/form';
 import { EntryListRow } from '@/components/modules/occasions/entry-list-row';
 import { SideChips, SuggestionChips } from '@/components/modules/occasions/form-chips';
 import { usePhoneRegion } from '@/hooks/use-contacts';
+import { useCurrentUser } from '@/hooks/use-session';
 import type { EventFormValues } from '@/schema/event-form-values';
 import {
   createFamilyMemberSchema,
@@ -32,7 +33,14 @@ export function FamilyRow() {
   const { t, i18n } = useTranslation('occasions');
   const { category, familyMembers } = useFormikContext<EventFormValues>().values;
   const region = usePhoneRegion();
-  const newMember = { name: '', relation: '', side: selectDefaultSide(category, familyMembers) };
+  const { displayName } = useCurrentUser();
+  // The person who writes a funeral notice is usually its first mourner.
+  const isFirstMourner = category === 'funeral' && familyMembers.length === 0;
+  const newMember = {
+    name: isFirstMourner ? displayName : '',
+    relation: '',
+    side: selectDefaultSide(category, familyMembers),
+  };
 
   return (
     <EntryListRow<FamilyMember, FamilyMemberValues>

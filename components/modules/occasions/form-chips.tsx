@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { ChoiceChips } from '@/components/ui/chip';
+import { HStack } from '@/components/ui/stack';
+import { spacing } from '@/config/theme';
 import { useFormField } from '@/hooks/use-form-field';
 import { WeddingSideSchema } from '@/types/generated/schemas.gen';
 
@@ -13,9 +15,9 @@ function FormChips({ name, options }: FormChipsProps) {
   const { value, setValue } = useFormField<string>(name);
 
   return (
-    <ChipRow>
+    <HStack wrap style={{ columnGap: spacing.sm }}>
       <ChoiceChips options={options} value={value} onChange={setValue} />
-    </ChipRow>
+    </HStack>
   );
 }
 

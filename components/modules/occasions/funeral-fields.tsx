@@ -38,7 +38,12 @@ export function FuneralFields({ editedEvent }: { editedEvent?: Event }) {
           </Text>
         </VStack>
       </HStack>
-      <FormTextField name="funeral.deceasedName" label={t('deceasedName')} returnKeyType="next" />
+      <FormTextField
+        name="funeral.deceasedName"
+        label={t('deceasedName')}
+        autoFocus={!editedEvent}
+        returnKeyType="next"
+      />
       <FormTextField
         name="place"
         label={t('room')}

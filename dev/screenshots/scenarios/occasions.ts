@@ -12,7 +12,7 @@ async function selectCategory({ page, t }: ScenarioControls, category: Category)
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'wedding-photos', ...weddingDetail, act: ({ scrollBy }) => scrollBy(680) },
+  { name: 'wedding-photos', ...weddingDetail, act: ({ scrollBy }) => scrollBy(640) },
   {
     name: 'wedding-accounts',
     ...weddingDetail,
@@ -26,7 +26,7 @@ export const scenarios: Scenario[] = [
     ...weddingDetail,
     act: ({ press, t }) => press(t('occasions:photos.position', { position: 5, totalCount: 6 })),
   },
-  { name: 'wedding-form', ...weddingForm, act: ({ scrollBy }) => scrollBy(760) },
+  { name: 'wedding-form', ...weddingForm, act: ({ scrollBy }) => scrollBy(900) },
   {
     name: 'family-sheet',
     ...weddingForm,
