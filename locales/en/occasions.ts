@@ -72,6 +72,7 @@ export const occasions = {
     deceased: 'Deceased',
     room: 'Funeral hall',
     roomPlaceholder: 'Funeral home and room',
+    directions: 'Directions',
     departure: 'Departure',
     clearDeparture: 'Leave the departure undecided',
     burialSite: 'Burial site',

@@ -74,6 +74,7 @@ export const occasions: Translation<typeof english> = {
     deceased: '고인',
     room: '빈소',
     roomPlaceholder: '장례식장과 호실',
+    directions: '오시는 길',
     departure: '발인',
     clearDeparture: '발인을 미정으로 두기',
     burialSite: '장지',

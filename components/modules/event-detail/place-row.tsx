@@ -9,8 +9,8 @@ import { useOpenUrl } from '@/hooks/use-open-url';
 import type { Event } from '@/types/generated';
 import { buildMapSearchUrl, mapApps } from '@/utils/map-links';
 
-export function PlaceRow({ event: { place } }: { event: Event }) {
-  const { t } = useTranslation('eventDetail', { keyPrefix: 'place' });
+export function PlaceRow({ event: { place, funeral } }: { event: Event }) {
+  const { t, i18n } = useTranslation('eventDetail', { keyPrefix: 'place' });
   const sheet = useDisclosure();
   const copyText = useCopyText();
   const openUrl = useOpenUrl();
@@ -28,7 +28,8 @@ export function PlaceRow({ event: { place } }: { event: Event }) {
     <>
       <ListRow
         leading={<IconTile icon="location-outline" />}
-        title={place}
+        // The facts of a funeral name the place already.
+        title={funeral ? i18n.t('occasions:funeral.directions') : place}
         subtitle={t('openInMaps')}
         hasChevron
         onPress={sheet.open}

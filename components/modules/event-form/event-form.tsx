@@ -71,8 +71,8 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
                 />
                 <TitleField />
                 <BasicsSection />
-                <OccasionFields />
                 <AudienceSection editedEvent={editedEvent} />
+                <OccasionFields />
                 <DetailsSection />
               </>
             )}
