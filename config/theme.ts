@@ -27,6 +27,9 @@ export const typography = {
   micro: { fontSize: 11, lineHeight: 14, weight: 'bold' },
 } as const;
 
+/** Font scaling stops at this size, so that a title still fits a few words on a line. */
+export const MAX_SCALED_FONT_SIZE = 48;
+
 /** Colors that are the same in every theme, because they lie on images or fixed fills. */
 const fixedColors = {
   brand: '#5D0201',

@@ -45,7 +45,7 @@ export function PickerRow<Value extends string | number>({
     >
       {(!hasWheel || wheel.isOpen) && (
         <Picker
-          aria-label={rowProps.label}
+          accessibilityLabel={rowProps.label}
           prompt={rowProps.label}
           selectedValue={value}
           onValueChange={(_value, index) => selectOption(index)}

@@ -4,9 +4,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -84,6 +84,7 @@ function PresentedSheet({
       topInset={insets.top + spacing.sm}
       enablePanDownToClose={!hasUnsavedChanges}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -95,7 +96,6 @@ function PresentedSheet({
             <View
               role="dialog"
               aria-label={title}
-              aria-modal
               onAccessibilityEscape={requestClose}
               style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
             >
@@ -120,6 +120,15 @@ function PresentedSheet({
         </ThemeContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
 
 import { fontFamilies } from '@/config/fonts';
-import { typography, type TextVariant } from '@/config/theme';
+import { MAX_SCALED_FONT_SIZE, typography, type TextVariant } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { IsInSheetContext } from '@/providers/sheet-context';
 import { containsHangul } from '@/utils/hangul-runs';
@@ -31,6 +31,7 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
   return (
     <Input
       placeholderTextColor={colors.textMuted}
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSize}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
       style={[{ fontFamily, fontSize, color: colors.text, minWidth: 0, padding: 0 }, style]}

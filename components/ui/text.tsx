@@ -2,12 +2,9 @@ import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { fontFamilies, type FontWeight } from '@/config/fonts';
-import { typography, type ColorName, type TextVariant } from '@/config/theme';
+import { MAX_SCALED_FONT_SIZE, typography, type ColorName, type TextVariant } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { splitHangulRuns } from '@/utils/hangul-runs';
-
-/** Font scaling stops at this size, so that a title still fits a few words on a line. */
-const MAX_SCALED_FONT_SIZE = 48;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
