@@ -15,6 +15,7 @@ import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { radius, sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { invalidateEventLists, useEventFeedQuery } from '@/hooks/use-events';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import type { HomeTabParamList } from '@/types/navigation/main';
 
 const illustrationCategories = {
@@ -29,6 +30,7 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { formatUpcomingPeriod } = useEventTimeFormatter();
+  const isCompactWindow = useIsCompactWindow();
   const query = useEventFeedQuery(tab, 'upcoming');
 
   return (
@@ -55,7 +57,12 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
       }
       emptyState={
         <EmptyState
-          illustration={<CoverFan categories={illustrationCategories[tab]} />}
+          illustration={
+            <CoverFan
+              categories={illustrationCategories[tab]}
+              cardWidth={isCompactWindow ? 72 : undefined}
+            />
+          }
           title={t('emptyTitle')}
           message={t(`emptyMessages.${tab}`)}
           action={{

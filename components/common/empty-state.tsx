@@ -67,7 +67,6 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
   illustration: { marginBottom: spacing.xl },

@@ -113,7 +113,14 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   side: { flex: 1, flexDirection: 'row', justifyContent: 'space-around' },
-  tab: { minWidth: '42%', minHeight: 52, alignItems: 'center', gap: 2, paddingTop: 10 },
+  tab: {
+    flexShrink: 1,
+    minWidth: '42%',
+    minHeight: 52,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 10,
+  },
   badge: {
     position: 'absolute',
     top: 5,

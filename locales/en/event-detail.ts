@@ -45,8 +45,6 @@ export const eventDetail = {
       private: 'Only you can see it.',
     },
     recipientSummary: '{{sharedCount, number}} of {{totalCount, number}} reached',
-    inviteByText: 'Invite by text',
-    shareLink: 'Share a link',
     dismiss: 'Dismiss',
   },
   shareResults: {

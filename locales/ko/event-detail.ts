@@ -46,8 +46,6 @@ export const eventDetail: Translation<typeof english> = {
       private: '공개 범위: 나만 보기',
     },
     recipientSummary: '{{totalCount, number}}명 중 {{sharedCount, number}}명 전달',
-    inviteByText: '문자로 알리기',
-    shareLink: '링크 공유',
     dismiss: '안내 닫기',
   },
   shareResults: {

@@ -39,6 +39,18 @@ describe('editing an event', () => {
     expect(await screen.findByRole('button', { name: /Reunion lunch/ })).toBeOnTheScreen();
   });
 
+  it('returns to Home after a deletion from the edited form', async () => {
+    await openHostedEvent();
+    await pressButton('Edit');
+    await fillField('Title', 'Reunion lunch');
+
+    await pressButton('Delete event');
+    await screen.findByText('Delete this event?');
+    await pressButton('Delete event');
+
+    expect(await screen.findByRole('heading', { name: 'Upcoming' })).toBeOnTheScreen();
+  });
+
   it('saves a new start after the host confirms that guests are notified', async () => {
     const { host } = await openHostedEvent();
     await pressButton('Edit');

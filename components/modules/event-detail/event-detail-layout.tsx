@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventCover } from '@/components/common/event-cover';
@@ -17,10 +17,9 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { Event } from '@/types/generated';
 
-/** The height of the cover below the status bar. */
-const COVER_HEIGHT = 280;
+/** The share of the window's height that the cover takes below the status bar. */
+const COVER_HEIGHT_RATIO = 1 / 3;
 const HEADER_HEIGHT = sizes.tapTarget + 2 * spacing.md;
-const COVER_HIDDEN_OFFSET = COVER_HEIGHT - radius.sheet - HEADER_HEIGHT;
 
 interface EventDetailLayoutProps extends PropsWithChildren {
   event: Event;
@@ -41,6 +40,7 @@ export function EventDetailLayout({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const coverHeight = useWindowDimensions().height * COVER_HEIGHT_RATIO;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const queryClient = useQueryClient();
@@ -79,13 +79,15 @@ export function EventDetailLayout({
         refreshControl={refreshControl}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
-          setIsCoverVisible(nativeEvent.contentOffset.y < COVER_HIDDEN_OFFSET)
+          setIsCoverVisible(
+            nativeEvent.contentOffset.y < coverHeight - radius.sheet - HEADER_HEIGHT,
+          )
         }
       >
         <EventCover
           category={event.category}
           url={event.coverUrl}
-          style={{ height: insets.top + COVER_HEIGHT }}
+          style={{ height: insets.top + coverHeight }}
         >
           {!hasLightCover && (
             <LinearGradient

@@ -12,6 +12,9 @@ import { hasCountdown } from '@/utils/event-time-formatter';
 import { joinDetails } from '@/utils/text';
 import { formatVisibility } from '@/utils/visibility';
 
+/** A longer title is set smaller, so that the time and place stay on the first screen. */
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 export function EventHeading({ event }: { event: Event }) {
   const { t, i18n } = useTranslation(['eventDetail', 'common']);
   const { formatCountdown } = useEventTimeFormatter();
@@ -29,7 +32,10 @@ export function EventHeading({ event }: { event: Event }) {
         {hasCountdown(event) && <Pill label={formatCountdown(event)} />}
         {event.isHost && <Pill label={formatVisibility(i18n, event)} />}
       </HStack>
-      <Text role="heading" variant="title">
+      <Text
+        role="heading"
+        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      >
         {event.title}
       </Text>
       <HStack gap="xs">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useInviteAction } from '@/components/modules/invitations/use-invite-action';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { HStack } from '@/components/ui/stack';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import type { Event } from '@/types/generated';
 
 export function HostActions({ event }: { event: Event }) {
@@ -32,6 +33,18 @@ export function HostActions({ event }: { event: Event }) {
   );
 }
 
-function HostAction(props: Pick<ButtonProps, 'icon' | 'label' | 'isLoading' | 'onPress'>) {
-  return <Button variant="secondary" size="medium" style={{ flexGrow: 1 }} {...props} />;
+function HostAction({
+  icon,
+  ...buttonProps
+}: Pick<ButtonProps, 'icon' | 'label' | 'isLoading' | 'onPress'>) {
+  const isCompactWindow = useIsCompactWindow();
+  return (
+    <Button
+      variant="secondary"
+      size="medium"
+      icon={isCompactWindow ? undefined : icon}
+      style={{ flexGrow: 1 }}
+      {...buttonProps}
+    />
+  );
 }

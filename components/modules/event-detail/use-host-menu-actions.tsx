@@ -1,48 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { NoticePreview } from '@/components/modules/notifications/notice-preview';
+import { useEventCommands } from '@/components/modules/event-detail/use-event-commands';
 import type { SheetAction } from '@/components/ui/action-sheet';
-import { useConfirm } from '@/hooks/use-confirm';
-import { useCancelEventMutation, useDeleteEventMutation } from '@/hooks/use-events';
-import { useToast } from '@/hooks/use-toast';
 import { getAnnouncementTitle } from '@/schema/announcement';
 import type { Event } from '@/types/generated';
 
 export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPending: boolean } {
   const { t, i18n } = useTranslation('eventDetail', { keyPrefix: 'menu' });
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { showToast, showErrorToast } = useToast();
-  const cancelMutation = useCancelEventMutation();
-  const deleteMutation = useDeleteEventMutation();
-
-  function confirmAction(action: 'cancel' | 'delete'): Promise<boolean> {
-    return confirm({
-      title: t(`${action}.title`),
-      message: t(`${action}.message`),
-      details: <NoticePreview eventId={event.id} />,
-      confirmLabel: t(`${action}.label`),
-      cancelLabel: t('keepEvent'),
-      isDestructive: true,
-    });
-  }
-
-  async function cancelEvent() {
-    if (await confirmAction('cancel')) {
-      await cancelMutation.mutateAsync(event.id);
-    }
-  }
-
-  async function deleteEvent() {
-    if (await confirmAction('delete')) {
-      await deleteMutation.mutateAsync(event.id);
-      showToast(t('delete.done'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    }
-  }
+  const { cancelEvent, deleteEvent, isCancelling, isDeleting } = useEventCommands();
 
   const announcementAction: SheetAction = {
     icon: 'megaphone-outline',
@@ -57,13 +24,13 @@ export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPe
   const cancelAction: SheetAction = {
     icon: 'close-circle-outline',
     label: t('cancel.label'),
-    onPress: () => cancelEvent().catch(showErrorToast),
+    onPress: () => cancelEvent(event.id),
   };
   const deleteAction: SheetAction = {
     icon: 'trash-outline',
     label: t('delete.label'),
     isDestructive: true,
-    onPress: () => deleteEvent().catch(showErrorToast),
+    onPress: () => deleteEvent(event.id),
   };
 
   return {
@@ -73,6 +40,6 @@ export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPe
       ...(event.status === 'active' ? [cancelAction] : []),
       deleteAction,
     ],
-    isPending: cancelMutation.isPending || deleteMutation.isPending,
+    isPending: isCancelling || isDeleting,
   };
 }

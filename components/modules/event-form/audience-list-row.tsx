@@ -5,6 +5,7 @@ import { GroupRow } from '@/components/ui/row-group';
 import { useAudiencePicker } from '@/hooks/use-audience-picker';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 import { useFormField } from '@/hooks/use-form-field';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 
 interface AudienceListOptions {
   list: 'share' | 'invite';
@@ -30,6 +31,7 @@ export function AudienceListRow({ list, eventId }: AudienceListOptions) {
   const { t } = useTranslation(['eventForm', 'common']);
   const { phoneHashes, error, openPicker } = useAudienceListField({ list, eventId });
   const getContactName = useContactNameResolver();
+  const isCompactWindow = useIsCompactWindow();
   const count = phoneHashes.length;
   const names = phoneHashes.slice(0, MAX_STACKED_AVATARS).map((hash) => getContactName(hash));
 
@@ -39,7 +41,7 @@ export function AudienceListRow({ list, eventId }: AudienceListOptions) {
       label={t(`lists.${list}`)}
       value={count > 0 ? t('common:peopleCount', { count }) : null}
       placeholder={t('common:actions.add')}
-      trailing={count > 0 && <AvatarStack names={names} />}
+      trailing={count > 0 && !isCompactWindow && <AvatarStack names={names} />}
       error={error}
       onPress={openPicker}
     />

@@ -5,6 +5,7 @@ import { CoverPicker } from '@/components/common/cover-picker';
 import { Form, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
+import { useEventCommands } from '@/components/modules/event-detail/use-event-commands';
 import { AudienceSection } from '@/components/modules/event-form/audience-section';
 import { BasicsSection } from '@/components/modules/event-form/basics-section';
 import { DetailsSection } from '@/components/modules/event-form/details-section';
@@ -12,6 +13,7 @@ import { TitleField } from '@/components/modules/event-form/title-field';
 import { useSubmitEvent } from '@/components/modules/event-form/use-submit-event';
 import { FuneralFields } from '@/components/modules/occasions/funeral-fields';
 import { OccasionFields } from '@/components/modules/occasions/occasion-fields';
+import { Button } from '@/components/ui/button';
 import { useIsUploadingImage } from '@/hooks/use-image-upload';
 import { ThemeScope } from '@/providers/theme-provider';
 import { createEventSchema } from '@/schema/event';
@@ -27,9 +29,10 @@ interface EventFormProps {
 }
 
 export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
-  const { t, i18n } = useTranslation(['eventForm', 'occasions']);
+  const { t, i18n } = useTranslation(['eventForm', 'eventDetail', 'occasions']);
   const [initialValues] = useState(() => prepareFuneralValues(i18n, defaultValues));
   const submitEvent = useSubmitEvent(editedEvent);
+  const { deleteEvent, isDeleting } = useEventCommands();
   const isUploadingImage = useIsUploadingImage();
   const titleKey = editedEvent ? 'editTitle' : 'createTitle';
 
@@ -43,7 +46,7 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
     >
       {({ values, setFieldValue }) => (
         <ThemeScope isFuneral={values.category === 'funeral'}>
-          <UnsavedChangesGuard />
+          {!isDeleting && <UnsavedChangesGuard />}
           <ScrollScreen
             // The funeral form has other fields, so it starts at the top.
             key={values.category === 'funeral' ? 'funeral' : 'standard'}
@@ -75,6 +78,14 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
                 <OccasionFields />
                 <DetailsSection />
               </>
+            )}
+            {editedEvent && (
+              <Button
+                variant="dangerText"
+                label={t('eventDetail:menu.delete.label')}
+                isLoading={isDeleting}
+                onPress={() => deleteEvent(editedEvent.id)}
+              />
             )}
           </ScrollScreen>
         </ThemeScope>
