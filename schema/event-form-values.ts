@@ -91,6 +91,7 @@ export function mayNotifyGuests(event: Event, input: EventInput): boolean {
   const hasChanged =
     !isEqual(input.startAt, event.startAt) ||
     !isEqual(input.endAt, event.endAt) ||
+    !isEqual(input.funeral?.departureAt ?? 0, event.funeral?.departureAt ?? 0) ||
     (input.place ?? null) !== event.place;
   return hasChanged && isFuture(input.endAt) && isSharedEvent(event);
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { GUTTER, radius, spacing, themes } from '@/config/theme';
+import type { Image } from '@/types/generated';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoViewer'>) {
@@ -16,7 +17,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
   const { t } = useTranslation(['occasions', 'common']);
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlatList>(null);
+  const listRef = useRef<FlatList<Image>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
 
   function showPhoto(index: number) {
