@@ -1,4 +1,5 @@
 import '@/gateways/intl-polyfills';
+import './stand-ins/text-input-polyfill';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

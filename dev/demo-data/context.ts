@@ -7,7 +7,8 @@ import type { DevApi } from '@/dev/server/dev-api';
 
 import type { DemoMemberName, DemoNonMemberName } from './people';
 
-export const DEMO_TIME_ZONE = 'Asia/Seoul';
+/** The computer's zone, so that a lunch is at noon for whoever runs the demo. */
+export const DEMO_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** What each feature's loader receives. Every member has saved every other person's number. */
 export interface DemoContext {
@@ -18,7 +19,7 @@ export interface DemoContext {
   localize: (korean: string, english: string) => string;
 }
 
-/** Returns the timestamp of a wall time in Seoul, `HH:mm`, `dayOffset` days from today. */
+/** Returns the timestamp of a wall time, `HH:mm`, `dayOffset` days from today. */
 export function getDemoTime(dayOffset: number, wallTime: string): string {
   const day = addDays(TZDate.tz(DEMO_TIME_ZONE), dayOffset);
   return new Date(parse(wallTime, 'HH:mm', day)).toISOString();

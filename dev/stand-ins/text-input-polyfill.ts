@@ -1,0 +1,4 @@
+import { TextInput } from 'react-native';
+
+// react-native-web lacks this function, which a sheet calls when one of its inputs loses the focus.
+TextInput.State.currentlyFocusedInput ??= () => TextInput.State.currentlyFocusedField() as never;
