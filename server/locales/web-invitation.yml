@@ -64,6 +64,7 @@ web:
   schedule:
     title: { ko: 예식 안내, en: Save the date }
     add: { ko: 캘린더에 추가, en: Add to calendar }
+    update: { ko: 캘린더에 취소 반영, en: Update your calendar }
     month_format: { ko: '%-m월', en: '%B' }
     weekdays: { ko: 일월화수목금토, en: SMTWTFS }
   gallery:
@@ -99,9 +100,9 @@ web:
     submit: { ko: 참석 여부 전달, ko-x-funeral: 조문 여부 전달, en: Send reply }
     update: { ko: 답변 바꾸기, en: Update reply }
     saved_yes:
-      ko: ‘참석’으로 전달했어요. 그날 뵐게요!
+      ko: ‘참석’으로 전달했어요. 고마워요!
       ko-x-funeral: ‘조문’으로 전달했습니다. 감사합니다.
-      en: You replied Yes. See you there!
+      en: You replied Yes. Thank you!
       en-x-funeral: You replied Yes. Thank you.
     saved_maybe:
       ko: ‘미정’으로 전달했어요. 정해지면 여기서 바꿔 주세요.

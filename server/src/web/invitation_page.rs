@@ -164,6 +164,10 @@ impl<'a> InvitationPage<'a> {
         Some(self.page.format_text(text_key, day_count))
     }
 
+    fn get_calendar_text_key(&self) -> &'static str {
+        if self.is_cancelled() { "web.schedule.update" } else { "web.schedule.add" }
+    }
+
     fn get_destination(&self) -> Option<&str> {
         self.event.place.as_deref().or(self.event.occasion.get_funeral_room())
     }

@@ -20,6 +20,10 @@
   height: 14rem;
 }
 
+.gallery a:nth-child(5n + 1):last-child {
+  height: 22rem;
+}
+
 .gallery a:focus-visible {
   padding: 0.25rem;
   outline-offset: -2px;

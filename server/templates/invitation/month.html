@@ -16,5 +16,5 @@
     {% endfor %}
   </table>
   {% if let Some(countdown) = format_countdown() %}<p class="countdown">{{ countdown }}</p>{% endif %}
-  <a class="button button-outline icon icon-calendar" href="{{ visitor.build_path("/calendar.ics") }}">{{ page.get_text("web.schedule.add") }}</a>
+  <a class="button button-outline icon icon-calendar" href="{{ visitor.build_path("/calendar.ics") }}">{{ page.get_text(get_calendar_text_key()) }}</a>
 </section>
