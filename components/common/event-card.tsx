@@ -45,7 +45,7 @@ function EventCardPanel({ event }: { event: Event }) {
 
   return (
     <View style={styles.panel}>
-      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+      <BlurView tint="dark" intensity={40} style={[StyleSheet.absoluteFill, styles.panelBlur]} />
       <View style={[StyleSheet.absoluteFill, styles.panelTint]} />
       <Text variant="label" color="onImageMuted">
         {formatStart(event)}
@@ -79,6 +79,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  panelBlur: { borderRadius: radius.card },
   panelTint: { backgroundColor: colors.imagePanel },
   details: { flex: 1, paddingVertical: 3 },
 }));
