@@ -49,14 +49,14 @@ export const settings = {
     resultMessage:
       'We can’t show it again. Keep it in a password manager or on paper. It works once.',
     secrecyWarning:
-      'Anyone with this code can get into your account. Gibyeol will never call or text you for it.',
+      'Anyone with this code can open your account. We never ask for it by call or text.',
     saved: 'I’ve saved it',
   },
   exportData: 'Download my data',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Reminders stop on this phone until you sign in again as {{username}}.',
+    message: 'Reminders stop on this phone until you sign in again as “{{username}}”.',
     unsyncedGifts_one:
       '{{count, number}} gift change hasn’t synced. It stays on this phone and syncs when you sign in here again.',
     unsyncedGifts_other:

@@ -20,7 +20,7 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }) {
         </Text>
       </VStack>
       <Button
-        variant="secondary"
+        variant="outline"
         size="medium"
         icon="copy-outline"
         label={t('actions.copy')}
