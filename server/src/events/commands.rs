@@ -3,8 +3,11 @@
 use sqlx::PgConnection;
 
 use super::input::EventInput;
-use super::queries::{delete_event_row, mark_event_cancelled, update_event_row};
-use super::{EventDraft, HostedEvent, Visibility, get_viewer_content, insert_event, lock_event};
+use super::queries::{delete_event_row, mark_event_cancelled};
+use super::{
+    EventDraft, FIRST_VERSION, HostedEvent, Visibility, get_viewer_content, lock_event,
+    save_event_version,
+};
 use crate::audience::{Audience, get_audience, save_audience};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
@@ -42,7 +45,7 @@ pub async fn create_event(
 
     let mut transaction = state.pool.begin().await?;
     require_draft_images(&mut transaction, host.id, &draft).await?;
-    if !insert_event(&mut transaction, event_id, host.id, &draft, now).await? {
+    if !save_event_version(&mut transaction, event_id, host.id, FIRST_VERSION, &draft, now).await? {
         return Ok(false);
     }
     save_audience(&mut transaction, event_id, &empty_audience, &audience, now).await?;
@@ -85,7 +88,8 @@ pub async fn edit_event(
 
     require_draft_images(&mut transaction, host.id, &draft).await?;
     let previous_viewer_ids = list_viewer_ids(&mut *transaction, event_id).await?;
-    update_event_row(&mut transaction, event_id, &draft, now).await?;
+    save_event_version(&mut transaction, event_id, host.id, stored.version + 1, &draft, now)
+        .await?;
     save_audience(&mut transaction, event_id, &stored_audience, &audience, now).await?;
     rewrite_queued_texts(&mut transaction, state, event_id).await?;
     if draft.schedule != stored_draft.schedule || draft.visibility != stored.visibility {

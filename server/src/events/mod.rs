@@ -16,7 +16,7 @@ pub(crate) use content::select_event_contents;
 pub use content::{EventContent, find_event_content, get_viewer_content, list_event_contents};
 pub use draft::EventDraft;
 pub use models::{Event, EventStatus, Visibility};
-pub use queries::{insert_event, lock_event};
+pub use queries::{FIRST_VERSION, lock_event, save_event_version};
 pub use routes::configure_routes;
 pub use schedule::Schedule;
 pub use time_format::{format_date, format_date_time, format_full_date, format_time};

@@ -6,6 +6,8 @@ use super::EventDraft;
 use crate::error::{ApiError, ApiResult};
 use crate::values::{EventId, ImageId, UserId};
 
+pub const FIRST_VERSION: i32 = 1;
+
 pub struct HostStatistics {
     pub view_count: i64,
     pub has_share_link: bool,
@@ -20,11 +22,13 @@ pub async fn lock_event(connection: &mut PgConnection, event_id: EventId) -> Api
     Ok(())
 }
 
-/// Returns false, and writes nothing, when an event has `event_id` already.
-pub async fn insert_event(
+/// Creates the event, or replaces its previous version. Returns false, and writes nothing, when
+/// any other version is stored.
+pub async fn save_event_version(
     connection: &mut PgConnection,
     event_id: EventId,
     host_id: UserId,
+    version: i32,
     draft: &EventDraft,
     now: DateTime<Utc>,
 ) -> sqlx::Result<bool> {
@@ -32,12 +36,19 @@ pub async fn insert_event(
         "INSERT INTO events (
              id, host_id, title, category, start_at, end_at, time_zone, all_day, place, meeting_url,
              description, cover_image_id, visibility, reminder_offsets_min, sms_reminder_enabled,
-             occasion, recurrence, created_at, updated_at, reminder_base_at
+             occasion, recurrence, version, created_at, updated_at, reminder_base_at
          )
          VALUES (
-             $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $18, $19
+             $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $19,
+             $20
          )
-         ON CONFLICT (id) DO NOTHING",
+         ON CONFLICT (id) DO UPDATE
+         SET title = $3, category = $4, start_at = $5, end_at = $6, time_zone = $7, all_day = $8,
+             place = $9, meeting_url = $10, description = $11, cover_image_id = $12,
+             visibility = $13, reminder_offsets_min = $14, sms_reminder_enabled = $15,
+             occasion = $16, recurrence = $17, version = $18, updated_at = $19,
+             reminder_base_at = $20
+         WHERE events.version = $18 - 1",
         event_id.0,
         host_id.0,
         draft.title,
@@ -55,56 +66,17 @@ pub async fn insert_event(
         draft.sms_reminder_enabled,
         Json(&draft.occasion) as _,
         draft.recurrence.map(Json) as _,
+        version,
         now,
         draft.schedule.get_reminder_base_time(),
     )
     .execute(&mut *connection)
     .await?;
-    let is_inserted = result.rows_affected() == 1;
-    if is_inserted && !draft.photo_image_ids.is_empty() {
+    let is_saved = result.rows_affected() == 1;
+    if is_saved {
         replace_photos(connection, event_id, &draft.photo_image_ids).await?;
     }
-    Ok(is_inserted)
-}
-
-/// Stores `draft` as the next version of the event.
-pub async fn update_event_row(
-    connection: &mut PgConnection,
-    event_id: EventId,
-    draft: &EventDraft,
-    now: DateTime<Utc>,
-) -> sqlx::Result<()> {
-    let schedule = draft.schedule;
-    sqlx::query!(
-        "UPDATE events
-         SET title = $2, category = $3, start_at = $4, end_at = $5, time_zone = $6, all_day = $7,
-             place = $8, meeting_url = $9, description = $10, cover_image_id = $11,
-             visibility = $12, reminder_offsets_min = $13, sms_reminder_enabled = $14,
-             occasion = $15, recurrence = $16, updated_at = $17, reminder_base_at = $18,
-             version = version + 1
-         WHERE id = $1",
-        event_id.0,
-        draft.title,
-        draft.category,
-        schedule.start_at,
-        schedule.end_at,
-        schedule.time_zone.0.name(),
-        schedule.all_day,
-        draft.place,
-        draft.meeting_url,
-        draft.description,
-        draft.cover_image_id.map(|id| id.0),
-        draft.visibility,
-        &draft.reminder_offsets_min,
-        draft.sms_reminder_enabled,
-        Json(&draft.occasion) as _,
-        draft.recurrence.map(Json) as _,
-        now,
-        draft.schedule.get_reminder_base_time(),
-    )
-    .execute(&mut *connection)
-    .await?;
-    replace_photos(connection, event_id, &draft.photo_image_ids).await
+    Ok(is_saved)
 }
 
 async fn replace_photos(

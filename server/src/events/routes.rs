@@ -6,15 +6,13 @@ use super::commands::{self, EditOutcome};
 use super::input::EventInput;
 use super::models::SavedEvent;
 use super::queries::get_host_statistics;
-use super::{Event, HostedEvent, Visibility, VisibleEvent, get_viewer_content};
+use super::{Event, FIRST_VERSION, HostedEvent, Visibility, VisibleEvent, get_viewer_content};
 use crate::audience::{Reach, count_reached_members, get_audience, list_share_results};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::ValidJson;
 use crate::state::AppState;
 use crate::values::EventId;
-
-const FIRST_VERSION: i32 = 1;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

@@ -1,5 +1,6 @@
 //! One query per page. `OFFSET 0` keeps an access check correlated, so that it runs only for the
-//! rows that a page reads and not for every event that the viewer can see.
+//! rows that a page reads and not for every event that the viewer can see. `ANY(ARRAY(...))`
+//! makes the planner look events up by ID; with a join it can choose to hash the whole table.
 
 use std::ops::Range;
 
@@ -105,20 +106,22 @@ macro_rules! fetch_page {
 }
 
 /// Runs `fetch_page` over the events of all three tabs. An ended event from contacts is included
-/// only when the viewer opened or answered it.
+/// only when the viewer opened it, answered it or is on one of its lists. `$feed_conditions` narrow
+/// the feed entries before their events are read.
 macro_rules! fetch_page_of_all_tabs {
-    ($reader:ident, $conditions:tt, $($argument:expr),*) => {
+    ($reader:ident, $feed_conditions:tt, $conditions:tt, $($argument:expr),*) => {
         fetch_page!(
             $reader,
-            "JOIN (
+            "WHERE e.id = ANY(ARRAY(
                  SELECT id FROM events WHERE host_id = $1
-                 UNION SELECT event_id FROM feed_entries WHERE user_id = $1 AND end_at >= $2
                  UNION SELECT event_id FROM audience_entries WHERE user_id = $1
                  UNION SELECT event_id FROM guests WHERE user_id = $1
-             ) candidate ON candidate.id = e.id
-             WHERE EXISTS (
+                 UNION SELECT event_id FROM feed_entries
+                 WHERE user_id = $1 AND end_at >= $2 " + $feed_conditions + "
+             ))
+             AND EXISTS (
                  SELECT FROM event_access a
-                 WHERE a.event_id = candidate.id AND a.host_id = host.id AND a.viewer_id = $1
+                 WHERE a.event_id = e.id AND a.host_id = host.id AND a.viewer_id = $1
                  OFFSET 0
              ) AND " + $conditions,
             $($argument),*
@@ -130,16 +133,26 @@ impl PageReader<'_> {
     async fn list_upcoming_shared(&self) -> sqlx::Result<Vec<EventContent>> {
         fetch_page!(
             self,
-            "JOIN feed_entries f ON f.event_id = e.id
-             WHERE f.user_id = $1 AND e.end_at >= $2
-               AND (f.start_at, f.event_id) > (coalesce($3, '-infinity'::timestamptz), $4)
-               AND EXISTS (
-                   SELECT FROM shared_event_access a
-                   WHERE a.event_id = e.id AND a.host_id = e.host_id AND a.viewer_id = $1
-                     AND f.start_at = e.start_at
-                   OFFSET 0
-               )
-             ORDER BY f.start_at, f.event_id"
+            "WHERE e.id = ANY(ARRAY(
+                 SELECT f.event_id FROM feed_entries f
+                 WHERE f.user_id = $1
+                   AND (f.start_at, f.event_id) > (coalesce($3, '-infinity'::timestamptz), $4)
+                   AND EXISTS (
+                       SELECT FROM events listed
+                       WHERE listed.id = f.event_id AND listed.start_at = f.start_at
+                         AND listed.end_at >= $2
+                         AND EXISTS (
+                             SELECT FROM shared_event_access a
+                             WHERE a.event_id = listed.id AND a.host_id = listed.host_id
+                               AND a.viewer_id = $1
+                             OFFSET 0
+                         )
+                       OFFSET 0
+                   )
+                 ORDER BY f.start_at, f.event_id
+                 LIMIT $5
+             ))
+             ORDER BY e.start_at, e.id"
         )
     }
 
@@ -190,6 +203,7 @@ impl PageReader<'_> {
     ) -> sqlx::Result<Vec<EventContent>> {
         fetch_page_of_all_tabs!(
             self,
+            "AND end_at >= $6 AND start_at < $7",
             "e.end_at >= $6 AND e.start_at < $7
              AND (e.start_at, e.id) > (coalesce($3, '-infinity'::timestamptz), $4)
              ORDER BY e.start_at, e.id",
@@ -201,6 +215,7 @@ impl PageReader<'_> {
     async fn list_containing(&self, words: &[String]) -> sqlx::Result<Vec<EventContent>> {
         fetch_page_of_all_tabs!(
             self,
+            "",
             "concat_ws(' ', e.title, e.place, e.description, host.display_name) ILIKE ALL($6)
              AND (e.start_at, e.id) < (coalesce($3, 'infinity'::timestamptz), $4)
              ORDER BY e.start_at DESC, e.id DESC",

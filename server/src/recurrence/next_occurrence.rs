@@ -2,7 +2,7 @@ use anyhow::Context;
 
 use crate::audience::copy_audience;
 use crate::error::ApiResult;
-use crate::events::{EventDraft, find_event_content, insert_event};
+use crate::events::{EventDraft, FIRST_VERSION, find_event_content, save_event_version};
 use crate::feed::fan_out_event;
 use crate::live::LiveUpdate;
 use crate::reminders::{ReminderScope, sync_reminders};
@@ -39,7 +39,7 @@ pub async fn create_next_occurrence(state: &AppState) -> ApiResult<u64> {
     draft.schedule = recurrence.get_next_schedule(draft.schedule, now);
 
     let event_id = EventId::generate();
-    insert_event(&mut transaction, event_id, host_id, &draft, now).await?;
+    save_event_version(&mut transaction, event_id, host_id, FIRST_VERSION, &draft, now).await?;
     copy_audience(&mut *transaction, ended_id, event_id).await?;
     fan_out_event(&mut *transaction, event_id, now).await?;
     sync_reminders(&mut transaction, ReminderScope::Event(event_id), now).await?;
