@@ -20,6 +20,11 @@ export function useGiftEntries(): LedgerEntry[] {
   return useGiftsState((state) => state.entries);
 }
 
+/** False until this device has fetched the whole ledger once, so that totals are still unknown. */
+export function useIsLedgerComplete(): boolean {
+  return useGiftsState(({ ledger }) => ledger?.isComplete ?? false);
+}
+
 export function useUnsyncedGiftCount(): number {
   const ledger = useGiftsState((state) => state.ledger);
   return useMemo(() => (ledger ? countUnsyncedRecords(ledger) : 0), [ledger]);
@@ -48,18 +53,18 @@ export function useGiftYears(): { years: number[]; defaultYear: number } {
   }, [entries, currentYear]);
 }
 
-/** Returns a function that deletes a record and offers to undo that. */
-export function useDeleteGift(): (gift: Gift) => Promise<void> {
+/** Returns a function that deletes records and offers to undo that. */
+export function useDeleteGifts(): (records: Gift[]) => Promise<void> {
   const { t } = useTranslation(['gifts', 'common']);
   const { gifts } = useServices();
   const { showErrorToast, showToast } = useToast();
 
-  return async (gift) => {
-    await gifts.deleteGift(gift.id);
-    let restoration: Promise<void> | undefined;
+  return async (records) => {
+    await gifts.deleteGifts(records.map(({ id }) => id));
+    let restoration: Promise<unknown> | undefined;
     // A deleted ID stays deleted, so undo adds the content under a new one, at most once.
-    const restoreGift = () => (restoration ??= gifts.addGifts([gift]).catch(showErrorToast));
-    showToast(t('form.deleted'), {
+    const restoreGift = () => (restoration ??= gifts.addGifts(records).catch(showErrorToast));
+    showToast(t('form.deleted', { count: records.length }), {
       action: { label: t('common:actions.undo'), onPress: restoreGift },
     });
   };

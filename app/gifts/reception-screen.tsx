@@ -8,6 +8,7 @@ import { StatTile } from '@/components/common/stat-tile';
 import { useGiftEditor } from '@/components/modules/gifts/use-gift-editor';
 import { EnvelopeForm } from '@/components/modules/reception/envelope-form';
 import { EnvelopeRow } from '@/components/modules/reception/envelope-row';
+import { RemoveListButton } from '@/components/modules/reception/remove-list-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -72,6 +73,7 @@ export function ReceptionScreen({ route: { params: desk } }: RootScreenProps<'Re
               <EnvelopeForm desk={desk} envelopes={envelopes} />
             </>
           }
+          footer={envelopes.length > 0 && <RemoveListButton envelopes={envelopes} />}
           emptyState={
             <Text variant="small" color="textMuted" align="center">
               {t('reception.empty')}

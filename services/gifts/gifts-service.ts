@@ -13,7 +13,7 @@ import { type AccountLedger, type LedgerUpdate, openAccountLedger } from './acco
 import {
   discardChanges,
   enqueueCreations,
-  enqueueDeletion,
+  enqueueDeletions,
   enqueueEdit,
   keepChanges,
   listEntries,
@@ -25,10 +25,11 @@ const RETRY_DELAY_MS = 30_000;
 /** Each edit resolves once it is stored in the queue, and rejects if that write fails. */
 export interface GiftsService {
   store: StoreApi<GiftsState>;
-  addGifts: (contents: GiftContent[]) => Promise<void>;
+  /** Returns the IDs of the new records. */
+  addGifts: (contents: GiftContent[]) => Promise<string[]>;
   /** `original` is the record as it was when the user started to edit it. */
   updateGift: (original: Gift, content: GiftContent) => Promise<void>;
-  deleteGift: (id: string) => Promise<void>;
+  deleteGifts: (ids: string[]) => Promise<void>;
   keepRejectedChange: (id: string) => Promise<void>;
   discardRejectedChange: (id: string) => Promise<void>;
   /** Replays the queue, then fetches changes. A failure is stored as `syncError`. */
@@ -103,18 +104,19 @@ export function createGiftsService(core: CoreServices): GiftsService {
   return {
     store,
     sync,
-    addGifts(contents) {
+    async addGifts(contents) {
       const gifts = contents.map((content) =>
         toGift({ ...content, id: crypto.createUuid(), version: 0 }),
       );
-      return editLedger((ledger) => enqueueCreations(ledger, gifts));
+      await editLedger((ledger) => enqueueCreations(ledger, gifts));
+      return gifts.map(({ id }) => id);
     },
     updateGift: (original, content) =>
       editLedger((ledger) => enqueueEdit(ledger, original, content)),
-    deleteGift: (id) => editLedger((ledger) => enqueueDeletion(ledger, id)),
+    deleteGifts: (ids) => editLedger((ledger) => enqueueDeletions(ledger, ids)),
     keepRejectedChange: (id) =>
       editLedger((ledger) => keepChanges(ledger, id, crypto.createUuid())),
-    discardRejectedChange: (id) => editLedger((ledger) => discardChanges(ledger, id)),
+    discardRejectedChange: (id) => editLedger((ledger) => discardChanges(ledger, [id])),
   };
 }
 

@@ -15,16 +15,18 @@ export function enqueueEdit(ledger: GiftLedger, original: Gift, content: GiftCon
   const current = applyQueue(ledger).get(original.id);
   // Equal content means that only this device's own change was confirmed during the edit.
   const { id, version } = current && hasSameContent(current, original) ? current : original;
-  const baseLedger = current?.rejection ? discardChanges(ledger, id) : ledger;
+  const baseLedger = current?.rejection ? discardChanges(ledger, [id]) : ledger;
   return appendChanges(baseLedger, [{ kind: 'save', gift: toGift({ ...content, id, version }) }]);
 }
 
-export function enqueueDeletion(ledger: GiftLedger, id: string): GiftLedger {
-  return appendChanges(discardChanges(ledger, id), [{ kind: 'delete', gift: { id } }]);
+export function enqueueDeletions(ledger: GiftLedger, ids: string[]): GiftLedger {
+  const deletions = ids.map((id): GiftChange => ({ kind: 'delete', gift: { id } }));
+  return appendChanges(discardChanges(ledger, ids), deletions);
 }
 
-export function discardChanges(ledger: GiftLedger, id: string): GiftLedger {
-  return { ...ledger, queue: ledger.queue.filter(({ gift }) => gift.id !== id) };
+export function discardChanges(ledger: GiftLedger, ids: string[]): GiftLedger {
+  const discardedIds = new Set(ids);
+  return { ...ledger, queue: ledger.queue.filter(({ gift }) => !discardedIds.has(gift.id)) };
 }
 
 /** Resends a rejected record over the server's version, or as `newId` if the server deleted it. */
@@ -33,7 +35,7 @@ export function keepChanges(ledger: GiftLedger, id: string, newId: string): Gift
   if (!entry?.rejection) return ledger;
   const record = ledger.records.find((candidate) => candidate.id === id);
   const gift = toGift({ ...entry, id: record?.id ?? newId, version: record?.version ?? 0 });
-  return appendChanges(discardChanges(ledger, id), [{ kind: 'save', gift }]);
+  return appendChanges(discardChanges(ledger, [id]), [{ kind: 'save', gift }]);
 }
 
 /** Lists the records as the user sees them: newest date first, then the latest added first. */

@@ -31,9 +31,9 @@ export function formatKoreanAmount(amountKRW: number): string {
   return formatKoreanNumber(amountKRW) + (amountKRW % 1000 === 0 ? ' 원' : '원');
 }
 
-/** For a chip: 10만 in Korean, 100,000 otherwise. */
+/** For a chip: 10만 in Korean, 100K otherwise. */
 export function formatShortAmount(amountKRW: number, language: string): string {
-  return language === 'ko' ? formatKoreanNumber(amountKRW) : groupDigits(amountKRW);
+  return language === 'ko' ? formatKoreanNumber(amountKRW) : `${groupDigits(amountKRW / 1000)}K`;
 }
 
 /** Returns null unless `text` is a whole number, with optional separators and currency marks. */

@@ -1,7 +1,6 @@
 import type { GiftImportItem } from '@/types/generated';
 import type { GiftContent } from '@/types/gifts';
 
-import { TEN_THOUSAND } from './amount';
 import { getCounterpartKey } from './counterparts';
 
 /** The user's answers for what a sheet lacks. They never replace a value of the file. */
@@ -9,7 +8,7 @@ export interface ImportAnswers extends Partial<
   Pick<GiftContent, 'direction' | 'date' | 'category'>
 > {
   /** The multiplier of amounts with an ambiguous unit. */
-  unitKRW?: 1 | typeof TEN_THOUSAND;
+  unitKRW?: number;
 }
 
 /** Answers by `getSheetKey`, or under `ALL_SHEETS` for every sheet without its own. */
@@ -30,6 +29,24 @@ export interface ImportRow {
   /** Null while an answer is missing. */
   content: GiftContent | null;
   isDuplicate: boolean;
+}
+
+/**
+ * For a ledger that writes the date or occasion only on the first row of each group. Returns null
+ * when no blank has a value above it in its sheet.
+ */
+export function fillBlanksFromAbove(items: GiftImportItem[]): GiftImportItem[] | null {
+  const filledItems: GiftImportItem[] = [];
+  for (let item of items) {
+    const above = filledItems.at(-1);
+    for (const field of ['direction', 'date', 'category'] as const) {
+      if (!item[field] && above?.[field] && above.sheetName === item.sheetName) {
+        item = { ...item, [field]: above[field] };
+      }
+    }
+    filledItems.push(item);
+  }
+  return filledItems.some((item, index) => item !== items[index]) ? filledItems : null;
 }
 
 /** Returns null when `items` lack nothing. */

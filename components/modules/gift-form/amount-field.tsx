@@ -42,20 +42,21 @@ export function AmountField({ inputRef }: { inputRef: RefObject<TextInputHandle 
           <Text {...figureProps} numberOfLines={1} style={styles.sizer}>
             {value || PLACEHOLDER}
           </Text>
-          <TextInput
-            ref={inputRef}
-            variant="display"
-            aria-label={t('fields.amountKRW')}
-            placeholder={PLACEHOLDER}
-            value={value}
-            onChangeText={(text) => setValue(formatAmountInput(text))}
-            onBlur={markTouched}
-            keyboardType="number-pad"
-            returnKeyType="done"
-            selectTextOnFocus
-            allowFontScaling={false}
-            style={styles.input}
-          />
+          <View style={styles.inputFrame}>
+            <TextInput
+              ref={inputRef}
+              variant="display"
+              aria-label={t('fields.amountKRW')}
+              placeholder={PLACEHOLDER}
+              value={value}
+              onChangeText={(text) => setValue(formatAmountInput(text))}
+              onBlur={markTouched}
+              keyboardType="number-pad"
+              returnKeyType="done"
+              allowFontScaling={false}
+              style={styles.input}
+            />
+          </View>
         </View>
         <Text {...figureProps}>{t('form.currencySuffix')}</Text>
       </Pressable>
@@ -84,10 +85,10 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     justifyContent: 'center',
-    overflow: 'hidden',
     paddingTop: spacing.xs,
   },
   sizer: { opacity: 0 },
-  // Wider than any amount, so that a new digit never scrolls the text before the sizer has grown.
-  input: { position: 'absolute', width: 400, height: '100%', fontFamily: fontFamilies.latin.bold },
+  // One digit wider than the sizer, so that typing never scrolls the text before the sizer grows.
+  inputFrame: { position: 'absolute', top: 0, right: -40, bottom: 0, left: 0 },
+  input: { flex: 1, fontFamily: fontFamilies.latin.bold },
 });

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/common/form-sheet';
 import { Button } from '@/components/ui/button';
 import { ChoiceChips } from '@/components/ui/chip';
 import { HStack } from '@/components/ui/stack';
-import { useDeleteGift, useToday } from '@/hooks/use-gifts';
+import { useDeleteGifts, useToday } from '@/hooks/use-gifts';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import {
@@ -36,7 +36,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
   const navigation = useNavigation();
   const { gifts } = useServices();
   const { showErrorToast, showToast } = useToast();
-  const deleteGift = useDeleteGift();
+  const deleteGifts = useDeleteGifts();
   const today = useToday();
   const [direction, setDirection] = useState(initialContent.direction ?? 'given');
 
@@ -89,7 +89,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
                 size="small"
                 icon="trash-outline"
                 label={t('common:actions.delete')}
-                onPress={() => deleteGift(original).then(onClose, showErrorToast)}
+                onPress={() => deleteGifts([original]).then(onClose, showErrorToast)}
               />
             </HStack>
           )}

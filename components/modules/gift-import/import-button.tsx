@@ -12,7 +12,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 
 /** Saves `rows` once every question is answered. It shows their totals, to compare with the file. */
 export function ImportButton({ rows, onImported }: { rows: ImportRow[]; onImported: () => void }) {
-  const { t } = useTranslation('gifts');
+  const { t } = useTranslation(['gifts', 'common']);
   const { gifts } = useServices();
   const { formatTotals } = useGiftFormatter();
   const { showErrorToast, showToast } = useToast();
@@ -25,14 +25,17 @@ export function ImportButton({ rows, onImported }: { rows: ImportRow[]; onImport
   async function importRows() {
     setIsSaving(true);
     try {
-      await gifts.addGifts(contents);
+      const ids = await gifts.addGifts(contents);
+      const undoImport = () => gifts.deleteGifts(ids).catch(showErrorToast);
+      playSuccessHaptic();
+      showToast(t('import.done', { count }), {
+        action: { label: t('common:actions.undo'), onPress: undoImport },
+      });
+      onImported();
     } catch (error) {
       setIsSaving(false);
-      return showErrorToast(error);
+      showErrorToast(error);
     }
-    playSuccessHaptic();
-    showToast(t('import.done', { count }));
-    onImported();
   }
 
   return (

@@ -11,7 +11,7 @@ import { HStack } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { DateOrder, PreviewedFile } from '@/hooks/use-gift-files';
 import { useServices } from '@/providers/services-provider';
-import { planImport, suggestAnswers } from '@/utils/gifts/import-plan';
+import { fillBlanksFromAbove, planImport, suggestAnswers } from '@/utils/gifts/import-plan';
 
 import { ImportButton } from './import-button';
 import { ChoiceQuestion, MissingFieldQuestions } from './import-questions';
@@ -34,7 +34,10 @@ export function ImportPreview({
 }: ImportPreviewProps) {
   const { t } = useTranslation('gifts');
   const { ambiguousDate, dateOrder, preview } = previewedFile;
-  const { items, rowErrors, skippedSheetNames } = preview;
+  const { rowErrors, skippedSheetNames } = preview;
+  const [fillsBlanks, setFillsBlanks] = useState(false);
+  const filledItems = useMemo(() => fillBlanksFromAbove(preview.items), [preview.items]);
+  const items = fillsBlanks && filledItems ? filledItems : preview.items;
   const { gifts } = useServices();
   // A snapshot, so that the rows do not turn into duplicates of themselves once they are saved.
   const [existingGifts] = useState(() => gifts.store.getState().entries);
@@ -96,6 +99,17 @@ export function ImportPreview({
                   onChange={onChooseDateOrder}
                 />
               </Card>
+            )}
+            {filledItems && (
+              <RowGroup>
+                <SwitchRow
+                  icon="return-down-forward-outline"
+                  label={t('import.fillFromAbove')}
+                  description={t('import.fillFromAboveDescription')}
+                  value={fillsBlanks}
+                  onChange={setFillsBlanks}
+                />
+              </RowGroup>
             )}
             <MissingFieldQuestions items={items} answers={answers} onChange={setAnswers} />
             {duplicateCount > 0 && (

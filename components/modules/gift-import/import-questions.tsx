@@ -9,6 +9,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { HStack, VStack } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/config/theme';
 import { useGiftCategoryOptions, useGiftFormatter } from '@/hooks/use-gift-formatter';
 import type { GiftImportItem } from '@/types/generated';
 import { TEN_THOUSAND } from '@/utils/gifts/amount';
@@ -21,7 +22,7 @@ import {
 import type { AnswersBySheet, ImportAnswers, ImportQuestions } from '@/utils/gifts/import-plan';
 import { GIFT_DIRECTIONS } from '@/utils/gifts/statistics';
 
-const UNITS_KRW = [TEN_THOUSAND, 1] as const;
+const UNITS_KRW = [TEN_THOUSAND, 1];
 
 interface MissingFieldQuestionsProps {
   items: GiftImportItem[];
@@ -134,7 +135,7 @@ export function ChoiceQuestion<Value>({ label, ...choiceProps }: ChoiceQuestionP
   return (
     <VStack gap="xs">
       <SectionTitle>{label}</SectionTitle>
-      <HStack gap="xs" wrap>
+      <HStack wrap style={{ columnGap: spacing.sm }}>
         <ChoiceChips<Value> {...choiceProps} />
       </HStack>
     </VStack>

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing } from '@/config/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useGiftFormatter } from '@/hooks/use-gift-formatter';
+import { useIsLedgerComplete } from '@/hooks/use-gifts';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { GiftDirection } from '@/types/generated';
 import type { LedgerEntry, YearFilter } from '@/types/gifts';
@@ -37,6 +38,8 @@ export function LedgerCard({ entries, direction, ...yearProps }: LedgerCardProps
   const totals = useMemo(() => sumByDirection(entries), [entries]);
   const otherDirection = direction === 'received' ? 'given' : 'received';
   const { year } = yearProps;
+  const isComplete = useIsLedgerComplete();
+  const formatTotal = (amountKRW: number) => (isComplete ? formatAmount(amountKRW) : '—');
 
   return (
     <LinearGradient
@@ -54,17 +57,17 @@ export function LedgerCard({ entries, direction, ...yearProps }: LedgerCardProps
         <YearButton {...yearProps} />
       </HStack>
       <Text variant="display" color="onImage" numberOfLines={1} adjustsFontSizeToFit>
-        {formatAmount(totals[direction])}
+        {formatTotal(totals[direction])}
       </Text>
       <HStack justify="space-between" wrap style={styles.footer}>
         <Text variant="small" color="onImageMuted">
           {`${t(`directions.${otherDirection}`)} `}
           <Text variant="label" color="onImage">
-            {formatAmount(totals[otherDirection])}
+            {formatTotal(totals[otherDirection])}
           </Text>
         </Text>
         <Text variant="small" color="onImageMuted">
-          {t('recordCount', { count: entries.length })}
+          {isComplete && t('recordCount', { count: entries.length })}
         </Text>
       </HStack>
     </LinearGradient>

@@ -4,7 +4,7 @@ import { EmptyState, IconIllustration } from '@/components/common/empty-state';
 import { ErrorState, OfflineState } from '@/components/common/query-state';
 import type { IconName } from '@/components/ui/icon';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/skeleton';
-import { useGiftsState } from '@/hooks/use-gifts';
+import { useGiftsState, useIsLedgerComplete } from '@/hooks/use-gifts';
 import { useIsOnline } from '@/hooks/use-network';
 import { useServices } from '@/providers/services-provider';
 
@@ -13,7 +13,7 @@ export function LedgerEmptyState({ icon, message }: { icon: IconName; message: s
   const { t } = useTranslation('gifts');
   const { gifts } = useServices();
   const isOnline = useIsOnline();
-  const isComplete = useGiftsState(({ ledger }) => ledger?.isComplete);
+  const isComplete = useIsLedgerComplete();
   const syncError = useGiftsState((state) => state.syncError);
 
   if (isComplete) {

@@ -28,7 +28,7 @@ export function SyncBanner({ onReview }: { onReview: (entry: LedgerEntry) => voi
       />
     );
   }
-  if (isOnline && !hasSyncFailed) return null;
+  if (entries.length === 0 || (isOnline && !hasSyncFailed)) return null;
 
   const statusMessage = t(isOnline ? 'sync.failed' : 'sync.offline');
   return (

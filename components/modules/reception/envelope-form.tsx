@@ -129,7 +129,7 @@ function EnvelopeAmountField({ inputRef }: { inputRef: Ref<TextInputHandle> }) {
           )
         }
       />
-      <HStack gap="xs" wrap>
+      <HStack justify="space-between" wrap>
         <ChoiceChips
           options={suggestAmounts(amountKRW).map((amount) => ({
             value: amount,

@@ -16,7 +16,7 @@ pub fn read_sheet(file: &[u8]) -> ApiResult<Sheet> {
     let text = text.replace("\r\n", "\n").replace('\r', "\n");
 
     let rows = parse_rows(&text, find_delimiter(&text)).collect::<ApiResult<_>>()?;
-    Ok(Sheet { name: None, rows })
+    Ok(Sheet { name: None, is_hidden: false, rows })
 }
 
 /// Returns the delimiter that yields a header row. Counting would not do: amounts contain commas.

@@ -86,7 +86,7 @@ fn parse_file(file: &[u8], date_order: Option<DateOrder>) -> ApiResult<GiftImpor
     let mut preview = GiftImportPreview::default();
     let mut has_table = false;
     for sheet in sheets {
-        if sheet.rows.iter().any(header::is_header) {
+        if !sheet.is_hidden && sheet.rows.iter().any(header::is_header) {
             has_table = true;
             sheet_parser::parse_sheet(&sheet, date_order, &mut preview)?;
         } else if !sheet.rows.is_empty() {

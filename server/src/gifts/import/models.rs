@@ -10,7 +10,7 @@ use crate::values::Category;
 pub struct GiftImportPreview {
     pub items: Vec<GiftImportItem>,
     pub row_errors: Vec<GiftImportRowError>,
-    /// Sheets that have content but no header row.
+    /// Sheets with content that are hidden or have no header row.
     pub skipped_sheet_names: Vec<String>,
 }
 

@@ -17,6 +17,8 @@ const MAX_TEXT_BYTES: usize = 16 * 1024 * 1024;
 
 pub struct Sheet {
     pub name: Option<String>,
+    /// A hidden sheet is often an old copy, which would duplicate records unnoticed.
+    pub is_hidden: bool,
     pub rows: Vec<Row>,
 }
 

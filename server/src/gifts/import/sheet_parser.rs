@@ -7,7 +7,9 @@ use super::header::{ColumnKind, Hints, Table, is_header, parse_header};
 use super::models::{GiftImportPreview, GiftImportRowError};
 use super::row_parser::{RowContext, parse_row};
 use super::sheet::{MAX_RECORD_ROW_COUNT, Row, Sheet, check_limit};
-use super::vocabulary::{HEADCOUNTS, TOTAL_LABELS, UNITS, is_ditto_mark, is_placeholder};
+use super::vocabulary::{
+    DIRECTIONS, HEADCOUNTS, TOTAL_LABELS, UNITS, is_ditto_mark, is_placeholder,
+};
 use crate::error::ApiResult;
 
 const MAX_REPORTED_VALUE_LENGTH: usize = 40;
@@ -118,7 +120,11 @@ fn read_subheading_hints(table: &Table, row: &Row, is_below_header: bool) -> Opt
     }
     let [cell] = &row.cells[..] else { return None };
     let hints = Hints::from_text(&cell.text);
-    (hints.direction.is_some() && table.column_range.contains(&cell.column_index)).then_some(hints)
+    // A remark such as "답례품 보냄" must not redirect a table that has no headings by direction.
+    let can_be_heading =
+        is_below_header || table.hints.direction.is_some() || DIRECTIONS.contains(&cell.text);
+    let is_in_table = table.column_range.contains(&cell.column_index);
+    (can_be_heading && is_in_table && hints.direction.is_some()).then_some(hints)
 }
 
 /// False for a total, a footnote and a prenumbered row that nobody filled in.

@@ -94,13 +94,16 @@ pub static DIRECTIONS: LazyLock<Vocabulary<GiftDirection>> = LazyLock::new(|| {
 });
 
 /// The direction that a sheet name, title or column label implies. `None` where the text mentions
-/// both, or describes the other party ("보낸 분", "given by").
+/// both, or describes the other party ("보낸 분", "given by") or something other than gift money.
 pub static IMPLIED_DIRECTIONS: LazyLock<Vocabulary<Option<GiftDirection>>> = LazyLock::new(|| {
     let received = "(받[은음고]|수입|입금|들어온|received|income)";
     let given = "([낸냄]|보내고|주고|준돈|지출|출금|나간|given|^sent|giftssent|expense)";
     Vocabulary::new(&[
         (None, &format!(".*({received}.*({given}|sent) | {given}.*{received}).*")),
-        (None, ".*((받은|낸)(분|사람|이) | 주신 | 입출금 | (given|sent|received)(by|tous|tome)).*"),
+        (
+            None,
+            ".*((받은|낸)(분|사람|이) | 주신 | 입출금 | 답례 | 화환 | 비용 | (given|sent|received)(by|tous|tome)).*",
+        ),
         (Some(GiftDirection::Received), &format!(".*{received}.*")),
         (Some(GiftDirection::Given), &format!(".*{given}.*")),
     ])

@@ -1,7 +1,7 @@
 use std::borrow::Cow;
 use std::io::{self, Cursor, Read};
 
-use calamine::{DataRef, Dimensions, Reader, SheetType, Xlsx};
+use calamine::{DataRef, Dimensions, Reader, SheetType, SheetVisible, Xlsx};
 use quick_xml::events::Event;
 use zip::ZipArchive;
 
@@ -19,20 +19,19 @@ type Workbook<'a> = Xlsx<Cursor<&'a [u8]>>;
 pub fn read_sheets(file: &[u8]) -> ApiResult<Vec<Sheet>> {
     check_uncompressed_size(file)?;
     let mut workbook = Workbook::new(Cursor::new(file)).map_err(to_unreadable_error)?;
-    let metadata = workbook.sheets_metadata();
+    let metadata = workbook.sheets_metadata().to_vec();
     check_limit(metadata.len(), MAX_SHEET_COUNT, "sheets")?;
-    let worksheets = metadata.iter().filter(|sheet| sheet.typ == SheetType::WorkSheet);
-    let names: Vec<String> = worksheets.map(|sheet| sheet.name.clone()).collect();
+    let worksheets = metadata.into_iter().filter(|sheet| sheet.typ == SheetType::WorkSheet);
 
     let mut budget = ContentBudget::default();
-    let read_sheet = |name: String| {
+    let read_sheet = |calamine::Sheet { name, visible, .. }| {
         check_limit(name.chars().count(), MAX_SHEET_NAME_LENGTH, "characters in a sheet name")?;
         let mut rows = read_rows(&mut workbook, &name, &mut budget)?;
         let ranges = workbook.merge_cells_by_sheet_name(&name).map_err(to_unreadable_error)?;
         fill_merged_cells(&mut rows, &ranges, &mut budget)?;
-        Ok(Sheet { name: Some(name), rows })
+        Ok(Sheet { name: Some(name), is_hidden: visible != SheetVisible::Visible, rows })
     };
-    names.into_iter().map(read_sheet).collect()
+    worksheets.map(read_sheet).collect()
 }
 
 /// Decompresses every part, because the sizes that a ZIP archive declares can be false.

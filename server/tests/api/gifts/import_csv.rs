@@ -187,3 +187,10 @@ async fn preview_resolves_ditto_marks() {
 
     assert_eq!(preview_items(csv, &["affiliation"]).await, json!([["직장"], ["직장"], ["직장"]]));
 }
+
+#[actix_web::test]
+async fn preview_takes_no_direction_from_a_remark_between_records() {
+    let csv = "이름,금액,비고\n문지아,50000\n,,감사 문자 보냄\n배도현,70000";
+
+    assert_eq!(preview_items(csv, &["direction"]).await, json!([[null], [null]]));
+}

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::workbook::{build_sheet_data, build_workbook};
+use super::workbook::{HIDDEN_SHEET_NAME, build_sheet_data, build_workbook};
 use super::{preview_file, select_fields};
 
 #[actix_web::test]
@@ -75,4 +75,15 @@ async fn preview_reads_a_sheet_with_a_cell_in_the_last_row_and_column() {
     let preview = preview_file(build_workbook(&[("명단", sheet)])).await.expect_success();
 
     assert_eq!(select_fields(&preview["items"], &["counterpartName"]), json!([["문지아"]]));
+}
+
+#[actix_web::test]
+async fn preview_skips_and_names_a_hidden_sheet() {
+    let data = build_sheet_data(&["이름|금액", "문지아|50000"]);
+    let workbook = build_workbook(&[("명단", data.clone()), (HIDDEN_SHEET_NAME, data)]);
+
+    let preview = preview_file(workbook).await.expect_success();
+
+    assert_eq!(select_fields(&preview["items"], &["sheetName"]), json!([["명단"]]));
+    assert_eq!(preview["skippedSheetNames"], json!([HIDDEN_SHEET_NAME]));
 }

@@ -5,6 +5,8 @@ use std::io::{Cursor, Write};
 use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
+pub const HIDDEN_SHEET_NAME: &str = "사본";
+
 const RELATIONSHIPS: &str = "http://schemas.openxmlformats.org/officeDocument/2006/relationships";
 const DATE_STYLES: &str = r#"<cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs>"#;
 
@@ -40,7 +42,10 @@ pub fn build_styled_workbook(sheets: &[(&str, String)], styles: &str) -> Vec<u8>
     for (index, (name, content)) in sheets.iter().enumerate() {
         let path = format!("worksheets/sheet{index}.xml");
         write_part(&format!("xl/{path}"), "worksheet", content);
-        sheet_list += &format!(r#"<sheet name="{name}" sheetId="{index}" r:id="rId{index}"/>"#);
+        let state = if *name == HIDDEN_SHEET_NAME { "hidden" } else { "visible" };
+        sheet_list += &format!(
+            r#"<sheet name="{name}" state="{state}" sheetId="{index}" r:id="rId{index}"/>"#
+        );
         relationships += &build_relationship(&format!("rId{index}"), "worksheet", &path);
     }
     let root_relationship = build_relationship("rId1", "officeDocument", "xl/workbook.xml");
