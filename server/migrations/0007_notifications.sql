@@ -43,7 +43,13 @@ FROM (
     SELECT event_id, user_id, recipient_hash FROM participants
     WHERE rsvp_status IS DISTINCT FROM 'no'
 ) person
-JOIN events e ON e.id = person.event_id
+-- OFFSET 0 keeps this an index lookup. The planner overestimates person and would scan all events.
+CROSS JOIN LATERAL (
+    SELECT id, host_id, status, start_at, reminder_base_at, reminder_offsets_min,
+        sms_reminder_enabled
+    FROM events WHERE id = person.event_id
+    OFFSET 0
+) e
 CROSS JOIN unnest(e.reminder_offsets_min) offset_min
 WHERE e.status = 'active'
     AND CASE

@@ -15,6 +15,7 @@ mod http;
 mod images;
 mod invitations;
 mod ip_rate_limit;
+mod notifications;
 mod permissions;
 mod privacy;
 mod safety;

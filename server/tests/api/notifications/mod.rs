@@ -1,0 +1,13 @@
+mod announcements;
+mod devices;
+mod fixture;
+mod host_activity;
+mod inbox;
+mod live_connection;
+mod live_messages;
+mod notice_preview;
+mod notices;
+mod push_invitations;
+mod reminder_delivery;
+mod reminder_rows;
+mod socket;

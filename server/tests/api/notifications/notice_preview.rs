@@ -1,0 +1,65 @@
+use chrono::{TimeDelta, Utc};
+use serde_json::{Value, json};
+
+use super::fixture::*;
+use crate::support::*;
+
+async fn get_preview(fixture: &Fixture, query: &str) -> Value {
+    let path = fixture.build_path(&format!("/notice-preview{query}"));
+    fixture.host.client.get(&path).await.expect_success()
+}
+
+#[tokio::test]
+async fn preview_counts_members_texts_and_unreachable_guests() {
+    let fixture = Fixture::create().await;
+    fixture.invite_member(&fixture.member).await;
+    fixture.save_rsvp(&fixture.member, "yes").await;
+    fixture.invite_non_member().await;
+    let link_path = create_share_link(&fixture.host, fixture.get_event_id()).await;
+    fixture.save_web_rsvp(&link_path, &generate_phone_number(), "yes").await;
+
+    let expected = json!({
+        "memberCount": 1,
+        "fallbackTextCount": 1,
+        "textCount": 1,
+        "delayedTextCount": 0,
+        "delayedUntil": null,
+        "unreachableGuests": [{ "name": "Web guest", "recipientHash": null }],
+    });
+    assert_eq!(get_preview(&fixture, "").await, expected);
+}
+
+#[tokio::test]
+async fn preview_reports_the_delay_at_the_daily_limit() {
+    let fixture = Fixture::create().await;
+    fixture.invite_non_member().await;
+    fixture.exhaust_sms_limit().await;
+
+    let preview = get_preview(&fixture, "").await;
+
+    assert_eq!(preview["delayedTextCount"], 1);
+    assert!(parse_time(&preview["delayedUntil"]) > Utc::now() + TimeDelta::hours(23));
+}
+
+#[tokio::test]
+async fn ended_event_has_recipients_for_an_announcement_but_not_for_a_notice() {
+    let fixture = Fixture::create().await;
+    fixture.save_rsvp(&fixture.member, "yes").await;
+
+    fixture.set_clock(fixture.get_start_time() + TimeDelta::days(1));
+
+    assert_eq!(get_preview(&fixture, "").await["memberCount"], 0);
+    assert_eq!(get_preview(&fixture, "?audience=going").await["memberCount"], 1);
+}
+
+#[tokio::test]
+async fn host_who_lost_their_number_reaches_nobody() {
+    let fixture = Fixture::create().await;
+    fixture.invite_member(&fixture.member).await;
+    let owner = create_user_with_number(&fixture.server, "owner", &fixture.host.phone_e164).await;
+
+    verify_phone_number(&fixture.server, &owner).await;
+
+    let expected = json!([{ "name": "member", "recipientHash": fixture.member.phone_hash }]);
+    assert_eq!(get_preview(&fixture, "").await["unreachableGuests"], expected);
+}
