@@ -113,3 +113,35 @@ describe('the notification permission', () => {
     expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
   });
 });
+
+describe('Settings', () => {
+  it('removes the scheduled reminders when notifications are turned off', async () => {
+    const { log, saveRsvp } = await launchAsGuest();
+    await act(() => saveRsvp('yes'));
+    await waitFor(() => expect(log.scheduled).toHaveLength(1));
+    await pressButton('Settings', 'tab');
+
+    await pressButton(/Notifications/, 'switch');
+
+    await waitFor(() => expect(log.scheduled).toEqual([]));
+  });
+
+  it('turns off the fallback texts', async () => {
+    const { services } = await launchAsGuest();
+    await pressButton('Settings', 'tab');
+
+    await pressButton(/Text me what I miss/, 'switch');
+
+    const { store } = services.session;
+    await waitFor(() => expect(store.getState().user?.smsFallbackEnabled).toBe(false));
+  });
+
+  it('leads to the exact-alarm setting where the system has one', async () => {
+    const { log } = await launchAsGuest({ hasExactAlarmSetting: true });
+    await pressButton('Settings', 'tab');
+
+    await pressButton(/On-time reminders/);
+
+    expect(log.exactAlarmSettingsOpenCount).toBe(1);
+  });
+});
