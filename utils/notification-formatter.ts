@@ -70,12 +70,13 @@ export function createNotificationFormatter(
     }
 
     const name = host ? resolveName(host.phoneHash, host.displayName) : null;
-    const isAnnouncement = kind === 'announcement' || kind === 'thank_you';
-    const hasTime = !isAnnouncement && kind !== 'place_changed';
-    return {
-      title: name ? t(`fromHost.${kind}`, { name, context: event.category }) : t('withoutHost'),
-      body: joinDetails(event.title, hasTime && formatStart(event), message),
-    };
+    const context = event.category;
+    const title = name ? t(`fromHost.${kind}`, { name, context }) : t('withoutHost');
+    if (kind === 'announcement' || kind === 'thank_you') {
+      return { title, body: `${event.title}\n${message}` };
+    }
+    const start = kind !== 'place_changed' && formatStart(event);
+    return { title, body: joinDetails(event.title, start, message) };
   }
 
   return {

@@ -24,7 +24,7 @@ export const announcements: Translation<typeof english> = {
     loadError: '누구에게 전해지는지 확인하지 못했어요.',
     noGuests: '알림을 받을 사람이 없어요.',
     members_other: '앱 알림 {{count, number}}명',
-    fallback_other: '앱으로 전해지지 않으면 문자를 최대 {{count, number}}건 보내요.',
+    fallback_other: '앱에서 놓치면 문자 최대 {{count, number}}건',
     texts_other: '문자 {{count, number}}건',
     delayed: '하루 문자 한도 때문에 {{delayedCount, number}}건은 늦게 보내요.',
     delayedUntil: '하루 문자 한도 때문에 {{delayedCount, number}}건은 {{time}} 이후에 보내요.',

@@ -6,10 +6,10 @@ export const notifications: Translation<typeof english> = {
   markAllRead: '모두 읽음으로 표시',
   unread: '읽지 않음',
   view: '보기',
-  joinMeeting: '회의 참여',
+  joinMeeting: '화상 모임 참여',
   empty: {
     title: '아직 알림이 없어요',
-    message: '초대와 일정 알림, 바뀐 소식을 여기에 모아 드려요.',
+    message: '초대와 미리 알림, 바뀐 소식을 모아 드려요.',
     action: '다가오는 일정 보기',
   },
   reminder: {
@@ -56,14 +56,14 @@ export const notifications: Translation<typeof english> = {
     title_other: '알림이 {{count}}개 더 있어요',
     body: '기별에서 확인해 보세요.',
   },
-  channels: { reminders: '일정 알림', updates: '초대와 변경 소식' },
+  channels: { reminders: '미리 알림', updates: '초대와 변경 소식' },
   permission: {
     title: '시작 전에 미리 알려 드릴까요?',
     message: '초대를 받거나 일정이 바뀌고 취소될 때도 알려 드려요.',
     allow: '알림 켜기',
     decline: '나중에',
     undetermined: '알림을 켜면 일정이 시작하기 전에 알려 드려요.',
-    denied: '휴대폰 설정에서 알림이 꺼져 있어 일정 알림이 울리지 않아요.',
+    denied: '휴대폰 설정에서 알림이 꺼져 있어 미리 알림이 울리지 않아요.',
     turnOn: '켜기',
   },
   settings: {

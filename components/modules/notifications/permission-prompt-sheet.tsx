@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/config/theme';
 import { useContactsState } from '@/hooks/use-contacts';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useNotificationsState } from '@/hooks/use-notifications';
@@ -26,7 +27,7 @@ export function PermissionPromptSheet() {
       title={t('permission.title')}
     >
       <Text color="textMuted">{t('permission.message')}</Text>
-      <VStack align="center">
+      <VStack align="center" style={{ paddingVertical: spacing.md }}>
         <IconIllustration icon="notifications-outline" />
       </VStack>
       <VStack gap="sm">

@@ -4,21 +4,22 @@ import { changeDeviceState, fillField, pressButton } from '@/tests/support/inter
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createPhoneNumber, hashPhoneNumber } from '@/tests/support/users';
-import { type EventInput, listNotifications, recordRsvp, sendInvitations } from '@/types/generated';
+import { listNotifications, recordRsvp, sendInvitations } from '@/types/generated';
 
 import { buildMeetingInput, createFixture } from './fixture';
 
 const server = setUpTestServer();
 
 /** Opens Event detail as the host of one member, one texted invitee and one recorded guest. */
-async function openHostedEvent(overrides?: Partial<EventInput>) {
-  const fixture = await createFixture(server, overrides);
+async function openHostedEvent() {
+  const phoneHash = await hashPhoneNumber(server, createPhoneNumber());
+  const fixture = await createFixture(server, { inviteList: [phoneHash] });
   const request = { client: fixture.host.client, path: { id: fixture.event.id } };
   const phoneE164 = createPhoneNumber();
   const recipients = [{ phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) }];
   await fixture.saveRsvp('yes');
   await sendInvitations({ ...request, body: { recipients } });
-  await recordRsvp({ ...request, body: { name: 'Grandma', answer: { status: 'yes' } } });
+  await recordRsvp({ ...request, body: { phoneHash, name: 'Grandma', answer: { status: 'yes' } } });
   await server.runJobs();
 
   const app = await renderApp(server, { user: fixture.host });
@@ -46,6 +47,7 @@ describe('the confirmation of a notice', () => {
     await openHostedEvent();
     await pressButton('Edit');
 
+    await pressButton(/Place/);
     await fillField('Place', 'Raon Hall');
     await pressButton(/^Save/);
 

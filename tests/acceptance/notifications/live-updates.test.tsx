@@ -79,11 +79,11 @@ describe('without a refresh', () => {
     const app = await renderApp(server, { user: host });
     await app.navigate('Invitations', { eventId: event.id });
     await waitUntilConnected(app);
-    await screen.findAllByText('Queued');
+    await screen.findByText(/Waiting for their phone/);
 
     await act(() => markNotificationsRead({ client: guest.client, body: {} }));
 
-    await waitFor(() => expect(screen.queryByText('Queued')).not.toBeOnTheScreen());
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });
 
   it('a revoked session returns to Welcome', async () => {
