@@ -92,6 +92,7 @@ export function mayNotifyGuests(event: Event, input: EventInput): boolean {
     !isEqual(input.startAt, event.startAt) ||
     !isEqual(input.endAt, event.endAt) ||
     !isEqual(input.funeral?.departureAt ?? 0, event.funeral?.departureAt ?? 0) ||
+    (input.funeral?.room || null) !== (event.funeral?.room ?? null) ||
     (input.place ?? null) !== event.place;
   return hasChanged && isFuture(input.endAt) && isSharedEvent(event);
 }
