@@ -6,7 +6,7 @@ import { DEMO_EVENT_IDS } from './event-ids';
 
 const { funeral, reunion, seventiethBirthday, wedding } = DEMO_EVENT_IDS;
 
-/** The birthday keeps one failed text and four unsent invitations, and the funeral most of its. */
+/** Leaves one failed text and four unsent invitees on the birthday, and most funeral notices unsent. */
 export async function loadDemoInvitations(context: DemoContext): Promise<void> {
   const { server, members, nonMembers } = context;
   const { dohyun, han, hyejin, jiwoo, junho, mina, minji, seoyeon, taeho } = members;

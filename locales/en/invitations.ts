@@ -23,8 +23,8 @@ export const invitations = {
     smsSender: 'Text from Gibyeol’s number',
     personalLink: 'Each person’s own link',
     pushCount: '{{count, number}} in the app',
-    pushNote: 'If their phone doesn’t receive it, we text them.',
-    pushNote_funeral: 'Anyone whose phone doesn’t receive it gets a text.',
+    pushNote: 'If it doesn’t arrive, we text them.',
+    pushNote_funeral: 'If it does not arrive, a text follows.',
     smsCount: '{{count, number}} by text',
     smsNote: 'You can send {{remainingCount, number}} more today.',
     smsNote_funeral: '{{remainingCount, number}} more can be sent today.',
@@ -44,9 +44,10 @@ export const invitations = {
     title: 'Invitation card',
     title_funeral: 'Notice card',
     edit: 'Edit message and image',
+    addMessage: 'Add a personal message',
     message: 'Message',
     messageHint: 'Optional. It appears when they open the link.',
-    relationHint: 'Optional. The text names it, so people know whose news this is.',
+    relationHint: 'Optional. It tells people whose news this is.',
   },
   relations: {
     wedding: { question: 'The one getting married is my…', options: 'son,daughter,brother,sister' },
@@ -98,9 +99,12 @@ export const invitations = {
     introTitle: 'One link for everyone',
     intro:
       'For group chats and paper cards. Anyone who has it can see the event and reply, without the app.',
+    intro_funeral:
+      'For group chats and notice boards. Anyone who has it can read the notice, without the app.',
     create: 'Create link',
     qrCode: 'QR code of the link',
     note: 'Anyone with the link can see the event and reply.',
+    note_funeral: 'Anyone with the link can read the notice.',
     share: 'Share link',
     copy: 'Copy link',
     saveQrCode: 'Save QR code',
@@ -109,6 +113,7 @@ export const invitations = {
     revokeTitle: 'Turn off this link?',
     revokeMessage:
       'The link and its QR code stop working for good, also on printed cards. Replies stay.',
+    revokeMessage_funeral: 'The link and its QR code stop working for good. Condolences stay.',
     revokeConfirm: 'Turn off',
   },
   incomingLink: {

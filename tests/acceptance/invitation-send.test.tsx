@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { DeviceState } from '@/dev/stand-ins/device-state';
 import { createTestEvent } from '@/tests/support/events';
@@ -24,6 +24,7 @@ async function openEvent(overrides?: Partial<EventInput>, deviceState?: Partial<
     user: host,
     deviceState: { timeZone: findTimeZoneAtHour(12), ...deviceState },
   });
+  await act(() => app.services.contacts.sync());
   await app.navigate('EventDetail', { eventId: event.id });
   return { ...app, grandma, request: { client: host.client, path: { id: event.id } } };
 }

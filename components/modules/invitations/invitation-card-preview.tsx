@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EventCover } from '@/components/common/event-cover';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
@@ -15,10 +16,17 @@ import { joinDetails } from '@/utils/text';
 interface InvitationCardPreviewProps {
   event: Event;
   card: InvitationCard;
+  /** Shows a button in place of a missing message. */
+  hasMessagePrompt?: boolean;
   onEdit: () => void;
 }
 
-export function InvitationCardPreview({ event, card, onEdit }: InvitationCardPreviewProps) {
+export function InvitationCardPreview({
+  event,
+  card,
+  hasMessagePrompt,
+  onEdit,
+}: InvitationCardPreviewProps) {
   const { t } = useTranslation('invitations');
   const { formatStart } = useEventTimeFormatter();
 
@@ -48,6 +56,16 @@ export function InvitationCardPreview({ event, card, onEdit }: InvitationCardPre
             {card.message}
           </Text>
         )}
+        {!card.message && hasMessagePrompt && (
+          <Button
+            variant="text"
+            size="small"
+            icon="add"
+            label={t('card.addMessage')}
+            onPress={onEdit}
+            style={styles.messagePrompt}
+          />
+        )}
       </VStack>
     </Card>
   );
@@ -66,5 +84,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden', borderRadius: radius.cover },
   cover: { aspectRatio: 2, alignItems: 'flex-end', justifyContent: 'flex-end', padding: 10 },
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  messagePrompt: { marginBottom: -spacing.md },
   message: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '@/components/common/scroll-screen';
+import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import { useContactsState } from '@/hooks/use-contacts';
@@ -29,7 +30,9 @@ export function InvitationComposer({ header, event, draft }: InvitationComposerP
   const cardSheet = useDisclosure();
   const plan = planInvitations(draft, contactsByHash);
   const cardProps = { event, card: draft.card };
-  const cardPreview = <InvitationCardPreview {...cardProps} onEdit={cardSheet.open} />;
+  const cardPreview = (
+    <InvitationCardPreview {...cardProps} hasMessagePrompt onEdit={cardSheet.open} />
+  );
   // Mourners act on the text, so it comes before the card.
   const isFuneral = event.category === 'funeral';
 
@@ -62,7 +65,10 @@ function ComposerFooter({ event, plan }: { event: Event; plan: InvitationPlan })
         />
       )}
       {missingNumberCount > 0 && (
-        <Banner message={t('send.missingNumbers', { count: missingNumberCount })} />
+        <>
+          <Banner message={t('send.missingNumbers', { count: missingNumberCount })} />
+          <ContactSyncBanner />
+        </>
       )}
       {recipients.length + overQuotaCount + missingNumberCount === 0 && (
         <Banner tone="neutral" message={t('send.nobodyLeft')} />

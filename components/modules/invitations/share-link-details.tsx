@@ -8,23 +8,23 @@ import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, shadows } from '@/config/theme';
 import { useCopyText } from '@/hooks/use-copy-text';
-import { useEventQuery } from '@/hooks/use-events';
 import { useInvitationDraftQuery } from '@/hooks/use-invitations';
 import { createStyles } from '@/hooks/use-theme';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
+import type { Event } from '@/types/generated';
 import { createQrCodeHtml, createQrCodeSvg } from '@/utils/qr-code';
 
 const QR_CODE_SIZE = 216;
 
-export function ShareLinkDetails({ eventId, url }: { eventId: string; url: string }) {
+export function ShareLinkDetails({ event, url }: { event: Event; url: string }) {
   const { t } = useTranslation('invitations', { keyPrefix: 'shareLink' });
   const styles = useStyles();
   const { files, links } = useServices().gateways;
   const { showErrorToast } = useToast();
   const copyText = useCopyText();
-  const title = useEventQuery(eventId).data?.title ?? '';
-  const introduction = useInvitationDraftQuery(eventId).data?.smsText ?? title;
+  const { id, title, category } = event;
+  const introduction = useInvitationDraftQuery(id).data?.smsText ?? title;
   const qrCodeSvg = useMemo(() => createQrCodeSvg(url), [url]);
   const secondaryProps = { variant: 'secondary', size: 'medium', style: styles.action } as const;
 
@@ -43,7 +43,7 @@ export function ShareLinkDetails({ eventId, url }: { eventId: string; url: strin
           {url}
         </Text>
         <Text variant="small" color="textMuted" align="center">
-          {t('note')}
+          {t('note', { context: category })}
         </Text>
       </VStack>
       <Button

@@ -8,6 +8,7 @@ import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useEventQuery } from '@/hooks/use-events';
 import { useSetShareLinkMutation, useShareLinkQuery } from '@/hooks/use-links';
 import { useRequireVerification } from '@/hooks/use-verification';
 
@@ -32,6 +33,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
   const confirm = useConfirm();
   const requireVerification = useRequireVerification();
   const getErrorMessage = useErrorMessage();
+  const event = useEventQuery(eventId).data;
   const query = useShareLinkQuery(eventId);
   const { mutate: setShareLink, isPending, error } = useSetShareLinkMutation(eventId);
   const errorBanner = error && (
@@ -49,7 +51,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
   async function revokeLink() {
     const isConfirmed = await confirm({
       title: t('revokeTitle'),
-      message: t('revokeMessage'),
+      message: t('revokeMessage', { context: event?.category }),
       confirmLabel: t('revokeConfirm'),
       isDestructive: true,
     });
@@ -58,7 +60,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
     }
   }
 
-  if (!query.data) {
+  if (!event || !query.data) {
     return <QueryFallback query={query} skeleton={<Skeleton height={360} />} />;
   }
   if (!query.data.url) {
@@ -67,7 +69,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
         <EmptyState
           illustration={<IconIllustration icon="qr-code-outline" />}
           title={t('introTitle')}
-          message={t('intro')}
+          message={t('intro', { context: event.category })}
         />
         {errorBanner}
         <Button label={t('create')} isLoading={isPending} onPress={createLink} />
@@ -76,7 +78,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
   }
   return (
     <>
-      <ShareLinkDetails eventId={eventId} url={query.data.url} />
+      <ShareLinkDetails event={event} url={query.data.url} />
       {errorBanner}
       <Button
         variant="dangerText"

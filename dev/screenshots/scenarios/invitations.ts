@@ -19,6 +19,13 @@ const openShareLink = ({ press, t }: ScenarioControls) => press(t('invitations:s
 
 export const scenarios: Scenario[] = [
   { name: 'host-detail', route: { name: 'EventDetail', params: birthday } },
+  {
+    name: 'next-steps',
+    route: {
+      name: 'EventDetail',
+      params: { ...appointment, reach: { memberCount: 0, recipients: [] } },
+    },
+  },
   { name: 'send', act: openBirthdaySendScreen },
   {
     name: 'send-offline',

@@ -107,11 +107,13 @@ fn format_funeral_facts(event: &EventContent, funeral: &Funeral) -> String {
     let departure = funeral
         .departure_at
         .map(|departure_at| format_date_time(departure_at.0, event.time_zone, event.host_language));
+    let room = to_optional_str(&funeral.room);
+    let place = event.place.as_deref().filter(|place| !room.unwrap_or_default().contains(place));
     let facts = [
-        ("room", to_optional_str(&funeral.room).or(Some(&undecided))),
+        ("room", room.or(Some(&undecided))),
         ("departure", departure.as_deref().or(Some(&undecided))),
         ("burial_site", to_optional_str(&funeral.burial_site)),
-        ("directions", event.place.as_deref()),
+        ("directions", place),
     ];
     format_facts(locale, &facts)
 }

@@ -88,6 +88,16 @@ async fn funeral_notice_says_what_is_undecided() {
 }
 
 #[tokio::test]
+async fn funeral_notice_omits_directions_that_repeat_the_room() {
+    let funeral = json!({ "room": "한빛병원 2호실" });
+    let changes = json!({ "category": "funeral", "funeral": funeral, "place": "한빛병원" });
+
+    let text = get_sms_text(&create_fixture(changes).await).await;
+
+    assert_eq!(text.matches("한빛병원").count(), 1, "{text}");
+}
+
+#[tokio::test]
 async fn no_text_carries_an_address_that_the_host_wrote() {
     let changes = json!({
         "category": "wedding", "title": "See https://a.example/1", "place": "b.example",
