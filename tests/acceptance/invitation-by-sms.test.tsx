@@ -39,6 +39,6 @@ it('shows in Insights the yes of a non-member who answers through the SMS link',
 
   await pressButton('Done');
   await pressButton('Insights');
-  await pressButton('Yes');
   expect(await screen.findByText('Sunja')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Yes: 1')).toBeOnTheScreen();
 });
