@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestEvent } from '@/tests/support/events';
-import { fillField, pressButton } from '@/tests/support/interactions';
+import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
 import { renderSettings } from '@/tests/support/settings';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, createVerifiedUser, saveContacts, TEST_PASSWORD } from '@/tests/support/users';
@@ -20,6 +20,27 @@ describe('signing out', () => {
 
     expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
     await expect(getCurrentUser({ client: user.client })).rejects.toMatchObject({ status: 401 });
+  });
+
+  it('warns of a gift change that has not synced', async () => {
+    const { device, services } = await renderSettings(server, { user: await createUser(server) });
+    await changeDeviceState(device, { isOnline: false });
+    await act(() =>
+      services.gifts.addGifts([
+        {
+          direction: 'given',
+          counterpartName: 'Mina',
+          amountKRW: 50_000,
+          method: 'cash',
+          date: '2030-05-18',
+          category: 'wedding',
+        },
+      ]),
+    );
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/1 gift change hasn’t synced/)).toBeOnTheScreen();
   });
 
   it('warns a user who could not reset a forgotten password', async () => {

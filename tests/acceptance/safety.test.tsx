@@ -6,7 +6,12 @@ import { renderApp } from '@/tests/support/render-app';
 import { renderSettings } from '@/tests/support/settings';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
-import { createBlock, exportUserData } from '@/types/generated';
+import {
+  createBlock,
+  createGuestbookEntry,
+  exportUserData,
+  sendInvitations,
+} from '@/types/generated';
 
 const server = setUpTestServer();
 
@@ -38,6 +43,39 @@ describe('blocking', () => {
 
     expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText('Reunion dinner')).not.toBeOnTheScreen());
+  });
+
+  it('removes the invitation of a blocked stranger from Notifications', async () => {
+    const host = await createVerifiedUser(server, 'Mina');
+    const invitee = await createVerifiedUser(server);
+    const { id } = await createTestEvent(host);
+    const recipients = [{ phoneHash: invitee.phoneHash }];
+    await sendInvitations({ client: host.client, path: { id }, body: { recipients } });
+    await server.runJobs();
+    await renderApp(server, { user: invitee });
+    await pressButton(/Notifications/, 'tab');
+    await pressButton(/Mina invited you/);
+
+    await pressButton('More');
+    await pressButton('Block Mina');
+    await pressButton('Block');
+
+    await screen.findByRole('heading', { name: 'Notifications' });
+    await waitFor(() => expect(screen.queryByText(/Mina invited you/)).not.toBeOnTheScreen());
+  });
+
+  it('hides the guestbook entries of a blocked author', async () => {
+    const { event, host, viewer } = await createSharedEvent();
+    const body = { name: 'A friend', message: 'Send money here' };
+    await createGuestbookEntry({ client: viewer.client, path: { id: event.id }, body });
+    const { navigate } = await renderSettings(server, { user: host });
+    await navigate('Guestbook', { eventId: event.id });
+
+    await pressButton('Options for the message from A friend');
+    await pressButton('Block A friend');
+    await pressButton('Block');
+
+    await waitFor(() => expect(screen.queryByText('Send money here')).not.toBeOnTheScreen());
   });
 
   it('restores the events after unblocking in Settings', async () => {
