@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pickOption } from '@/tests/support/event-form';
 import { createTestEvent } from '@/tests/support/events';
+import { buildGiftContent } from '@/tests/support/gift-builders';
 import {
   createUserWithGifts,
   fillNewGift,
@@ -13,7 +14,7 @@ import { changeDeviceState, fillField, pickDate, pressButton } from '@/tests/sup
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
-import { updateGift } from '@/types/generated';
+import { createGift, updateGift } from '@/types/generated';
 
 const server = setUpTestServer();
 
@@ -145,6 +146,15 @@ it('filters the list by year and direction', async () => {
 
   expect(await screen.findByText('+200,000')).toBeOnTheScreen();
   expect(screen.queryByText('−150,000')).not.toBeOnTheScreen();
+});
+
+it('shows a record of another device without a refresh', async () => {
+  const user = await createUser(server);
+  await openLedger(server, { user });
+
+  await createGift({ client: user.client, body: buildGiftContent() });
+
+  expect(await screen.findByText('김민수')).toBeOnTheScreen();
 });
 
 it('marks a row as not synced until the connection returns', async () => {

@@ -47,7 +47,7 @@ it('warns about a repeated name', async () => {
 
   await fillField('Name', '김 민수');
 
-  expect(await screen.findByText('Envelope 1 has the same name: ₩100,000')).toBeOnTheScreen();
+  expect(await screen.findByText('Envelope 1 has this name (₩100,000).')).toBeOnTheScreen();
 });
 
 it('continues the numbering after a restart', async () => {

@@ -1,5 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { buildGiftContent, buildGifts } from '@/tests/support/gift-builders';
 import { createUserWithGifts, listServerGifts } from '@/tests/support/gifts';
 import { setUpTestServer } from '@/tests/support/test-server';
@@ -42,9 +40,10 @@ it('converges two devices that changed different records', async () => {
   await tablet.gifts.sync();
 
   await phone.setOnline(true);
+  await tablet.gifts.sync();
 
   expect(phone.listEntries()).toMatchObject([{ counterpartName: 'Mina' }]);
-  await waitFor(() => expect(tablet.listEntries()).toEqual(phone.listEntries()));
+  expect(tablet.listEntries()).toEqual(phone.listEntries());
 });
 
 it('detects a change of another device that arrives while the form is open', async () => {

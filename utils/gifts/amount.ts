@@ -36,6 +36,11 @@ export function formatShortAmount(amountKRW: number, language: string): string {
   return language === 'ko' ? formatKoreanNumber(amountKRW) : `${groupDigits(amountKRW / 1000)}K`;
 }
 
+/** +5만 in Korean, +50,000 otherwise. */
+export function formatIncrement(amountKRW: number, language: string): string {
+  return `+${language === 'ko' ? formatKoreanNumber(amountKRW) : groupDigits(amountKRW)}`;
+}
+
 /** Returns null unless `text` is a whole number, with optional separators and currency marks. */
 export function parseAmountInput(text: string): number | null {
   const digits = extractDigits(text);

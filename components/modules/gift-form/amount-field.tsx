@@ -12,8 +12,8 @@ import { spacing } from '@/config/theme';
 import { useFormField } from '@/hooks/use-form-field';
 import {
   formatAmountInput,
+  formatIncrement,
   formatKoreanAmount,
-  formatShortAmount,
   groupDigits,
   parseAmountInput,
 } from '@/utils/gifts/amount';
@@ -71,7 +71,7 @@ export function AmountField({ inputRef }: { inputRef: RefObject<TextInputHandle 
         {INCREMENTS_KRW.map((increment) => (
           <Chip
             key={increment}
-            label={`+${formatShortAmount(increment, i18n.language)}`}
+            label={formatIncrement(increment, i18n.language)}
             onPress={() => setValue(groupDigits(amountKRW + increment))}
           />
         ))}
