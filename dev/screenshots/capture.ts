@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 
 import type { AutomationOptions } from '@/dev/automation';
 import { DEMO_TIME_ZONE, type DemoContext } from '@/dev/demo-data/context';
@@ -17,45 +17,71 @@ export interface Capture {
   filePath: string;
 }
 
-/** Writes the screenshot even when a step fails. Returns the errors of the steps and the page. */
-export async function captureScenario(
+/** Scenarios share a page, because its process keeps the compiled bundle between loads. */
+export async function openPage(
   browser: Browser,
-  previewUrl: string,
-  capture: Capture,
-): Promise<string[]> {
-  const { scenario, variant, demo, filePath } = capture;
-  const errors: string[] = [];
+  variant: Variant,
+  deviceScaleFactor: number,
+): Promise<Page> {
   const page = await browser.newPage({
     viewport: variant.viewport,
     colorScheme: variant.colorScheme,
     locale: variant.language,
     timezoneId: DEMO_TIME_ZONE,
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(20_000);
+  page.setDefaultNavigationTimeout(60_000);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
+  return page;
+}
+
+/** Writes the screenshot even when a step fails. Returns the errors of the steps and the page. */
+export async function captureScenario(
+  page: Page,
+  previewUrl: string,
+  capture: Capture,
+): Promise<string[]> {
+  const { scenario, variant, demo, filePath } = capture;
+  const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
 
   try {
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
-    const options = await createAutomationOptions(capture);
-    await page.addInitScript(`globalThis.automationOptions = ${JSON.stringify(options)}`);
     const waitUntilIdle = await interceptRequests(page, demo.server.baseUrl, scenario);
     const controls = createControls(page, demo, variant.language, waitUntilIdle);
     const route =
       typeof scenario.route === 'function' ? await scenario.route(demo) : scenario.route;
 
-    await page.goto(previewUrl, { timeout: 60_000 });
-    await page.waitForFunction('globalThis.automation !== undefined');
+    await (scenario.getPageUrl
+      ? page.goto(await scenario.getPageUrl(demo))
+      : loadPreview(page, previewUrl, capture));
     await (route ? controls.navigate(route) : waitUntilIdle());
     await scenario.act?.(controls).then(waitUntilIdle);
   } catch (error) {
     errors.push(String(error));
   }
   await page.screenshot({ path: filePath, timeout: 60_000 });
-  await page.close();
+  await resetPage(page, previewUrl);
   return errors;
+}
+
+async function loadPreview(page: Page, previewUrl: string, capture: Capture): Promise<void> {
+  const options = JSON.stringify(await createAutomationOptions(capture));
+  const initScript = await page.addInitScript(`globalThis.automationOptions = ${options}`);
+  await page.goto(previewUrl).finally(() => initScript.dispose());
+  await page.waitForFunction('globalThis.automation !== undefined');
+}
+
+async function resetPage(page: Page, previewUrl: string): Promise<void> {
+  // This stops the app. A document of the same origin keeps the page's process.
+  await page.goto(`${previewUrl}/metadata.json`);
+  for (const eventName of ['pageerror', 'request', 'requestfinished', 'requestfailed']) {
+    page.removeAllListeners(eventName);
+  }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().clearCookies();
 }
 
 async function createAutomationOptions(capture: Capture): Promise<AutomationOptions> {

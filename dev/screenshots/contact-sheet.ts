@@ -9,6 +9,7 @@ const COLUMN_COUNT = 5;
 export async function writeContactSheet(
   browser: Browser,
   screenshotPaths: string[],
+  scale: number,
   outputPath: string,
 ): Promise<void> {
   const figures = screenshotPaths.map(
@@ -19,7 +20,7 @@ export async function writeContactSheet(
   await page.setContent(`<style>
     main { display: inline-grid; gap: 12px; padding: 12px; background: #d9d0cd; font: 15px sans-serif;
       grid-template-columns: repeat(${Math.min(COLUMN_COUNT, figures.length)}, min-content) }
-    img { display: block; margin-top: 8px; zoom: 0.5; border-radius: 48px }
+    img { display: block; margin-top: 8px; zoom: ${1 / scale}; border-radius: ${24 * scale}px }
   </style><main>${figures.join('')}</main>`);
   await page.locator('main').screenshot({ path: outputPath });
   await page.close();

@@ -1,6 +1,8 @@
-// npm run screenshots -- [name filter...] [--variants en-light,ko-320] [--per-sheet 10] [--skip-build]
+// npm run screenshots -- [name filter...] [--variants en-light,ko-320] [--per-sheet 10] [--scale 1]
+//   [--skip-build]
 import { mkdirSync, readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -14,10 +16,12 @@ import { runScript } from '@/dev/scripts/run-command';
 import { createDevApi } from '@/dev/server/dev-api';
 import { spawnDisposableServer } from '@/dev/server/process';
 
-import { captureScenario } from './capture';
+import { captureScenario, openPage } from './capture';
 import { writeContactSheet } from './contact-sheet';
 import type { Scenario } from './scenario';
 import { type Variant, VARIANTS } from './variants';
+
+type FlowScenario = Scenario & { flowName: string };
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
@@ -26,9 +30,11 @@ const { values: options, positionals: nameFilters } = parseArgs({
   options: {
     variants: { type: 'string' },
     'per-sheet': { type: 'string', default: '5' },
+    scale: { type: 'string', default: '2' },
     'skip-build': { type: 'boolean' },
   },
 });
+const scale = Number(options.scale);
 const defaultVariants = nameFilters.length > 0 ? ['en-light', 'ko-dark'] : [];
 
 runScript(async () => {
@@ -52,12 +58,16 @@ runScript(async () => {
 });
 
 /** Each file in scenarios/ exports `scenarios`, whose names get the file's name as a prefix. */
-function loadScenarios(): Scenario[] {
+function loadScenarios(): FlowScenario[] {
   const loadModule = createRequire(__filename);
   return readdirSync(path.join(__dirname, 'scenarios')).flatMap((fileName) => {
     const { scenarios } = loadModule(`./scenarios/${fileName}`) as { scenarios: Scenario[] };
     const flowName = path.parse(fileName).name;
-    return scenarios.map((scenario) => ({ ...scenario, name: `${flowName}-${scenario.name}` }));
+    return scenarios.map((scenario) => ({
+      ...scenario,
+      flowName,
+      name: `${flowName}-${scenario.name}`,
+    }));
   });
 }
 
@@ -76,30 +86,43 @@ function getFilePath(scenario: Scenario, variant: Variant): string {
   return path.join(OUTPUT_DIRECTORY, `${scenario.name}.${variant.name}.png`);
 }
 
-/** Scenarios change data, so each variant gets its own server. */
+/**
+ * Scenarios change data, so each variant gets its own server. Flows run in parallel, and the
+ * scenarios of a flow in order.
+ */
 async function captureVariant(
   browser: Browser,
   previewUrl: string,
   variant: Variant,
-  scenarios: Scenario[],
+  scenarios: FlowScenario[],
 ): Promise<void> {
   const server = await spawnDisposableServer();
   try {
     const demo = await loadDemoData(createDevApi(server.baseUrl), variant.language);
-    for (const scenario of scenarios) {
-      const filePath = getFilePath(scenario, variant);
-      const errors = await captureScenario(browser, previewUrl, {
-        scenario,
-        variant,
-        demo,
-        filePath,
-      });
-      console.log([path.relative(ROOT_DIRECTORY, filePath), ...errors].join('\n  FAILED: '));
-      if (errors.length > 0) process.exitCode = 1;
+    const flowNames = new Set(scenarios.map(({ flowName }) => flowName));
+    const pendingFlowNames = flowNames.values();
+
+    async function runWorker(): Promise<void> {
+      const page = await openPage(browser, variant, scale);
+      for (const name of pendingFlowNames) {
+        for (const scenario of scenarios.filter(({ flowName }) => flowName === name)) {
+          const filePath = getFilePath(scenario, variant);
+          const capture = { scenario, variant, demo, filePath };
+          reportCapture(filePath, await captureScenario(page, previewUrl, capture));
+        }
+      }
+      await page.close();
     }
+    const workerCount = Math.min(flowNames.size, availableParallelism());
+    await Promise.all(Array.from({ length: workerCount }, runWorker));
   } finally {
     await server.stop();
   }
+}
+
+function reportCapture(filePath: string, errors: string[]): void {
+  console.log([path.relative(ROOT_DIRECTORY, filePath), ...errors].join('\n  FAILED: '));
+  if (errors.length > 0) process.exitCode = 1;
 }
 
 async function writeContactSheets(browser: Browser, filePaths: string[]): Promise<void> {
@@ -107,7 +130,12 @@ async function writeContactSheets(browser: Browser, filePaths: string[]): Promis
   for (let index = 0; index * countPerSheet < filePaths.length; index++) {
     const sheetPath = path.join(OUTPUT_DIRECTORY, `sheet-${index + 1}.png`);
     const offset = index * countPerSheet;
-    await writeContactSheet(browser, filePaths.slice(offset, offset + countPerSheet), sheetPath);
+    await writeContactSheet(
+      browser,
+      filePaths.slice(offset, offset + countPerSheet),
+      scale,
+      sheetPath,
+    );
     console.log(sheetPath);
   }
 }

@@ -29,6 +29,8 @@ export interface Scenario {
   username?: DemoUsername | null;
   /** A function can first create data through the API. */
   route?: ScenarioRoute | ((demo: DemoContext) => Promise<ScenarioRoute>);
+  /** Opens one of the server's web pages instead of the app. */
+  getPageUrl?: (demo: DemoContext) => Promise<string>;
   deviceState?: Partial<DeviceState>;
   /** API requests whose path matches get no response, which shows the loading state. */
   pendingPath?: RegExp;

@@ -27,7 +27,7 @@ export async function servePreview(): Promise<PreviewServer> {
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url ?? '/', 'http://127.0.0.1');
     readFile(path.join(OUTPUT_DIRECTORY, pathname === '/' ? 'index.html' : pathname)).then(
-      (content) => response.end(content),
+      (content) => response.setHeader('Cache-Control', 'max-age=3600').end(content),
       () => response.writeHead(404).end(),
     );
   });

@@ -9,7 +9,9 @@ const appointment = { eventId: DEMO_EVENT_IDS.appointment };
 
 function openSendScreenAt(wallTime: string, eventId: string) {
   return async ({ page, navigate }: ScenarioControls) => {
-    await page.clock.setSystemTime(getDemoTime(0, wallTime));
+    const offsetMs = Date.parse(getDemoTime(0, wallTime)) - Date.now();
+    // page.clock would outlast this scenario.
+    await page.evaluate(`{ const { now } = Date; Date.now = () => now() + ${offsetMs}; null }`);
     await navigate({ name: 'InvitationSend', params: { eventId } });
   };
 }

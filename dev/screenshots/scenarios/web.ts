@@ -1,4 +1,4 @@
-import { getDemoTime } from '@/dev/demo-data/context';
+import { type DemoContext, getDemoTime } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import type { DemoMemberName } from '@/dev/demo-data/people';
 import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
@@ -18,19 +18,18 @@ const HOST_NAMES: Partial<Record<DemoEventName, DemoMemberName>> = {
 
 let recipientCount = 0;
 
-/** Invites a new number and opens the link in its text. */
-async function openInvitation(
-  { page, demo }: ScenarioControls,
+/** Invites a new number and returns the link in its text. */
+async function createInvitationUrl(
+  { server, members }: DemoContext,
   hostName: DemoMemberName,
   eventId: string,
-): Promise<void> {
-  const { server, members } = demo;
+): Promise<string> {
   const phoneE164 = `+8210${55_510_000 + ++recipientCount}`;
   const recipients = [{ phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) }];
   const { client } = members[hostName];
   await sendInvitations({ client, path: { id: eventId }, body: { recipients } });
   await server.runJobs();
-  await page.goto(await server.readLink(phoneE164));
+  return server.readLink(phoneE164);
 }
 
 function createScenario(
@@ -40,10 +39,10 @@ function createScenario(
 ): Scenario {
   return {
     name,
-    username: null,
-    async act(controls) {
-      await openInvitation(controls, HOST_NAMES[eventName] ?? 'jiwoo', DEMO_EVENT_IDS[eventName]);
-      for (const runAction of actions) await runAction(controls.page);
+    getPageUrl: (demo) =>
+      createInvitationUrl(demo, HOST_NAMES[eventName] ?? 'jiwoo', DEMO_EVENT_IDS[eventName]),
+    async act({ page }) {
+      for (const runAction of actions) await runAction(page);
     },
   };
 }
@@ -91,11 +90,10 @@ export const scenarios: Scenario[] = [
   createScenario('unavailable', 'reunion', (page) => page.goto(`${page.url()}x`)),
   {
     name: 'cancelled',
-    username: null,
-    async act(controls) {
-      const { client } = controls.demo.members.taeho;
+    async getPageUrl(demo) {
+      const { client } = demo.members.taeho;
       const startAt = getDemoTime(5, '09:00');
-      const title = controls.demo.localize('북한산 등산', 'Bukhansan hike');
+      const title = demo.localize('북한산 등산', 'Bukhansan hike');
       const { data: event } = await createEvent({
         client,
         body: {
@@ -107,9 +105,10 @@ export const scenarios: Scenario[] = [
           visibility: 'private',
         },
       });
-      await openInvitation(controls, 'taeho', event.id);
+      const url = await createInvitationUrl(demo, 'taeho', event.id);
       await cancelEvent({ client, path: { id: event.id } });
-      await controls.page.reload();
+      return url;
     },
   },
+  { name: 'privacy', getPageUrl: async ({ server }) => `${server.baseUrl}/privacy` },
 ];
