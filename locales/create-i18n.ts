@@ -24,5 +24,11 @@ export function createI18n(language: keyof typeof resources): I18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('honorific', appendHonorific);
   return i18n;
+}
+
+/** Contact names such as 김 부장님 already end in 님. A fixed last syllable also fixes the particle. */
+function appendHonorific(name: string): string {
+  return name.endsWith('님') ? name : `${name} 님`;
 }

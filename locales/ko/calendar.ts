@@ -13,13 +13,13 @@ export const calendar: Translation<typeof english> = {
   shortLeapLunarDate: '윤{{month}}.{{day}}',
   eventCount_other: '일정 {{count}}개',
   emptyDay: '이날은 일정이 없어요.',
-  addEvent: '일정 추가',
+  addEvent: '일정 만들기',
   search: {
     title: '검색',
     placeholder: '제목, 장소, 주최자',
     promptMessage: '내 일정, 받은 초대, 지인 소식을 한 번에 찾아요.',
     emptyTitle: '‘{{text}}’ 검색 결과가 없어요',
-    emptyMessage: '철자를 확인하거나 검색어를 줄여 보세요.',
+    emptyMessage: '검색어를 줄이거나 다른 말로 찾아보세요.',
   },
   deviceCalendar: {
     add: '캘린더에 추가',

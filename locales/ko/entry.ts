@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const entry: Translation<typeof english> = {
   welcome: {
     title: '소중한 날을,\n번호 하나로.',
-    message: '내 번호를 저장한 사람들에게 소식이 닿아요. 이메일도 단체방도 필요 없어요.',
+    message: '내 번호를 저장한 사람들에게 소식이 닿아요.\n이메일도 단체 대화방도 필요 없어요.',
     sampleHost: '서연',
     sampleTitle: '서연 님이 초대했어요',
     sampleTime: '토요일 오후 12:30',
@@ -17,7 +17,7 @@ export const entry: Translation<typeof english> = {
   },
   createAccount: {
     action: '회원가입',
-    title: '기별을 시작해요',
+    title: '기별에 오신 걸 환영해요',
     message: '이메일 없이 1분이면 가입할 수 있어요.',
     privacy: '내 정보를 어떻게 다루는지 확인해 보세요.',
     privacyLink: '개인정보 처리방침',
@@ -40,10 +40,10 @@ export const entry: Translation<typeof english> = {
     skip: '건너뛰기',
     title: '휴대폰 번호를 알려 주세요',
     title_prompt: '번호 인증이 필요해요',
-    title_change: '번호를 변경해요',
+    title_change: '새 번호를 알려 주세요',
     message: '이 번호를 저장한 사람들이 내가 공유한 일정을 볼 수 있어요.',
     message_prompt:
-      '공유하거나 초대하거나 답하려면 번호를 인증해 주세요. 인증이 끝나면 하던 화면으로 돌아가요.',
+      '공유와 초대, 참석 응답은 번호를 인증해야 쓸 수 있어요. 인증이 끝나면 보던 화면으로 돌아가요.',
     message_change: '일정과 받은 초대, 경조사비 기록은 새 번호에서도 그대로 이어져요.',
     phoneNumber: '휴대폰 번호',
     phoneNumberPlaceholder: '010-1234-5678',
@@ -65,17 +65,17 @@ export const entry: Translation<typeof english> = {
   transfer: {
     title: '이미 가입된 번호예요',
     message:
-      '{{phoneNumber}} 번호로 인증한 계정이 있어요. 본인 계정이라면 그 계정으로 로그인해야 일정과 경조사비 기록을 이어서 쓸 수 있어요. 번호를 가져오면 기존 계정은 기록은 남고 인증만 해제돼요.',
+      '{{phoneNumber}} 번호로 인증한 계정이 있어요. 본인 계정이라면 그 계정으로 로그인해야 일정과 경조사비 기록을 이어서 쓸 수 있어요. 번호를 가져오면 기존 계정의 기록은 그대로 남고 인증만 해제돼요.',
     signIn: '기존 계정으로 로그인',
     move: '이 계정으로 번호 가져오기',
   },
   contacts: {
     titles: {
-      undetermined: '지인들의 소식을 찾아요',
+      undetermined: '지인의 소식을 받아 보세요',
       denied: '연락처 접근이 꺼져 있어요',
       syncing: '지인을 찾고 있어요',
     },
-    message: '아는 사람의 일정을 찾으려면 연락처 접근 권한이 필요해요.',
+    message: '지인이 공유한 일정을 찾으려면 연락처 접근 권한이 필요해요.',
     allow: '계속',
     sampleInitials: '한윤민준서',
     namesTitle: '이름은 휴대폰에만 남아요',
@@ -85,7 +85,7 @@ export const entry: Translation<typeof english> = {
     progress: '연락처 동기화 중',
     noAccess: '연락처에 접근할 수 없어요.',
     limited: '일부 연락처만 허용했어요.',
-    addMore: '더 추가',
+    addMore: '더 허용',
     truncated: '번호가 많아 {{maxCount, number}}개까지만 동기화했어요.',
     failed: '연락처를 동기화하지 못했어요. {{reason}}',
   },

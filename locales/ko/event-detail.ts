@@ -3,12 +3,12 @@ import type { Translation } from '@/locales/translation';
 
 export const eventDetail: Translation<typeof english> = {
   standard: {
-    hostedBy: '{{hostName}} 님의 일정',
+    hostedBy: '{{hostName, honorific}}의 일정',
     hostedByYou: '내가 만든 일정',
     cancelled: '취소된 일정이에요.',
   },
   funeral: {
-    hostedBy: '{{hostName}} 님이 전한 부고',
+    hostedBy: '{{hostName, honorific}}이 전한 부고',
     hostedByYou: '내가 작성한 부고',
     cancelled: '취소된 부고입니다.',
   },
@@ -18,7 +18,7 @@ export const eventDetail: Translation<typeof english> = {
   place: {
     openInMaps: '지도에서 보기',
     copy: '장소 복사',
-    mapApps: { naver: '네이버 지도', kakao: '카카오맵', tmap: '티맵', google: 'Google 지도' },
+    mapApps: { naver: '네이버 지도', kakao: '카카오맵', tmap: '티맵', google: '구글 지도' },
   },
   meeting: { join: '화상 모임 참여', noLink: '등록된 링크가 없어요' },
   menu: {
@@ -45,12 +45,12 @@ export const eventDetail: Translation<typeof english> = {
       noMembers: '아직 볼 수 있는 회원이 없으니 문자나 링크로 알려 주세요.',
       private: '공개 범위: 나만 보기',
     },
-    recipientSummary: '{{totalCount, number}}명 중 {{sharedCount, number}}명 전달',
+    recipientSummary: '{{totalCount, number}}명 중 {{sharedCount, number}}명 공유',
     dismiss: '안내 닫기',
   },
   shareResults: {
     title: '선택한 사람',
-    unknownContact: '연락처에 없는 번호',
+    unknownContact: '연락처에 없는 사람',
     shared: { label: '공유됨', description: '앱에서 볼 수 있어요' },
     blocked: { label: '차단함', description: '내가 차단한 사람이에요' },
     not_member: { label: '비회원', description: '문자나 링크로 알려 주세요' },

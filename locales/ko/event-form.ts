@@ -34,7 +34,7 @@ export const eventForm: Translation<typeof english> = {
       public: { label: '전체 공개', description: '내 번호를 저장한 모든 회원' },
       contacts: { label: '서로 저장한 지인', description: '서로의 번호를 저장한 회원' },
       selected: { label: '선택한 사람', description: '내가 고른 회원만' },
-      private: { label: '나만 보기', description: '다른 사람에게 공유하지 않음' },
+      private: { label: '나만 보기', description: '아무에게도 공유하지 않음' },
     },
   },
   reminders: {
@@ -43,11 +43,11 @@ export const eventForm: Translation<typeof english> = {
     instruction: '시작하기 얼마 전에 알려 드릴까요? {{maxCount}}개까지 고를 수 있어요.',
     allDayNote: '하루 종일 일정은 오전 9시를 기준으로 알려 드려요.',
     smsLabel: '문자로도 알리기',
-    smsDescription: '앱이 없는 초대 손님께 문자를 한 번 보내요.',
+    smsDescription: '앱이 없는 분께 문자로 한 번 알려 드려요.',
   },
   change: {
     title: '바뀐 일시와 장소를 알릴까요?',
-    message: '초대장을 받았거나 참석·미정으로 답한 분께 변경 소식이 전달돼요.',
+    message: '초대장을 받았거나 참석·미정으로 응답한 분께 변경 소식이 전달돼요.',
     confirm: '저장하고 변경 알리기',
   },
   conflict: {
@@ -58,8 +58,8 @@ export const eventForm: Translation<typeof english> = {
   },
   errors: {
     titleRequired: '일정 제목을 입력해 주세요.',
-    startTooOld: '시작은 1년 넘게 지난 날짜로 정할 수 없어요.',
-    endBeforeStart: '종료는 시작보다 빠를 수 없어요.',
+    startTooOld: '1년 넘게 지난 날짜는 고를 수 없어요.',
+    endBeforeStart: '종료 시간은 시작 시간보다 빠를 수 없어요.',
     meetingUrlNotHttps: 'https://로 시작하는 링크 하나만 입력해 주세요.',
     shareListEmpty: '한 명 이상 골라 주세요.',
   },

@@ -4,15 +4,15 @@ import type { Translation } from '@/locales/translation';
 export const guestbook: Translation<typeof english> = {
   title: '방명록',
   title_funeral: '조의 글',
-  prompt: '첫 번째 글을 남겨 보세요.',
+  prompt: '첫 인사를 남겨 보세요.',
   prompt_funeral: '유가족께 위로의 말씀을 전하실 수 있습니다.',
   quote: '“{{message}}” – {{name}}',
-  empty: '아직 남긴 글이 없어요',
+  empty: '아직 남겨진 글이 없어요',
   empty_funeral: '아직 조의 글이 없습니다',
   sign: '방명록 남기기',
   sign_funeral: '조의 글 남기기',
   fileName: '방명록.csv',
-  entryMenu: '{{name}} 님의 글 더 보기',
+  entryMenu: '{{name, honorific}}의 글 더 보기',
   form: {
     name: '이름',
     nameRequired: '이름을 입력해 주세요.',
@@ -35,7 +35,7 @@ export const guestbook: Translation<typeof english> = {
   },
   delete: {
     title: '이 글을 삭제할까요?',
-    message: '{{name}} 님의 글이 모두에게서 사라져요.',
+    message: '{{name, honorific}}의 글을 삭제하면 누구도 다시 볼 수 없어요.',
     confirm: '글 삭제',
   },
 };

@@ -11,7 +11,7 @@ export const insights: Translation<typeof english> = {
   headcount: '참석 인원',
   headcount_funeral: '조문 인원',
   meals: '식사',
-  uniqueViewers_other: '확인한 분 {{count}}명: 앱 {{appViewerCount}}명, 웹 {{webViewerCount}}명',
+  uniqueViewers_other: '열어 본 사람 {{count}}명 (앱 {{appViewerCount}}명, 웹 {{webViewerCount}}명)',
   replies_other: '응답',
   attendance: {
     going: '{{headcount}}명 참석',
@@ -22,8 +22,8 @@ export const insights: Translation<typeof english> = {
   guestList: '명단',
   searchPlaceholder: '이름, 초성 또는 번호',
   filters: { all: '전체', noReply: '미응답' },
-  unnamedInvitee: '연락처에 없는 분',
-  noReplyYet: '응답 전',
+  unnamedInvitee: '연락처에 없는 사람',
+  noReplyYet: '미응답',
   source: {
     web: '웹에서 응답',
     webGuest: '웹에서 응답, 번호 미인증',
@@ -36,7 +36,7 @@ export const insights: Translation<typeof english> = {
   noMatch: { title: '해당하는 분이 없어요', message: '다른 이름이나 조건으로 찾아보세요.' },
   record: {
     title: '응답 기록',
-    message: '전화로 듣거나 직접 들은 답을 기록해 두세요.',
+    message: '전화나 만나서 들은 참석 여부를 기록해 두세요.',
     name: '이름',
     call: '전화 걸기',
   },

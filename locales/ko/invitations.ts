@@ -3,8 +3,8 @@ import type { Translation } from '@/locales/translation';
 
 export const invitations: Translation<typeof english> = {
   title: '초대 현황',
-  title_funeral: '부고 발송 현황',
-  addPeople: '받는 사람 추가',
+  title_funeral: '부고 전송 현황',
+  addPeople: '받는 분 추가',
   sendCount_other: '{{count, number}}명에게 초대장 보내기',
   sendCount_funeral_other: '{{count, number}}명에게 부고 보내기',
   inviteByText: '문자로 초대',
@@ -29,10 +29,10 @@ export const invitations: Translation<typeof english> = {
     smsCount: '문자 {{count, number}}명',
     smsNote: '오늘 {{remainingCount, number}}건을 더 보낼 수 있어요.',
     smsNote_funeral: '오늘 {{remainingCount, number}}건을 더 보낼 수 있습니다.',
-    overQuota_other: '오늘 문자 한도 초과 · {{count, number}}명은 보내지 않고 명단에 보관',
+    overQuota_other: '오늘 문자 한도 초과 · {{count, number}}명은 내일 전송 가능',
     missingNumbers_other:
-      '이 휴대폰에 번호가 없는 {{count, number}}명은 번호를 다시 추가해 주세요.',
-    nightNote: '지금은 {{time}}, 모두 쉬는 시간이에요.',
+      '{{count, number}}명의 번호가 이 휴대폰에 없어요. 문자를 보내려면 번호를 다시 추가해 주세요.',
+    nightNote: '지금은 {{time}}, 주무시는 분이 있을 수 있어요.',
     nightNote_funeral: '지금은 {{time}}입니다.',
     inMorning: '오전 8시에 보내기',
     now: '지금 보내기',
@@ -49,11 +49,11 @@ export const invitations: Translation<typeof english> = {
   },
   relations: {
     wedding: {
-      question: '결혼하는 사람은 나의',
+      question: '결혼하는 분',
       options: '장남,장녀,차남,차녀,아들,딸,동생',
     },
     funeral: {
-      question: '고인은 나의',
+      question: '돌아가신 분',
       options: '부친,모친,장인,장모,시부,시모,조부,조모,배우자',
     },
     other: '직접 입력',
@@ -68,7 +68,7 @@ export const invitations: Translation<typeof english> = {
     delayed_other: '하루 한도 초과 · 문자 {{count, number}}건은 {{time}}부터 전송 예정',
     retryable: '문자 {{count, number}}건 전송 실패',
     retryAll: '모두 재전송',
-    unknownPerson: '연락처에 없는 분',
+    unknownPerson: '연락처에 없는 사람',
     channels: { push: '앱 알림', sms: '문자' },
     statuses: {
       unsent: '보내기 전',
@@ -82,7 +82,7 @@ export const invitations: Translation<typeof english> = {
       timed_out: '문자 서비스 응답 없음',
       expired: '전송 기한 지남',
       unsupported_number: '문자를 보낼 수 없는 번호',
-      opted_out: '문자 수신 꺼 둠',
+      opted_out: '문자 수신 거부',
       sender_unverified: '내 번호 인증 필요',
     },
     actions: { retry: '재전송', send_as_text: '문자로 보내기', send_from_phone: '직접 보내기' },
@@ -96,12 +96,12 @@ export const invitations: Translation<typeof english> = {
   shareLink: {
     title: '링크로 공유',
     introTitle: '링크 하나로 모두에게',
-    intro: '단체 대화방이나 종이 초대장에 넣어 보세요. 누구나 앱 없이 일정을 보고 답할 수 있어요.',
+    intro: '단체 대화방이나 종이 초대장에 넣어 보세요. 누구나 앱 없이 일정을 보고 응답할 수 있어요.',
     intro_funeral:
       '단체 대화방이나 게시판에 올리는 링크입니다. 누구나 앱 없이 부고를 볼 수 있습니다.',
     create: '링크 만들기',
     qrCode: '링크의 QR 코드',
-    note: '링크가 있으면 누구나 일정을 보고 답할 수 있어요.',
+    note: '링크가 있으면 누구나 일정을 보고 응답할 수 있어요.',
     note_funeral: '링크가 있으면 누구나 부고를 볼 수 있습니다.',
     share: '링크 보내기',
     copy: '링크 복사',
@@ -110,8 +110,8 @@ export const invitations: Translation<typeof english> = {
     revoke: '링크 끄기',
     revokeTitle: '이 링크를 끌까요?',
     revokeMessage:
-      '링크와 QR 코드를 다시는 열 수 없어요. 인쇄한 초대장도 마찬가지예요. 받은 답변은 남아요.',
-    revokeMessage_funeral: '링크와 QR 코드를 다시는 열 수 없습니다. 받은 조문 글은 남습니다.',
+      '링크와 QR 코드를 다시는 열 수 없어요. 인쇄한 초대장도 마찬가지예요. 받은 응답은 남아요.',
+    revokeMessage_funeral: '링크와 QR 코드를 다시는 열 수 없습니다. 받은 조의 글은 남습니다.',
     revokeConfirm: '끄기',
   },
   incomingLink: {
@@ -120,6 +120,6 @@ export const invitations: Translation<typeof english> = {
     continueInApp: '앱에서 계속하기',
     openInBrowser: '브라우저에서 보기',
     browserTitle: '브라우저에서 열리는 일정이에요',
-    browserMessage: '내 계정에 공유된 일정은 아니에요. 브라우저에서 내용을 보고 답할 수 있어요.',
+    browserMessage: '내 계정에 공유된 일정은 아니에요. 브라우저에서 내용을 보고 응답할 수 있어요.',
   },
 };

@@ -32,7 +32,7 @@ export const settings: Translation<typeof english> = {
     title: '비밀번호 변경',
     message: '비밀번호를 바꾸면 다른 기기에서는 로그아웃돼요.',
     current: '현재 비밀번호',
-    recoveryCodeWarning: '지금의 복구 코드는 쓸 수 없게 돼요. 변경한 뒤 새로 만들어 주세요.',
+    recoveryCodeWarning: '지금 쓰는 복구 코드는 쓸 수 없게 돼요. 변경한 뒤 새로 만들어 주세요.',
     submit: '변경하기',
     done: '비밀번호를 변경했어요',
   },
@@ -48,7 +48,7 @@ export const settings: Translation<typeof english> = {
     resultMessage:
       '이 화면을 벗어나면 다시 볼 수 없어요. 비밀번호 관리 앱이나 종이에 적어 두세요. 코드는 한 번만 쓸 수 있어요.',
     secrecyWarning:
-      '이 코드가 있으면 누구나 내 계정에 들어올 수 있어요. 기별은 전화나 문자로 코드를 묻지 않아요.',
+      '이 코드가 있으면 누구나 내 계정에 로그인할 수 있어요. 기별은 전화나 문자로 코드를 묻지 않아요.',
     saved: '보관했어요',
   },
   exportData: '내 데이터 내려받기',
@@ -67,7 +67,7 @@ export const settings: Translation<typeof english> = {
     effects: {
       events: {
         title: '내 일정과 사진',
-        message: '다가오는 일정의 손님에게 안내가 가고, 보낸 링크는 열리지 않아요.',
+        message: '다가오는 일정의 손님께 취소 소식이 전달되고, 보낸 링크는 열리지 않아요.',
       },
       gifts: { title: '내 경조사비 장부', message: '다른 사람이 적은 기록은 남아요.' },
       profile: {

@@ -60,7 +60,7 @@ sms:
   fact:
     time: { ko: '일시: %{value}', en: 'When: %{value}' }
     place: { ko: '장소: %{value}', en: 'Where: %{value}' }
-    room: { ko: '빈소: %{value}', en: 'Visitation: %{value}' }
+    room: { ko: '빈소: %{value}', en: 'Funeral hall: %{value}' }
     departure: { ko: '발인: %{value}', en: 'Departure: %{value}' }
     burial_site: { ko: '장지: %{value}', en: 'Burial site: %{value}' }
     directions: { ko: '오시는 길: %{value}', en: 'Directions: %{value}' }

@@ -43,10 +43,10 @@ web:
       label: { ko: 신고 사유, en: What is wrong? }
       fraud: { ko: 사기 또는 사칭, en: Scam or impersonation }
       spam: { ko: 스팸 또는 광고, en: Spam or advertising }
-      abuse: { ko: 괴롭힘 또는 불쾌한 내용, en: Harassment or offensive content }
+      abuse: { ko: 괴롭힘 또는 혐오 표현, en: Harassment or hate }
       other: { ko: 기타, en: Something else }
     details:
-      label: { ko: 자세한 내용 (선택), en: Details (optional) }
+      label: { ko: 자세한 내용(선택), en: Details (optional) }
     decrease: { ko: 한 명 줄이기, en: One guest fewer }
     increase: { ko: 한 명 늘리기, en: One guest more }
     web_guest_notice:
@@ -92,8 +92,8 @@ web:
       ko-x-funeral: 링크로 받을 수 있는 인원이 다 찼습니다. 상주에게 직접 알려 주십시오.
       en: This link has reached its limit of guests. Please contact the host directly.
     event_cancelled:
-      ko: 일정이 취소되어 답변을 받지 않아요.
-      ko-x-funeral: 부고가 취소되어 답변을 받지 않습니다.
+      ko: 일정이 취소되어 응답을 받지 않아요.
+      ko-x-funeral: 부고가 취소되어 응답을 받지 않습니다.
       en: Replies are closed because this was cancelled.
   opt_out:
     lead:
@@ -102,8 +102,8 @@ web:
       en: '%{value} texted you through Gibyeol. Stopping texts ends invitations, updates and reminders.'
     submit: { ko: 저장, en: Save }
     note:
-      ko: 문자를 받은 번호에만 적용돼요. 직접 요청하신 인증 번호는 계속 받을 수 있어요.
-      ko-x-funeral: 문자를 받은 번호에만 적용됩니다. 직접 요청하신 인증 번호는 계속 받을 수 있습니다.
+      ko: 문자를 받은 번호에만 적용돼요. 직접 요청하신 인증번호는 계속 받을 수 있어요.
+      ko-x-funeral: 문자를 받은 번호에만 적용됩니다. 직접 요청하신 인증번호는 계속 받을 수 있습니다.
       en: This applies to the number that got the text. Verification codes that you request still arrive.
     saved:
       host:
@@ -140,7 +140,7 @@ web:
       body:
         ko: 알려 주셔서 고마워요. 의심스러운 계좌로는 송금하지 마세요.
         ko-x-funeral: 알려 주셔서 감사합니다. 의심스러운 계좌로는 송금하지 마십시오.
-        en: Thank you for telling us. Don’t send money to an account that you doubt.
+        en: Thank you for telling us. Don’t send money to an account you aren’t sure about.
     back:
       {
         ko: 초대장으로 돌아가기,

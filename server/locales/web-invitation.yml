@@ -2,10 +2,10 @@
 _version: 2
 web:
   cancelled:
-    ko: 이 일정은 취소되었어요.
-    ko-x-funeral: 이 부고는 취소되었습니다.
+    ko: 취소된 일정이에요.
+    ko-x-funeral: 취소된 부고입니다.
     en: This event has been cancelled.
-    en-x-funeral: This notice has been cancelled.
+    en-x-funeral: This notice has been withdrawn.
   sender:
     verified:
       ko: 끝자리 %{value} 번호로 인증한 분이 보냈어요
@@ -49,17 +49,17 @@ web:
     possessive: { ko: '%{value}의', en: '%{value}’s' }
     son: { ko: 아들, en: son }
     daughter: { ko: 딸, en: daughter }
-    contact: { ko: 연락하기, ko-x-funeral: 상주에게 연락하기, en: Contact the family }
+    contact: { ko: 연락하기, ko-x-funeral: 상주께 연락하기, en: Contact the family }
     call: { ko: '%{value} 님께 전화', en: 'Call %{value}' }
     text: { ko: '%{value} 님께 문자', en: 'Text %{value}' }
   funeral:
     deceased: { ko: 고인, en: Deceased }
     deceased_name: { ko: '故 %{value}', en: '%{value}' }
     family: { ko: 상주, en: Family }
-    room: { ko: 빈소, en: Room }
+    room: { ko: 빈소, en: Funeral hall }
     departure: { ko: 발인, en: Departure }
     burial_site: { ko: 장지, en: Burial site }
-    undecided: { ko: 미정, en: To be decided }
+    undecided: { ko: 미정, en: To be announced }
     condolences: { ko: 조의 글 남기기, en: Condolences }
   schedule:
     title: { ko: 예식 안내, en: Save the date }
@@ -76,7 +76,7 @@ web:
   directions:
     title: { ko: 오시는 길, en: Directions }
     naver: { ko: 네이버 지도, en: Naver Map }
-    kakao: { ko: 카카오맵, en: Kakao Map }
+    kakao: { ko: 카카오맵, en: KakaoMap }
     google: { ko: 구글 지도, en: Google Maps }
   copy:
     label: { ko: 복사, en: Copy }
@@ -88,7 +88,7 @@ web:
       ko-x-funeral: 조문이 어려우신 분들을 위해 조의금 계좌를 안내해 드립니다.
       en: For those who would like to send their wishes from afar.
       en-x-funeral: For those who would like to send condolence money.
-    show: { ko: 계좌 번호 보기, en: Show bank accounts }
+    show: { ko: 계좌번호 보기, en: Show bank accounts }
     note:
       ko: 송금하시기 전에 예금주를 꼭 확인해 주세요.
       ko-x-funeral: 송금하시기 전에 예금주를 꼭 확인해 주십시오.
@@ -98,7 +98,7 @@ web:
       { ko: 참석 여부, ko-x-funeral: 조문 여부, en: Will you join us?, en-x-funeral: Your visit }
     open: { ko: 참석 여부 전달, en: RSVP }
     submit: { ko: 참석 여부 전달, ko-x-funeral: 조문 여부 전달, en: Send reply }
-    update: { ko: 답변 바꾸기, en: Update reply }
+    update: { ko: 응답 바꾸기, en: Update reply }
     saved_yes:
       ko: ‘참석’으로 전달했어요. 고마워요!
       ko-x-funeral: ‘조문’으로 전달했습니다. 감사합니다.
@@ -117,14 +117,14 @@ web:
       ko-x-funeral: 성함과 번호는 부고를 보낸 분에게만 전달됩니다.
       en: Only the host sees your name and number.
     web_guest_note:
-      ko: 답변은 이 브라우저에서만 바꿀 수 있어요.
-      ko-x-funeral: 답변은 이 브라우저에서만 바꿀 수 있습니다.
+      ko: 응답은 이 브라우저에서만 바꿀 수 있어요.
+      ko-x-funeral: 응답은 이 브라우저에서만 바꿀 수 있습니다.
       en: You can change this reply only in this browser.
   guestbook:
     title: { ko: 방명록, ko-x-funeral: 조의 글, en: Guestbook, en-x-funeral: Condolences }
     empty:
       ko: 아직 남겨진 글이 없어요. 첫 인사를 남겨 주세요.
-      ko-x-funeral: 유가족에게 위로의 마음을 전해 주십시오.
+      ko-x-funeral: 유가족께 위로의 마음을 전해 주십시오.
       en: No messages yet. Be the first to leave one.
       en-x-funeral: Leave a few words of comfort for the family.
     all: { ko: 전체 보기, en: See all messages }

@@ -13,7 +13,7 @@ web:
   error:
     not_found_title: { ko: 더 이상 볼 수 없는 일정이에요, en: This event is no longer available }
     not_found_body:
-      ko: 일정이 삭제되었거나 링크가 바뀌었을 수 있어요. 주소가 잘리지 않았는지 확인하고, 보낸 분께 새 링크를 요청해 주세요.
+      ko: 일정이 삭제됐거나 링크가 바뀌었을 수 있어요. 주소가 잘리지 않았는지 확인하고, 보낸 분께 새 링크를 요청해 주세요.
       en: It may have been deleted, or its link may have changed. Check that you opened the whole link, or ask the sender for a new one.
     rate_limited_title: { ko: 잠시만 기다려 주세요, en: Please wait a moment }
     rate_limited_body:
