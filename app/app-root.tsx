@@ -2,13 +2,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type PropsWithChildren } from 'react';
+import { type PropsWithChildren, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { RootNavigator } from '@/app/root-navigator';
 import { SheetHost } from '@/components/common/sheet-host';
 import { ToastHost } from '@/components/common/toast-host';
 import { IncomingLinkHandler } from '@/components/modules/invitations/incoming-link-handler';
@@ -20,6 +19,8 @@ import { createI18n } from '@/locales/create-i18n';
 import { ServicesProvider } from '@/providers/services-provider';
 import { ThemeProvider } from '@/providers/theme-provider';
 import type { AppServices } from '@/services/app-services';
+
+import { RootNavigator } from './root-navigator';
 
 /** `children` render above the screens, inside every provider. */
 export function AppRoot({ services, children }: PropsWithChildren<{ services: AppServices }>) {
@@ -60,9 +61,7 @@ function AppContent({ children }: PropsWithChildren) {
     [colors, isDark],
   );
 
-  if (sessionStatus === 'restoring' || !(areFontsLoaded || fontError)) {
-    return null;
-  }
+  if (sessionStatus === 'restoring' || !(areFontsLoaded || fontError)) return null;
   return (
     <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -1,15 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { GiftLedgerScreen } from '@/app/gifts/gift-ledger-screen';
-import { HomeScreen } from '@/app/home/home-screen';
-import { NotificationsScreen } from '@/app/notifications/notifications-screen';
-import { SettingsScreen } from '@/app/settings/settings-screen';
 import { TabBar } from '@/components/common/tab-bar';
 import { ContactsGate } from '@/components/modules/contacts/contacts-gate';
 import { NotificationHost } from '@/components/modules/notifications/notification-host';
 import { useUnreadCount } from '@/hooks/use-notifications';
 import type { RootScreenProps } from '@/types/navigation';
 import type { MainTabParamList } from '@/types/navigation/main';
+
+import { GiftLedgerScreen } from './gifts/gift-ledger-screen';
+import { HomeScreen } from './home/home-screen';
+import { NotificationsScreen } from './notifications/notifications-screen';
+import { SettingsScreen } from './settings/settings-screen';
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
 

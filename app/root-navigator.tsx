@@ -1,20 +1,21 @@
-import { AudiencePickerScreen } from '@/app/audience/audience-picker-screen';
+import { useSessionStatus } from '@/hooks/use-session';
+
+import { AudiencePickerScreen } from './audience/audience-picker-screen';
 import {
   initialVerificationScreen,
   signedOutScreens,
   verifyPhoneScreen,
-} from '@/app/entry/entry-screens';
-import { eventScreens } from '@/app/events/event-screens';
-import { invitationScreens } from '@/app/invitations/invitation-screens';
-import { giftScreens } from '@/app/gifts/gift-screens';
-import { guestScreens } from '@/app/guests/guest-screens';
-import { MainTabs } from '@/app/main-tabs';
-import { notificationScreens } from '@/app/notifications/notification-screens';
-import { passwordResetScreens } from '@/app/password-reset/password-reset-screens';
-import { RootStack } from '@/app/root-stack';
-import { safetyScreens } from '@/app/safety/safety-screens';
-import { settingsScreens } from '@/app/settings/settings-screens';
-import { useSessionStatus } from '@/hooks/use-session';
+} from './entry/entry-screens';
+import { eventScreens } from './events/event-screens';
+import { giftScreens } from './gifts/gift-screens';
+import { guestScreens } from './guests/guest-screens';
+import { invitationScreens } from './invitations/invitation-screens';
+import { MainTabs } from './main-tabs';
+import { notificationScreens } from './notifications/notification-screens';
+import { passwordResetScreens } from './password-reset/password-reset-screens';
+import { RootStack } from './root-stack';
+import { safetyScreens } from './safety/safety-screens';
+import { settingsScreens } from './settings/settings-screens';
 
 export function RootNavigator() {
   const sessionStatus = useSessionStatus();

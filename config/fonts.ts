@@ -1,8 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { GothicA1_500Medium } from '@expo-google-fonts/gothic-a1/500Medium';
 import { GothicA1_700Bold } from '@expo-google-fonts/gothic-a1/700Bold';
 import { Quicksand_500Medium } from '@expo-google-fonts/quicksand/500Medium';
 import { Quicksand_700Bold } from '@expo-google-fonts/quicksand/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 export const fontSources = {
   GothicA1_500Medium,

@@ -1,4 +1,4 @@
-import { funeralThemes, themes, type ColorName } from './theme';
+import { type ColorName, funeralThemes, themes } from './theme';
 
 const MIN_CONTRAST_RATIO = 4.5;
 

@@ -1,8 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import type { StandInDevice } from '@/dev/stand-ins/device';
 import { useServices } from '@/providers/services-provider';
+
+import type { StandInDevice } from './stand-ins/device';
 
 export function AutomationBridge({ device }: { device: StandInDevice }) {
   const navigation = useNavigation();

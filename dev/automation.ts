@@ -1,7 +1,8 @@
-import type { StandInDevice } from '@/dev/stand-ins/device';
-import type { DeviceState } from '@/dev/stand-ins/device-state';
 import type { AppServices } from '@/services/app-services';
 import type { Session } from '@/types/generated';
+
+import type { StandInDevice } from './stand-ins/device';
+import type { DeviceState } from './stand-ins/device-state';
 
 /** Set before the preview loads by a script that drives it. It also hides the development menu. */
 export interface AutomationOptions {

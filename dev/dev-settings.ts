@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { StandInDevice } from '@/dev/stand-ins/device';
-import type { DeviceState } from '@/dev/stand-ins/device-state';
 import { keyValueStorageGateway as storage } from '@/gateways/storage';
 import { readJson, writeJson } from '@/utils/storage';
+
+import type { StandInDevice } from './stand-ins/device';
+import type { DeviceState } from './stand-ins/device-state';
 
 export interface DevSettings {
   /** On a phone: whether the app reads the phone's contacts instead of the demo contacts. */
@@ -38,7 +39,8 @@ async function persistField<State>(
   const storedState = await readJson<Partial<State>>(storage, key);
   if (storedState) store.setState(storedState);
   store.subscribe((state, previousState) => {
-    if (state[field] !== previousState[field])
+    if (state[field] !== previousState[field]) {
       void writeJson(storage, key, { [field]: state[field] });
+    }
   });
 }

@@ -10,7 +10,7 @@ import {
   type UpdateUserRequest,
 } from '@/types/generated';
 
-export function useUpdateUser() {
+export function useUpdateUserMutation() {
   const { apiClient, session } = useServices();
   return useMutation({
     // Mutations of one scope run in order, so the last edit wins.
@@ -22,7 +22,7 @@ export function useUpdateUser() {
   });
 }
 
-export function useExportUserData() {
+export function useExportUserDataMutation() {
   const { apiClient, gateways } = useServices();
   return useMutation({
     mutationFn: () =>
@@ -32,7 +32,7 @@ export function useExportUserData() {
   });
 }
 
-export function useDeleteAccount() {
+export function useDeleteAccountMutation() {
   const { apiClient, session } = useServices();
   return useMutation({
     async mutationFn(body: PasswordConfirmation) {

@@ -43,7 +43,7 @@ export function useAnnouncementsQuery(eventId: string) {
   });
 }
 
-export function useSendAnnouncement(eventId: string) {
+export function useSendAnnouncementMutation(eventId: string) {
   const { apiClient: client } = useServices();
   const queryClient = useQueryClient();
   return useMutation({

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '@/providers/services-provider';
 import { signIn, type SignInRequest, signUp, type SignUpRequest } from '@/types/generated';
 
-export function useSignIn() {
+export function useSignInMutation() {
   const { apiClient, session } = useServices();
   return useMutation({
     async mutationFn(body: SignInRequest) {
@@ -13,7 +13,7 @@ export function useSignIn() {
   });
 }
 
-export function useSignUp() {
+export function useSignUpMutation() {
   const { apiClient, preferences, session } = useServices();
   return useMutation({
     async mutationFn(account: Omit<SignUpRequest, 'language'>) {

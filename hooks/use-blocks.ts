@@ -19,7 +19,7 @@ export function useBlocksQuery() {
 
 // A block affects feeds, events, guestbooks and notifications, so both mutations invalidate all.
 
-export function useCreateBlock() {
+export function useCreateBlockMutation() {
   const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: ({ eventId, guestbookEntryId }: SafetyTarget) =>
@@ -28,7 +28,7 @@ export function useCreateBlock() {
   });
 }
 
-export function useDeleteBlock() {
+export function useDeleteBlockMutation() {
   const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: (id: string) => deleteBlock({ client: apiClient, path: { id } }),

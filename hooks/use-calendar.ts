@@ -1,13 +1,20 @@
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
-import { eventKeys } from '@/hooks/use-events';
 import { useServices } from '@/providers/services-provider';
-import { getAnniversary, getCalendarMonth, searchEvents } from '@/types/generated';
-import type { Event, LunarDate, RecurrenceInput } from '@/types/generated';
+import {
+  type Event,
+  getAnniversary,
+  getCalendarMonth,
+  type LunarDate,
+  type RecurrenceInput,
+  searchEvents,
+} from '@/types/generated';
 import type { EventTime } from '@/utils/event-time-formatter';
 import { getYearAndMonth } from '@/utils/month-grid';
+
+import { useDateFormatter, useEventTimeFormatter } from './use-date-formatter';
+import { eventKeys } from './use-events';
 
 const MONTH_PAGE_SIZE = 200;
 /** Only months this close to today are kept for offline use. */
@@ -42,9 +49,7 @@ export function useCalendarMonth(date: string) {
   const { data, fetchNextPage } = query;
   const needsNextPage = query.hasNextPage && !query.isFetching && !query.isError;
   useEffect(() => {
-    if (needsNextPage) {
-      void fetchNextPage();
-    }
+    if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, fetchNextPage, data]);
 
   const daysByDate = useMemo(() => {

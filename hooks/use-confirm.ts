@@ -1,8 +1,9 @@
 import { use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTheme } from '@/hooks/use-theme';
 import { ConfirmContext, type ConfirmOptions } from '@/providers/confirm-context';
+
+import { useTheme } from './use-theme';
 
 /** Returns a function that asks in a sheet. Dismissing the sheet resolves to false. */
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {

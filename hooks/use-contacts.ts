@@ -2,10 +2,11 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import type { ContactsState } from '@/store/contacts-store';
 import { formatPhoneNumber, getDefaultRegion, type PhoneRegion } from '@/utils/phone-number';
+
+import { useToast } from './use-toast';
 
 type NameResolver = (phoneHash: string | null | undefined, fallbackName?: string | null) => string;
 

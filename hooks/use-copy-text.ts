@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
+
+import { useToast } from './use-toast';
 
 /** Returns a function that copies `text` and confirms it with a toast. */
 export function useCopyText(): (text: string) => Promise<void> {

@@ -1,10 +1,10 @@
 import {
+  type InfiniteData,
+  type QueryClient,
   queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
-  type QueryClient,
 } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-provider';
@@ -14,12 +14,14 @@ import {
   cancelEvent,
   createEvent,
   deleteEvent,
+  type Event,
+  type EventInput,
   getEvent,
   getEventCounts,
   listEvents,
+  type SavedEvent,
   updateEvent,
 } from '@/types/generated';
-import type { Event, EventInput, SavedEvent } from '@/types/generated';
 import type { HomeTab } from '@/types/navigation/main';
 
 type EventPeriod = 'upcoming' | 'past';
@@ -61,9 +63,7 @@ export function createEventQueryOptions({ apiClient, queryClient }: AppServices,
       try {
         return (await getEvent({ client: apiClient, path: { id: eventId } })).data;
       } catch (error) {
-        if (hasErrorCode(error, 'not_found')) {
-          void invalidateEventLists(queryClient);
-        }
+        if (hasErrorCode(error, 'not_found')) void invalidateEventLists(queryClient);
         throw error;
       }
     },
@@ -131,9 +131,7 @@ function findFeedEvent(queryClient: QueryClient, eventId: string) {
     queryKey: eventKeys.feeds,
   })) {
     const event = feed?.pages.flatMap((page) => page.items).find(({ id }) => id === eventId);
-    if (event) {
-      return { event, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
-    }
+    if (event) return { event, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
   }
   return undefined;
 }

@@ -2,20 +2,25 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '@/hooks/use-gifts';
-import { useCurrentUser } from '@/hooks/use-session';
 import { useServices } from '@/providers/services-provider';
 import { createUploadOptions, shareDownload } from '@/services/file-transfer';
 import type { GiftsState } from '@/store/gifts-store';
 import type { LocalFile } from '@/types/gateways';
-import { exportGiftSummary, previewGiftImport } from '@/types/generated';
-import type { GiftImportPreview, PreviewGiftImportData } from '@/types/generated';
+import {
+  exportGiftSummary,
+  type GiftImportPreview,
+  previewGiftImport,
+  type PreviewGiftImportData,
+} from '@/types/generated';
 import { buildReceptionCsv, type Envelope } from '@/utils/gifts/reception';
 import {
   buildSummaryHtml,
   selectSummaryGifts,
   type SummaryScope,
 } from '@/utils/gifts/summary-document';
+
+import { useToday } from './use-gifts';
+import { useCurrentUser } from './use-session';
 
 // Android reports a CSV file under several types, depending on the app that saved it.
 const LEDGER_MIME_TYPES = [
@@ -38,7 +43,7 @@ export interface PreviewedFile {
 }
 
 /** The result is null once the summary is shared, or the reason why it would be incomplete. */
-export function useShareGiftSummary(scope: SummaryScope) {
+export function useShareGiftSummaryMutation(scope: SummaryScope) {
   const { t, i18n } = useTranslation('gifts');
   const { apiClient: client, gateways, gifts } = useServices();
   const { displayName: ownerName } = useCurrentUser();

@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import { countUnsyncedRecords } from '@/services/gifts/ledger-edits';
 import type { GiftsState } from '@/store/gifts-store';
 import type { Gift, LedgerEntry } from '@/types/gifts';
 import { type Counterpart, listCounterparts } from '@/utils/gifts/counterparts';
 import { getYear } from '@/utils/gifts/statistics';
+
+import { useDateFormatter } from './use-date-formatter';
+import { useToast } from './use-toast';
 
 export function useGiftsState<Value>(selectValue: (state: GiftsState) => Value): Value {
   return useStore(useServices().gifts.store, selectValue);

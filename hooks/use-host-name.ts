@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useContactName } from '@/hooks/use-contacts';
 import type { Event } from '@/types/generated';
 import { joinDetails } from '@/utils/text';
+
+import { useContactName } from './use-contacts';
 
 /** Returns "You", the host's name in the viewer's contacts, or else the host's display name. */
 export function useHostName({ host, isHost }: Event): string {

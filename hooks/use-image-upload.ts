@@ -1,11 +1,12 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import { createUploadOptions } from '@/services/file-transfer';
 import type { LocalFile } from '@/types/gateways';
 import { uploadImage, type UploadImageResponse } from '@/types/generated';
+
+import { useToast } from './use-toast';
 
 const UPLOAD_MUTATION_KEY = ['imageUpload'];
 
@@ -37,9 +38,7 @@ export function useImageUpload(onUploaded: (image: UploadImageResponse) => void)
   });
 
   function uploadFiles(files: LocalFile[]) {
-    if (files.length > 0) {
-      uploadMutation.mutate(files);
-    }
+    if (files.length > 0) uploadMutation.mutate(files);
   }
 
   async function takePhoto() {

@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useIsOnline } from '@/hooks/use-network';
 import { useServices } from '@/providers/services-provider';
 import { shareDownload } from '@/services/file-transfer';
 import {
@@ -9,10 +8,12 @@ import {
   getInsights,
   recordEventView,
   recordRsvp,
-  removeRsvp,
   type RecordRsvpRequest,
+  removeRsvp,
 } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
+
+import { useIsOnline } from './use-network';
 
 export const insightKeys = {
   all: ['insights'],
@@ -33,9 +34,7 @@ export function useReportEventView(eventId: string): void {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (isOnline) {
-      recordEventView({ client: apiClient, path: { id: eventId } }).catch(ignoreError);
-    }
+    if (isOnline) recordEventView({ client: apiClient, path: { id: eventId } }).catch(ignoreError);
   }, [apiClient, eventId, isOnline]);
 }
 

@@ -1,20 +1,22 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 
-import { eventKeys, useSaveEventMutation } from '@/hooks/use-events';
-import { useCurrentUser } from '@/hooks/use-session';
 import { useServices } from '@/providers/services-provider';
 import { toEventFormValues } from '@/schema/event-form-values';
 import {
   getEvent,
   getInvitationDraft,
+  type InvitationCardInput,
   listInvitations,
   retryInvitations,
   sendInvitations,
   sendInvitationsAsText,
+  type SendInvitationsRequest,
   updateInvitationCard,
 } from '@/types/generated';
-import type { InvitationCardInput, SendInvitationsRequest } from '@/types/generated';
 import { InvitationSelectionSchema } from '@/types/generated/schemas.gen';
+
+import { eventKeys, useSaveEventMutation } from './use-events';
+import { useCurrentUser } from './use-session';
 
 const MAX_INVITATIONS = InvitationSelectionSchema.properties.invitationIds.maxItems;
 const CARD_MUTATION_KEY = ['invitationCard'];

@@ -1,9 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { eventKeys } from '@/hooks/use-events';
 import { useServices } from '@/providers/services-provider';
-import { createShareLink, getLinkTarget, getShareLink, revokeShareLink } from '@/types/generated';
-import type { ShareLink } from '@/types/generated';
+import {
+  createShareLink,
+  getLinkTarget,
+  getShareLink,
+  revokeShareLink,
+  type ShareLink,
+} from '@/types/generated';
+
+import { eventKeys } from './use-events';
 
 const linkKeys = {
   shareLink: (eventId: string) => ['links', 'share', eventId],
@@ -23,9 +29,7 @@ export function useSetShareLinkMutation(id: string) {
   return useMutation({
     mutationFn: async ({ isEnabled }: { isEnabled: boolean }): Promise<ShareLink> => {
       const options = { client: apiClient, path: { id } };
-      if (isEnabled) {
-        return (await createShareLink(options)).data;
-      }
+      if (isEnabled) return (await createShareLink(options)).data;
       await revokeShareLink(options);
       return { url: null };
     },

@@ -1,17 +1,18 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { announcementKeys } from '@/hooks/use-announcements';
-import { eventKeys } from '@/hooks/use-events';
-import { guestbookKeys } from '@/hooks/use-guestbook';
-import { insightKeys } from '@/hooks/use-insights';
-import { invitationKeys } from '@/hooks/use-invitations';
-import { notificationKeys } from '@/hooks/use-notifications';
-import { useCurrentUser } from '@/hooks/use-session';
 import { useServices } from '@/providers/services-provider';
 import { createQueryRefresher } from '@/services/query-refresher';
 import type { LiveMessage } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
+
+import { announcementKeys } from './use-announcements';
+import { eventKeys } from './use-events';
+import { guestbookKeys } from './use-guestbook';
+import { insightKeys } from './use-insights';
+import { invitationKeys } from './use-invitations';
+import { notificationKeys } from './use-notifications';
+import { useCurrentUser } from './use-session';
 
 /** Refetches whatever the server reports as changed. Mount it once per session. */
 export function useLiveUpdates(): void {

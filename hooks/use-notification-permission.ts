@@ -1,7 +1,8 @@
-import { useNotificationsState } from '@/hooks/use-notifications';
-import { useCurrentUser } from '@/hooks/use-session';
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
+
+import { useNotificationsState } from './use-notifications';
+import { useCurrentUser } from './use-session';
+import { useToast } from './use-toast';
 
 /** `missingPermission` is null unless the user has notifications on and the system withholds them. */
 export function useNotificationPermission() {

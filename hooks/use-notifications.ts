@@ -49,7 +49,7 @@ export function useUnreadCount(): number {
 }
 
 /** Without IDs, the mutation marks every notification. */
-export function useMarkNotificationsRead() {
+export function useMarkNotificationsReadMutation() {
   const { apiClient: client } = useServices();
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { createEventQueryOptions } from '@/hooks/use-events';
-import { useMarkNotificationsRead } from '@/hooks/use-notifications';
-import { useOpenUrl } from '@/hooks/use-open-url';
 import { useServices } from '@/providers/services-provider';
 import { isTransientError } from '@/services/api-error';
 import type { PushResponse } from '@/types/gateways';
+
+import { createEventQueryOptions } from './use-events';
+import { useMarkNotificationsReadMutation } from './use-notifications';
+import { useOpenUrl } from './use-open-url';
 
 /** On a slow connection Event detail opens anyway, and shows the result of the check itself. */
 const VISIBILITY_CHECK_TIMEOUT_MS = 2_000;
@@ -15,7 +16,7 @@ export function useOpenNotification(): (response: PushResponse) => Promise<void>
   const services = useServices();
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
-  const { mutate: markRead } = useMarkNotificationsRead();
+  const { mutate: markRead } = useMarkNotificationsReadMutation();
 
   return async ({ id, eventId, action, meetingUrl }) => {
     markRead([id]);

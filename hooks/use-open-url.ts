@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
+
+import { useToast } from './use-toast';
 
 /** Returns a function that opens `url` in another app, and says so when no app handles it. */
 export function useOpenUrl(): (url: string) => Promise<void> {

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useCurrentUser } from '@/hooks/use-session';
 import { useServices } from '@/providers/services-provider';
 import {
   changePassword,
@@ -14,7 +13,9 @@ import {
   startPasswordReset,
 } from '@/types/generated';
 
-export function useChangePassword() {
+import { useCurrentUser } from './use-session';
+
+export function useChangePasswordMutation() {
   const { apiClient, session } = useServices();
   const user = useCurrentUser();
   return useMutation({
@@ -23,7 +24,7 @@ export function useChangePassword() {
   });
 }
 
-export function useCreateRecoveryCode() {
+export function useCreateRecoveryCodeMutation() {
   const { apiClient, session } = useServices();
   const user = useCurrentUser();
   return useMutation({
@@ -35,7 +36,7 @@ export function useCreateRecoveryCode() {
   });
 }
 
-export function useStartPasswordReset() {
+export function useStartPasswordResetMutation() {
   const { apiClient, preferences } = useServices();
   return useMutation({
     mutationFn: (phoneE164: string) =>
@@ -46,7 +47,7 @@ export function useStartPasswordReset() {
   });
 }
 
-export function useConfirmPasswordReset() {
+export function useConfirmPasswordResetMutation() {
   const { apiClient, session } = useServices();
   return useMutation({
     async mutationFn(body: ConfirmPasswordResetRequest) {
@@ -56,7 +57,7 @@ export function useConfirmPasswordReset() {
   });
 }
 
-export function useRecoverAccount() {
+export function useRecoverAccountMutation() {
   const { apiClient, session } = useServices();
   return useMutation({
     async mutationFn(body: RecoverAccountRequest) {

@@ -1,5 +1,6 @@
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
+
+import { useToast } from './use-toast';
 
 export function useOpenPrivacyNotice(): () => Promise<void> {
   const { config, gateways, preferences } = useServices();

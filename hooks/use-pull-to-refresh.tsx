@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from './use-theme';
 
 /** Returns a `refreshControl` that spins from the user's pull until `onRefresh` settles. */
 export function usePullToRefresh(

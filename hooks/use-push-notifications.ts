@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationsState, useUnreadCount } from '@/hooks/use-notifications';
-import { useOpenNotification } from '@/hooks/use-open-notification';
-import { useCurrentUser } from '@/hooks/use-session';
-import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import type { PushMessage } from '@/types/gateways';
 import { ignoreError } from '@/utils/ignore-error';
+
+import { useNotificationsState, useUnreadCount } from './use-notifications';
+import { useOpenNotification } from './use-open-notification';
+import { useCurrentUser } from './use-session';
+import { useToast } from './use-toast';
 
 /** Keeps the device's notifications current and handles their taps. Mount it once per session. */
 export function usePushNotifications(): void {

@@ -1,9 +1,10 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
-import { eventKeys } from '@/hooks/use-events';
 import { useServices } from '@/providers/services-provider';
 import type { AppServices } from '@/services/app-services';
-import { getOwnRsvp, updateOwnRsvp, type RsvpAnswer } from '@/types/generated';
+import { getOwnRsvp, type RsvpAnswer, updateOwnRsvp } from '@/types/generated';
+
+import { eventKeys } from './use-events';
 
 function createRsvpQueryOptions({ apiClient }: AppServices, eventId: string) {
   return queryOptions({

@@ -1,5 +1,5 @@
 import { FormikContext, type FormikContextType } from 'formik';
-import { use, useEffect, useRef, type RefObject } from 'react';
+import { type RefObject, use, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { ScrolledSubmitCountContext, ScrollToViewContext } from '@/providers/form-scroll-context';
@@ -16,9 +16,7 @@ export function useScrollToFirstError(): RefObject<View | null> {
   const submitCount = form && !form.isSubmitting ? form.submitCount : 0;
 
   useEffect(() => {
-    if (!errorRef.current || !scrolledSubmitCountRef || submitCount === 0) {
-      return;
-    }
+    if (!errorRef.current || !scrolledSubmitCountRef || submitCount === 0) return;
     if (scrolledSubmitCountRef.current !== submitCount) {
       scrolledSubmitCountRef.current = submitCount;
       scrollToView?.(errorRef.current);

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { useErrorMessage } from '@/hooks/use-error-message';
+import { useErrorMessage } from './use-error-message';
 
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 6000;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { useConfirmDiscard } from '@/hooks/use-confirm';
+import { useConfirmDiscard } from './use-confirm';
 
 /** Asks before the screen is closed while `hasUnsavedChanges` is true. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
@@ -9,9 +9,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) {
-        navigation.dispatch(data.action);
-      }
+      if (isConfirmed) navigation.dispatch(data.action);
     });
   });
 }

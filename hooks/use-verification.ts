@@ -9,7 +9,7 @@ import {
   startVerification,
 } from '@/types/generated';
 
-export function useStartVerification() {
+export function useStartVerificationMutation() {
   const { apiClient } = useServices();
   return useMutation({
     mutationFn: (phoneE164: string) =>
@@ -17,7 +17,7 @@ export function useStartVerification() {
   });
 }
 
-export function useConfirmVerification() {
+export function useConfirmVerificationMutation() {
   const { apiClient, queryClient, session } = useServices();
   return useMutation({
     async mutationFn(body: ConfirmVerificationRequest) {

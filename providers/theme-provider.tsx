@@ -1,7 +1,7 @@
-import { createContext, use, type PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren, use } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { funeralThemes, themes, type ColorScheme, type Theme } from '@/config/theme';
+import { type ColorScheme, funeralThemes, type Theme, themes } from '@/config/theme';
 
 export const ThemeContext = createContext<Theme>(themes.light);
 

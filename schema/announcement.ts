@@ -2,9 +2,10 @@ import { isPast } from 'date-fns/isPast';
 import type { i18n as I18n } from 'i18next';
 import { object } from 'yup';
 
-import { createTextRule } from '@/schema/text';
 import type { Event, NewAnnouncement } from '@/types/generated';
 import { AnnouncementAudienceSchema, NewAnnouncementSchema } from '@/types/generated/schemas.gen';
+
+import { createTextRule } from './text';
 
 export const ANNOUNCEMENT_AUDIENCES = AnnouncementAudienceSchema.enum;
 export const MAX_ANNOUNCEMENT_LENGTH = NewAnnouncementSchema.properties.message.maxLength;

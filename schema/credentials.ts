@@ -1,9 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 import { type AnyObjectSchema, object, string, type StringSchema } from 'yup';
 
-import { createTextRule } from '@/schema/text';
 import { SignUpRequestSchema } from '@/types/generated/schemas.gen';
 import { countCharacters } from '@/utils/text';
+
+import { createTextRule } from './text';
 
 const { displayName, password, username } = SignUpRequestSchema.properties;
 

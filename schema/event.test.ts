@@ -4,7 +4,7 @@ import { validateYupSchema, yupToFormErrors } from 'formik';
 import { createI18n } from '@/locales/create-i18n';
 
 import { createEventSchema } from './event';
-import { createEventFormValues, toEventInput, type EventFormValues } from './event-form-values';
+import { createEventFormValues, type EventFormValues, toEventInput } from './event-form-values';
 
 const validValues = { ...createEventFormValues('Asia/Seoul', []), title: 'Dinner' };
 const oldStartAt = subMonths(Date.now(), 13).toISOString();

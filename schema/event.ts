@@ -2,12 +2,13 @@ import { isBefore, isEqual, subYears } from 'date-fns';
 import type { i18n as I18n } from 'i18next';
 import { array, mixed, object, string } from 'yup';
 
-import type { EventFormValues } from '@/schema/event-form-values';
-import { createFuneralRule } from '@/schema/funeral';
-import { createTextRule } from '@/schema/text';
 import { EventInputSchema } from '@/types/generated/schemas.gen';
 import { isEndValid, resolveInstants } from '@/utils/event-schedule';
 import { isValidMeetingUrl, normalizeMeetingUrl } from '@/utils/meeting-url';
+
+import type { EventFormValues } from './event-form-values';
+import { createFuneralRule } from './funeral';
+import { createTextRule } from './text';
 
 const { properties } = EventInputSchema;
 

@@ -3,12 +3,13 @@ import { addDays, isBefore, setHours, startOfDay } from 'date-fns';
 import type { i18n as I18n } from 'i18next';
 import { object } from 'yup';
 
-import type { EventFormValues } from '@/schema/event-form-values';
-import { createTextRule } from '@/schema/text';
 import type { Category, Funeral } from '@/types/generated';
 import { FuneralSchema } from '@/types/generated/schemas.gen';
 import { toTimestamp } from '@/utils/event-schedule';
 import { normalizeText } from '@/utils/text';
+
+import type { EventFormValues } from './event-form-values';
+import { createTextRule } from './text';
 
 /** A Korean funeral lasts three days, and the departure is on the morning of the last. */
 const LAST_DAY_OFFSET = 2;
@@ -47,9 +48,7 @@ export function prepareFuneralValues(i18n: I18n, values: EventFormValues): Event
 /** Fills in the title and the room of a funeral before it is saved. */
 export function completeFuneralValues(i18n: I18n, values: EventFormValues): EventFormValues {
   const { category, funeral, title, place } = values;
-  if (category !== 'funeral') {
-    return { ...values, funeral: null };
-  }
+  if (category !== 'funeral') return { ...values, funeral: null };
   return {
     ...values,
     title: normalizeText(title) || formatFuneralTitle(i18n, funeral),
@@ -67,9 +66,7 @@ export function changeCategory(
   initialValues: EventFormValues,
 ): EventFormValues {
   const isFuneral = category === 'funeral';
-  if (isFuneral === (values.category === 'funeral')) {
-    return { ...values, category };
-  }
+  if (isFuneral === (values.category === 'funeral')) return { ...values, category };
   if (!isFuneral || initialValues.category === 'funeral') {
     const { startAt, endAt, allDay, recurrence } = initialValues;
     return { ...values, category, startAt, endAt, allDay, recurrence };

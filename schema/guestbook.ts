@@ -1,8 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 import { object, type StringSchema } from 'yup';
 
-import { createTextRule } from '@/schema/text';
 import { NewGuestbookEntrySchema } from '@/types/generated/schemas.gen';
+
+import { createTextRule } from './text';
 
 export const MAX_GUESTBOOK_MESSAGE_LENGTH = NewGuestbookEntrySchema.properties.message.maxLength;
 

@@ -1,9 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 import { object } from 'yup';
 
-import { createTextRule } from '@/schema/text';
 import type { Category } from '@/types/generated';
 import { InvitationCardInputSchema } from '@/types/generated/schemas.gen';
+
+import { createTextRule } from './text';
 
 const { message, senderRelation } = InvitationCardInputSchema.properties;
 

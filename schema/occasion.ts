@@ -1,7 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import { object, string } from 'yup';
 
-import { createTextRule } from '@/schema/text';
 import type { Category, FamilyMember, GiftAccount, WeddingSide } from '@/types/generated';
 import {
   EventInputSchema,
@@ -10,6 +9,8 @@ import {
 } from '@/types/generated/schemas.gen';
 import { formatPhoneNumber, normalizePhoneNumber, type PhoneRegion } from '@/utils/phone-number';
 import { normalizeText } from '@/utils/text';
+
+import { createTextRule } from './text';
 
 /** At least 8 digits with optional separators, or an IBAN. */
 const ACCOUNT_NUMBER = /^(\d([ .-]*\d){7,}|[A-Z]{2}\d{2}[ A-Z\d]{11,})$/i;

@@ -16,9 +16,7 @@ export function createTextRule(
 ): StringSchema {
   return string().test('length', (text, { createError }) => {
     const length = countCharacters(text ?? '');
-    if (length === 0 && requiredMessage) {
-      return createError({ message: requiredMessage });
-    }
+    if (length === 0 && requiredMessage) return createError({ message: requiredMessage });
     if (length > maxLength) {
       return createError({ message: i18n.t('common:validation.tooLong', { maxLength }) });
     }

@@ -6,8 +6,8 @@ import { createResultChannel, type ResultChannel } from '@/utils/result-channel'
 
 import { type ApiClient, createApiClient } from './api-client';
 import { type ContactsService, createContactsService } from './contacts/contacts-service';
-import { registerLanguageSync } from './language-sync';
 import { createGiftsService, type GiftsService } from './gifts/gifts-service';
+import { registerLanguageSync } from './language-sync';
 import { createLiveService, type LiveService } from './live-updates';
 import {
   createNotificationsService,

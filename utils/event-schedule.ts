@@ -15,7 +15,7 @@ import {
   transpose,
 } from 'date-fns';
 
-import type { EventTime } from '@/utils/event-time-formatter';
+import type { EventTime } from './event-time-formatter';
 
 /** Returns a one-hour schedule that starts at the next full hour. */
 export function createDefaultSchedule(timeZone: string): EventTime {
@@ -31,9 +31,7 @@ export function createDefaultSchedule(timeZone: string): EventTime {
 /** Sets the start. The end of a valid schedule moves with it. */
 export function moveStart(schedule: EventTime, start: Date): EventTime {
   const { startAt, endAt, allDay, timeZone } = schedule;
-  if (!isEndValid(schedule)) {
-    return { ...schedule, startAt: toTimestamp(start) };
-  }
+  if (!isEndValid(schedule)) return { ...schedule, startAt: toTimestamp(start) };
   const inZone = { in: tz(timeZone) };
   const end = allDay
     ? addDays(endAt, differenceInCalendarDays(start, startAt, inZone), inZone)
@@ -50,9 +48,7 @@ export function moveToDate(schedule: EventTime, startDate: string): EventTime {
 
 /** Moves a schedule that has started to the next date with the same weekday and wall time. */
 export function moveToUpcomingWeek(schedule: EventTime): EventTime {
-  if (!isPast(schedule.startAt)) {
-    return schedule;
-  }
+  if (!isPast(schedule.startAt)) return schedule;
   const inZone = { in: tz(schedule.timeZone) };
   const weekCount = differenceInWeeks(Date.now(), schedule.startAt, inZone) + 1;
   return moveStart(schedule, addDays(schedule.startAt, 7 * weekCount, inZone));

@@ -2,9 +2,10 @@ import { differenceInCalendarISOWeeks, isPast, isSameMonth, parseISO } from 'dat
 import type { i18n as I18n } from 'i18next';
 
 import type { Event } from '@/types/generated';
-import { createDateFormatter, type DateFormatter } from '@/utils/date-formatter';
-import { joinDetails } from '@/utils/text';
-import { formatTimeZone } from '@/utils/time-zones';
+
+import { createDateFormatter, type DateFormatter } from './date-formatter';
+import { joinDetails } from './text';
+import { formatTimeZone } from './time-zones';
 
 export type EventTime = Pick<Event, 'startAt' | 'endAt' | 'timeZone' | 'allDay'>;
 
@@ -48,9 +49,7 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
     /** Sat, Jan 23 · 12:30 PM. An all-day event shows "All day", or its dates if it has several. */
     formatStart: (event: Omit<EventTime, 'endAt'> & Partial<EventTime>) => {
       const { startAt, endAt = startAt } = event;
-      if (!event.allDay) {
-        return viewerFormatter.formatDateTime(startAt);
-      }
+      if (!event.allDay) return viewerFormatter.formatDateTime(startAt);
       return isSingleDay({ ...event, endAt })
         ? joinDetails(selectFormatter(event).formatDate(startAt), t('allDay'))
         : formatDates({ ...event, endAt });
@@ -60,9 +59,7 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
     formatTimes: (event: EventTime) => {
       const { formatShortDate, formatTime, formatTimeRange } = viewerFormatter;
       const { startAt, endAt } = event;
-      if (event.allDay) {
-        return t('allDay');
-      }
+      if (event.allDay) return t('allDay');
       if (!isSingleDay(event)) {
         return [startAt, endAt]
           .map((time) => `${formatShortDate(time)} ${formatTime(time)}`)
@@ -81,13 +78,9 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
 
     /** In 15 days, Tomorrow, Today, Happening now or Ended */
     formatCountdown: (event: EventTime) => {
-      if (isPast(event.startAt)) {
-        return t(isPast(event.endAt) ? 'ended' : 'inProgress');
-      }
+      if (isPast(event.startAt)) return t(isPast(event.endAt) ? 'ended' : 'inProgress');
       const dayCount = viewerFormatter.countDaysFromToday(getCalendarDates(event).startDate);
-      if (dayCount > 1) {
-        return t('countdown', { dayCount });
-      }
+      if (dayCount > 1) return t('countdown', { dayCount });
       return t(dayCount === 1 ? 'tomorrow' : 'today');
     },
 
@@ -95,15 +88,11 @@ export function createEventTimeFormatter(i18n: I18n, viewerTimeZone: string) {
     formatUpcomingPeriod: (event: EventTime) => {
       const { startDate } = getCalendarDates(event);
       const dayCount = viewerFormatter.countDaysFromToday(startDate);
-      if (dayCount <= 1) {
-        return t(dayCount === 1 ? 'tomorrow' : 'today');
-      }
+      if (dayCount <= 1) return t(dayCount === 1 ? 'tomorrow' : 'today');
       const startDay = parseISO(startDate);
       const today = parseISO(viewerFormatter.formatCalendarDate(Date.now()));
       const weekCount = differenceInCalendarISOWeeks(startDay, today);
-      if (weekCount <= 1) {
-        return t(weekCount === 1 ? 'nextWeek' : 'thisWeek');
-      }
+      if (weekCount <= 1) return t(weekCount === 1 ? 'nextWeek' : 'thisWeek');
       return isSameMonth(startDay, today)
         ? t('laterThisMonth')
         : viewerFormatter.formatMonth(startDate);

@@ -49,9 +49,7 @@ export function getMorningSendTime(
 ): string | null {
   const localTime = new TZDate(currentTime, timeZone);
   const hour = localTime.getHours();
-  if (hour >= NIGHT_END_HOUR && hour < NIGHT_START_HOUR) {
-    return null;
-  }
+  if (hour >= NIGHT_END_HOUR && hour < NIGHT_START_HOUR) return null;
   const day = addDays(startOfDay(localTime), hour >= NIGHT_START_HOUR ? 1 : 0);
   const morning = setHours(day, NIGHT_END_HOUR);
   // Mourners come at any time until a funeral ends.

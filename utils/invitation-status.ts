@@ -36,18 +36,10 @@ export function getInvitationStatus(
   currentTime: number,
 ): InviteeStatus {
   const { state, channel, failureReason, hasPendingAttempt, sendAt } = invitation;
-  if (state === 'sent' || state === 'opened') {
-    return state;
-  }
-  if (failureReason && !hasPendingAttempt) {
-    return failureReason;
-  }
-  if (isAfter(sendAt, currentTime + CLOCK_TOLERANCE_MS)) {
-    return 'scheduled';
-  }
-  if (channel === 'push') {
-    return 'not_acknowledged';
-  }
+  if (state === 'sent' || state === 'opened') return state;
+  if (failureReason && !hasPendingAttempt) return failureReason;
+  if (isAfter(sendAt, currentTime + CLOCK_TOLERANCE_MS)) return 'scheduled';
+  if (channel === 'push') return 'not_acknowledged';
   return state === 'failed' ? 'retrying' : 'queued';
 }
 

@@ -6,9 +6,10 @@ import type { i18n as I18n } from 'i18next';
 
 import type { PushLabels, PushMessage, ScheduledReminder } from '@/types/gateways';
 import type { Notification, NotificationEvent, Reminder } from '@/types/generated';
-import { createDateFormatter, type DateInput } from '@/utils/date-formatter';
-import { createEventTimeFormatter } from '@/utils/event-time-formatter';
-import { joinDetails } from '@/utils/text';
+
+import { createDateFormatter, type DateInput } from './date-formatter';
+import { createEventTimeFormatter } from './event-time-formatter';
+import { joinDetails } from './text';
 
 /** The nil UUID, which no notification has. A new summary replaces the previous one. */
 const SUMMARY_ID = '00000000-0000-0000-0000-000000000000';

@@ -6,7 +6,5 @@ export function selectTab(
   route: { key: string; name: string },
 ): void {
   const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-  if (!event.defaultPrevented) {
-    navigation.navigate(route.name);
-  }
+  if (!event.defaultPrevented) navigation.navigate(route.name);
 }

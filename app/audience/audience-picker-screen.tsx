@@ -11,12 +11,12 @@ import { ContactRow } from '@/components/modules/audience/contact-row';
 import { EarlierEventRow } from '@/components/modules/audience/earlier-event-row';
 import { SelectedPeople } from '@/components/modules/audience/selected-people';
 import { TypedNumbersRow } from '@/components/modules/audience/typed-numbers-row';
+import { useAudienceSelection } from '@/components/modules/audience/use-audience-selection';
+import { useContactSearch } from '@/components/modules/audience/use-contact-search';
 import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
 import { SearchField } from '@/components/ui/search-field';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useAudienceSelection } from '@/hooks/use-audience-selection';
-import { useContactSearch } from '@/hooks/use-contact-search';
 import { useContactsState } from '@/hooks/use-contacts';
 import type { RootScreenProps } from '@/types/navigation';
 

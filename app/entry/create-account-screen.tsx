@@ -7,13 +7,13 @@ import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { CredentialsSubmitButton } from '@/components/modules/entry/credentials-submit-button';
 import { LinkPrompt } from '@/components/modules/entry/link-prompt';
-import { useSignUp } from '@/hooks/use-auth';
+import { useSignUpMutation } from '@/hooks/use-auth';
 import { useOpenPrivacyNotice } from '@/hooks/use-privacy-notice';
 import { createSignUpSchema } from '@/schema/credentials';
 
 export function CreateAccountScreen() {
   const { t, i18n } = useTranslation('entry');
-  const signUp = useSignUp();
+  const signUp = useSignUpMutation();
   const openPrivacyNotice = useOpenPrivacyNotice();
 
   return (

@@ -8,13 +8,13 @@ import { ScrollScreen } from '@/components/common/scroll-screen';
 import { CredentialsSubmitButton } from '@/components/modules/entry/credentials-submit-button';
 import { ForgotPasswordLink } from '@/components/modules/entry/forgot-password-link';
 import { LinkPrompt } from '@/components/modules/entry/link-prompt';
-import { useSignIn } from '@/hooks/use-auth';
+import { useSignInMutation } from '@/hooks/use-auth';
 import { createSignInSchema } from '@/schema/credentials';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
   const { t, i18n } = useTranslation('entry');
-  const signIn = useSignIn();
+  const signIn = useSignInMutation();
 
   return (
     <Form

@@ -1,14 +1,11 @@
-import { EventDetailScreen } from '@/app/events/event-detail-screen';
-import {
-  CreateEventScreen,
-  DuplicateEventScreen,
-  EditEventScreen,
-} from '@/app/events/event-form-screens';
-import { EventSearchScreen } from '@/app/events/event-search-screen';
-import { PastEventsScreen } from '@/app/events/past-events-screen';
-import { PhotoViewerScreen } from '@/app/events/photo-viewer-screen';
-import { ShareResultsScreen } from '@/app/events/share-results-screen';
 import { RootStack, slideUpOptions } from '@/app/root-stack';
+
+import { EventDetailScreen } from './event-detail-screen';
+import { CreateEventScreen, DuplicateEventScreen, EditEventScreen } from './event-form-screens';
+import { EventSearchScreen } from './event-search-screen';
+import { PastEventsScreen } from './past-events-screen';
+import { PhotoViewerScreen } from './photo-viewer-screen';
+import { ShareResultsScreen } from './share-results-screen';
 
 export const eventScreens = (
   <RootStack.Group>

@@ -1,7 +1,8 @@
-import { GuestbookScreen } from '@/app/guests/guestbook-screen';
-import { InsightsScreen } from '@/app/guests/insights-screen';
-import { SignGuestbookScreen } from '@/app/guests/sign-guestbook-screen';
 import { RootStack, slideUpOptions } from '@/app/root-stack';
+
+import { GuestbookScreen } from './guestbook-screen';
+import { InsightsScreen } from './insights-screen';
+import { SignGuestbookScreen } from './sign-guestbook-screen';
 
 export const guestScreens = (
   <RootStack.Group>

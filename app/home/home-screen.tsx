@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { FeedScreen } from '@/app/home/feed-screen';
 import { ScreenBackground } from '@/components/common/screen';
 import { TabHeader } from '@/components/common/screen-header';
 import { MonthCalendar } from '@/components/modules/calendar/month-calendar';
@@ -12,6 +11,8 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { useEventFeedQuery } from '@/hooks/use-events';
 import type { HomeTabParamList } from '@/types/navigation/main';
 
+import { FeedScreen } from './feed-screen';
+
 const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 export function HomeScreen() {
@@ -21,9 +22,7 @@ export function HomeScreen() {
   useEventFeedQuery('invited', 'upcoming');
   useEventFeedQuery('mine', 'upcoming');
 
-  if (calendar.isOpen) {
-    return <MonthCalendar onShowList={calendar.close} />;
-  }
+  if (calendar.isOpen) return <MonthCalendar onShowList={calendar.close} />;
   return (
     <ScreenBackground>
       <TabHeader title={t('title')}>

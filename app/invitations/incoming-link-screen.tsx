@@ -28,12 +28,8 @@ export function IncomingLinkScreen({ route, navigation }: RootScreenProps<'Incom
   }, [eventId, navigation, openWebInvitation, token]);
 
   function renderContent() {
-    if (hasErrorCode(query.error, 'not_found')) {
-      return <EventUnavailableState />;
-    }
-    if (eventId !== null) {
-      return <QueryFallback query={query} />;
-    }
+    if (hasErrorCode(query.error, 'not_found')) return <EventUnavailableState />;
+    if (eventId !== null) return <QueryFallback query={query} />;
     return (
       <EmptyState
         illustration={<IconIllustration icon="globe-outline" />}

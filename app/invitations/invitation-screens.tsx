@@ -1,7 +1,8 @@
-import { IncomingLinkScreen } from '@/app/invitations/incoming-link-screen';
-import { InvitationSendScreen } from '@/app/invitations/invitation-send-screen';
-import { InvitationsScreen } from '@/app/invitations/invitations-screen';
 import { RootStack } from '@/app/root-stack';
+
+import { IncomingLinkScreen } from './incoming-link-screen';
+import { InvitationSendScreen } from './invitation-send-screen';
+import { InvitationsScreen } from './invitations-screen';
 
 export const invitationScreens = (
   <RootStack.Group>

@@ -4,8 +4,8 @@ import { EventLoader } from '@/components/common/event-loader';
 import { QueryFallback } from '@/components/common/query-state';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
-import { InvitationComposer } from '@/components/modules/invitations/invitation-composer';
 import { InvitationSkeleton } from '@/components/modules/invitations/invitation-card-preview';
+import { InvitationComposer } from '@/components/modules/invitations/invitation-composer';
 import { ConnectionNeededBanner } from '@/components/modules/invitations/send-actions';
 import { useInvitationDraftQuery } from '@/hooks/use-invitations';
 import type { Event } from '@/types/generated';
@@ -24,9 +24,7 @@ function InvitationSendContent({ event }: { event: Event }) {
   const query = useInvitationDraftQuery(event.id);
   const header = <ScreenHeader title={t('send.title', { context: event.category })} />;
 
-  if (query.data) {
-    return <InvitationComposer header={header} event={event} draft={query.data} />;
-  }
+  if (query.data) return <InvitationComposer header={header} event={event} draft={query.data} />;
   return (
     <ScrollScreen header={header} footer={<ConnectionNeededBanner />}>
       <QueryFallback query={query} skeleton={<InvitationSkeleton />} />

@@ -1,5 +1,6 @@
-import { AnnouncementScreen } from '@/app/notifications/announcement-screen';
 import { RootStack, slideUpOptions } from '@/app/root-stack';
+
+import { AnnouncementScreen } from './announcement-screen';
 
 export const notificationScreens = (
   <RootStack.Group>

@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 import { useDateFormatter, useViewerTimeZone } from '@/hooks/use-date-formatter';
 import {
-  useMarkNotificationsRead,
+  useMarkNotificationsReadMutation,
   useNotificationsQuery,
   useUnreadCount,
 } from '@/hooks/use-notifications';
@@ -73,7 +73,7 @@ function MarkAllReadButton() {
   const { t } = useTranslation('notifications');
   const { showErrorToast } = useToast();
   const unreadCount = useUnreadCount();
-  const { mutateAsync: markRead, isPending } = useMarkNotificationsRead();
+  const { mutateAsync: markRead, isPending } = useMarkNotificationsReadMutation();
   if (unreadCount === 0) return null;
 
   return (

@@ -8,14 +8,14 @@ import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { LinkPrompt } from '@/components/modules/entry/link-prompt';
 import { usePhoneRegion } from '@/hooks/use-contacts';
-import { useStartPasswordReset } from '@/hooks/use-password';
+import { useStartPasswordResetMutation } from '@/hooks/use-password';
 import { createUsernameRule } from '@/schema/credentials';
 import { createPhoneNumberRule } from '@/schema/phone-number';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'ForgotPassword'>) {
   const { t, i18n } = useTranslation(['passwordReset', 'entry']);
-  const startReset = useStartPasswordReset();
+  const startReset = useStartPasswordResetMutation();
   const phoneNumberRule = createPhoneNumberRule(i18n, usePhoneRegion());
 
   async function sendCode(values: { username: string; phoneE164: string }) {

@@ -5,7 +5,7 @@ import { Form, FormTextField, SubmitButton } from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
-import { useRecoverAccount } from '@/hooks/use-password';
+import { useRecoverAccountMutation } from '@/hooks/use-password';
 import { useToast } from '@/hooks/use-toast';
 import { createRecoverAccountSchema } from '@/schema/password';
 import type { RecoverAccountRequest } from '@/types/generated';
@@ -13,7 +13,7 @@ import type { RecoverAccountRequest } from '@/types/generated';
 export function RecoverAccountScreen() {
   const { t, i18n } = useTranslation('passwordReset');
   const { showToast } = useToast();
-  const recoverAccount = useRecoverAccount();
+  const recoverAccount = useRecoverAccountMutation();
 
   async function resetPassword(values: RecoverAccountRequest) {
     const { username } = await recoverAccount.mutateAsync(values);

@@ -12,7 +12,10 @@ import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useFormField } from '@/hooks/use-form-field';
-import { useConfirmPasswordReset, useStartPasswordReset } from '@/hooks/use-password';
+import {
+  useConfirmPasswordResetMutation,
+  useStartPasswordResetMutation,
+} from '@/hooks/use-password';
 import { useToast } from '@/hooks/use-toast';
 import { createResetPasswordSchema } from '@/schema/password';
 import { hasErrorCode } from '@/services/api-error';
@@ -28,8 +31,8 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
   const { username, phoneE164 } = route.params;
   const { t, i18n } = useTranslation(['passwordReset', 'entry']);
   const { showToast } = useToast();
-  const startReset = useStartPasswordReset();
-  const confirmReset = useConfirmPasswordReset();
+  const startReset = useStartPasswordResetMutation();
+  const confirmReset = useConfirmPasswordResetMutation();
   const phoneNumber = formatPhoneNumber(phoneE164, usePhoneRegion());
 
   async function resetPassword(values: ResetFormValues, form: FormikHelpers<ResetFormValues>) {

@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/common/screen-header';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { useBlocksQuery, useDeleteBlock } from '@/hooks/use-blocks';
+import { useBlocksQuery, useDeleteBlockMutation } from '@/hooks/use-blocks';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useToast } from '@/hooks/use-toast';
@@ -19,7 +19,7 @@ export function BlockedPeopleScreen() {
   const { showErrorToast, showToast } = useToast();
   const confirm = useConfirm();
   const query = useBlocksQuery();
-  const deleteBlock = useDeleteBlock();
+  const deleteBlock = useDeleteBlockMutation();
 
   async function unblockPerson({ id, name }: Block) {
     const isConfirmed = await confirm({

@@ -7,8 +7,8 @@ import { ScrollScreen } from '@/components/common/scroll-screen';
 import { ReportReasonField } from '@/components/modules/safety/report-reason-field';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useCreateBlock } from '@/hooks/use-blocks';
-import { useSubmitReport } from '@/hooks/use-reports';
+import { useCreateBlockMutation } from '@/hooks/use-blocks';
+import { useSubmitReportMutation } from '@/hooks/use-reports';
 import { useToast } from '@/hooks/use-toast';
 import {
   createReportSchema,
@@ -22,8 +22,8 @@ const INITIAL_VALUES: ReportFormValues = { reason: null, details: '', shouldBloc
 export function ReportScreen({ navigation, route: { params: target } }: RootScreenProps<'Report'>) {
   const { t, i18n } = useTranslation('safety');
   const { showToast } = useToast();
-  const submitReport = useSubmitReport(target.eventId);
-  const createBlock = useCreateBlock();
+  const submitReport = useSubmitReportMutation(target.eventId);
+  const createBlock = useCreateBlockMutation();
   const { guestbookEntryId } = target;
 
   async function sendReport({ reason, details, shouldBlock }: ReportFormValues) {

@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { Banner } from '@/components/ui/banner';
-import { useChangePassword } from '@/hooks/use-password';
+import { useChangePasswordMutation } from '@/hooks/use-password';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 import { createChangePasswordSchema } from '@/schema/password';
@@ -17,7 +17,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
   const { t, i18n } = useTranslation(['settings', 'passwordReset']);
   const { hasRecoveryCode } = useCurrentUser();
   const { showToast } = useToast();
-  const changePassword = useChangePassword();
+  const changePassword = useChangePasswordMutation();
 
   async function savePassword(values: ChangePasswordRequest) {
     await changePassword.mutateAsync(values);

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { useDeleteAccount } from '@/hooks/use-account';
+import { useDeleteAccountMutation } from '@/hooks/use-account';
 import { useToast } from '@/hooks/use-toast';
 import { createPasswordConfirmationSchema } from '@/schema/password';
 import type { PasswordConfirmation } from '@/types/generated';
@@ -24,7 +24,7 @@ const EFFECTS = [
 export function DeleteAccountScreen() {
   const { t, i18n } = useTranslation('settings');
   const { showToast } = useToast();
-  const deleteAccount = useDeleteAccount();
+  const deleteAccount = useDeleteAccountMutation();
 
   async function submitDeletion(values: PasswordConfirmation) {
     await deleteAccount.mutateAsync(values);

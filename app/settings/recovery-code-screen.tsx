@@ -8,7 +8,7 @@ import { ScrollScreen } from '@/components/common/scroll-screen';
 import { RecoveryCodeCard } from '@/components/modules/settings/recovery-code-card';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { useCreateRecoveryCode } from '@/hooks/use-password';
+import { useCreateRecoveryCodeMutation } from '@/hooks/use-password';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createPasswordConfirmationSchema } from '@/schema/password';
 import type { RootScreenProps } from '@/types/navigation';
@@ -16,7 +16,7 @@ import type { RootScreenProps } from '@/types/navigation';
 export function RecoveryCodeScreen({ navigation }: RootScreenProps<'RecoveryCode'>) {
   const { t, i18n } = useTranslation('settings');
   const { hasRecoveryCode } = useCurrentUser();
-  const { data: recoveryCode, mutateAsync: createRecoveryCode } = useCreateRecoveryCode();
+  const { data: recoveryCode, mutateAsync: createRecoveryCode } = useCreateRecoveryCodeMutation();
 
   if (recoveryCode) {
     return (

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { EventCover } from '@/components/common/event-cover';
 import { radius, shadows } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
 import type { Category } from '@/types/generated';
+
+import { EventCover } from './event-cover';
 
 const CARD_ASPECT_RATIO = 0.8;
 const CARD_BORDER_WIDTH = 4;

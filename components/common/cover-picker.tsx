@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EventCover } from '@/components/common/event-cover';
 import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -12,6 +11,8 @@ import { useErrorMessage } from '@/hooks/use-error-message';
 import { useImageUpload } from '@/hooks/use-image-upload';
 import { createStyles } from '@/hooks/use-theme';
 import type { Category } from '@/types/generated';
+
+import { EventCover } from './event-cover';
 
 interface CoverPickerProps {
   category: Category;

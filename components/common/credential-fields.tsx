@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { ReturnKeyTypeOptions } from 'react-native';
 
-import { FormTextField } from '@/components/common/form';
 import { MIN_PASSWORD_LENGTH } from '@/schema/credentials';
+
+import { FormTextField } from './form';
 
 /** The form field for the username of an existing account. */
 export function UsernameField() {

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
 
-import { EventCover } from '@/components/common/event-cover';
-import { EventStatusPill } from '@/components/common/event-status-pill';
 import { Pill } from '@/components/ui/pill';
 import { Pressable } from '@/components/ui/pressable';
 import { HStack } from '@/components/ui/stack';
@@ -15,6 +13,9 @@ import { createStyles } from '@/hooks/use-theme';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
 import { hasCountdown } from '@/utils/event-time-formatter';
+
+import { EventCover } from './event-cover';
+import { EventStatusPill } from './event-status-pill';
 
 export const EVENT_CARD_HEIGHT = 330;
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type PropsWithChildren, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { defaultCovers } from '@/config/covers';
 import { createStyles } from '@/hooks/use-theme';

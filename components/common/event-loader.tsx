@@ -2,16 +2,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconIllustration } from '@/components/common/empty-state';
-import { QueryFallback } from '@/components/common/query-state';
-import { ScreenHeader } from '@/components/common/screen-header';
-import { ScrollScreen } from '@/components/common/scroll-screen';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { radius } from '@/config/theme';
 import { useEventQuery } from '@/hooks/use-events';
 import { ThemeScope } from '@/providers/theme-provider';
 import { hasErrorCode } from '@/services/api-error';
 import type { Event } from '@/types/generated';
+
+import { EmptyState, IconIllustration } from './empty-state';
+import { QueryFallback } from './query-state';
+import { ScreenHeader } from './screen-header';
+import { ScrollScreen } from './scroll-screen';
 
 interface EventLoaderProps {
   eventId: string;

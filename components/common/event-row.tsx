@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EventThumbnail } from '@/components/common/event-cover';
-import { EventStatusPill } from '@/components/common/event-status-pill';
 import { ListRow } from '@/components/ui/list-row';
 import { sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { useEventByline } from '@/hooks/use-host-name';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
+
+import { EventThumbnail } from './event-cover';
+import { EventStatusPill } from './event-status-pill';
 
 interface EventRowProps {
   event: Event;

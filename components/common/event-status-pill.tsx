@@ -16,9 +16,7 @@ export function EventStatusPill({ event, tone }: { event: Event; tone?: Tone }) 
   const { t } = useTranslation();
   const status = event.status === 'cancelled' ? event.status : event.rsvpStatus;
 
-  if (!status) {
-    return null;
-  }
+  if (!status) return null;
   const isVisitingFuneral = status === 'yes' && event.category === 'funeral';
   const label = t(isVisitingFuneral ? 'eventStatus.visiting' : `eventStatus.${status}`);
   return <Pill label={label} tone={tone ?? statusTones[status]} />;

@@ -1,8 +1,9 @@
-import { useFormikContext, type FormikValues } from 'formik';
+import { type FormikValues, useFormikContext } from 'formik';
 import { useEffect, useState } from 'react';
 
-import { Form, type FormProps } from '@/components/common/form';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
+
+import { Form, type FormProps } from './form';
 
 type FormSheetProps<Values> = FormProps<Values> &
   Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'titleAccessory'>;

@@ -1,6 +1,13 @@
-import { FormikProvider, useFormik, useFormikContext } from 'formik';
-import type { FormikConfig, FormikHelpers, FormikProps, FormikValues } from 'formik';
-import { useRef, type ReactNode } from 'react';
+import {
+  type FormikConfig,
+  type FormikHelpers,
+  type FormikProps,
+  FormikProvider,
+  type FormikValues,
+  useFormik,
+  useFormikContext,
+} from 'formik';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/ui/banner';

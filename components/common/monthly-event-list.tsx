@@ -1,11 +1,12 @@
 import type { ComponentProps } from 'react';
 
-import { EventRow } from '@/components/common/event-row';
-import { PagedList } from '@/components/common/paged-list';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { sizes } from '@/config/theme';
 import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import type { Event } from '@/types/generated';
+
+import { EventRow } from './event-row';
+import { PagedList } from './paged-list';
 
 type MonthlyEventListProps = Pick<ComponentProps<typeof PagedList<Event>>, 'query' | 'emptyState'>;
 

@@ -1,12 +1,13 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { List, type ListProps } from '@/components/common/list';
-import { QueryFallback, StaleDataBanner } from '@/components/common/query-state';
 import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
 import { spacing } from '@/config/theme';
+
+import { List, type ListProps } from './list';
+import { QueryFallback, StaleDataBanner } from './query-state';
 
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
 
@@ -57,9 +58,7 @@ export function PagedList<Item>({
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
   const { t } = useTranslation();
 
-  if (query.isFetchingNextPage) {
-    return <Spinner style={{ padding: spacing.lg }} />;
-  }
+  if (query.isFetchingNextPage) return <Spinner style={{ padding: spacing.lg }} />;
   if (query.isFetchNextPageError) {
     return <Button variant="text" label={t('actions.retry')} onPress={query.fetchNextPage} />;
   }

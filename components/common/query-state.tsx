@@ -2,12 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconIllustration } from '@/components/common/empty-state';
 import { Banner } from '@/components/ui/banner';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/skeleton';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsOnline } from '@/hooks/use-network';
+
+import { EmptyState, IconIllustration } from './empty-state';
 
 /** The part of a query or an infinite query that describes its state. */
 interface QueryStatus extends Pick<UseQueryResult, 'error' | 'isRefetchError' | 'dataUpdatedAt'> {
@@ -50,12 +51,8 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton = <SkeletonRows /> }: QueryFallbackProps) {
   const isOnline = useIsOnline();
 
-  if (!isOnline) {
-    return <OfflineState />;
-  }
-  if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
-  }
+  if (!isOnline) return <OfflineState />;
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }
 
@@ -66,9 +63,7 @@ export function StaleDataBanner({ query }: { query: QueryStatus }) {
   const { countDaysFromToday, formatShortDate, formatTime } = useDateFormatter();
   const { dataUpdatedAt, isRefetchError, refetch } = query;
 
-  if (dataUpdatedAt === 0 || (isOnline && !isRefetchError)) {
-    return null;
-  }
+  if (dataUpdatedAt === 0 || (isOnline && !isRefetchError)) return null;
   const isFromToday = countDaysFromToday(dataUpdatedAt) === 0;
   const time = isFromToday ? formatTime(dataUpdatedAt) : formatShortDate(dataUpdatedAt);
 

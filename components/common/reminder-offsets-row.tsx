@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -39,9 +39,7 @@ export function ReminderOffsetsRow({
   const isAtLimit = selectedOffsetsMin.length >= eventLimits.reminderCount;
 
   function closeSheet() {
-    if (draftOffsetsMin) {
-      onChange(draftOffsetsMin);
-    }
+    if (draftOffsetsMin) onChange(draftOffsetsMin);
     setDraftOffsetsMin(null);
     sheet.close();
   }

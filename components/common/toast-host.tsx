@@ -37,9 +37,7 @@ function ToastMessage({ text1, props, isVisible, hide }: ToastConfigParams<Toast
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { isError, icon = 'checkmark-circle', action } = props;
 
-  if (!isVisible) {
-    return null;
-  }
+  if (!isVisible) return null;
   return (
     <View style={[styles.toast, { marginBottom: Math.max(insets.bottom, keyboardHeight) }]}>
       <Icon name={isError ? 'alert-circle' : icon} size={20} color="background" />

@@ -1,7 +1,7 @@
-import type { IconName } from '@/components/ui/icon';
-import type { LabeledAction } from '@/components/ui/pressable';
-import { GroupRow, RowGroup } from '@/components/ui/row-group';
-import { Sheet, type SheetProps } from '@/components/ui/sheet';
+import type { IconName } from './icon';
+import type { LabeledAction } from './pressable';
+import { GroupRow, RowGroup } from './row-group';
+import { Sheet, type SheetProps } from './sheet';
 
 export interface SheetAction extends LabeledAction {
   icon: IconName;

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { avatarColors, radius, sizes, spacing, type ColorName } from '@/config/theme';
+import { avatarColors, type ColorName, radius, sizes, spacing } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { normalizeText } from '@/utils/text';
+
+import { Icon } from './icon';
+import { Text } from './text';
 
 export const MAX_STACKED_AVATARS = 4;
 const STACKED_AVATAR_SIZE = 26;

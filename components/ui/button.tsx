@@ -1,11 +1,12 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Pressable, type LabeledAction } from '@/components/ui/pressable';
-import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
-import { radius, sizes, spacing, type ColorName } from '@/config/theme';
+import { type ColorName, radius, sizes, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { type LabeledAction, Pressable } from './pressable';
+import { Spinner } from './spinner';
+import { Text } from './text';
 
 const labelColors = {
   primary: 'onPrimary',

@@ -1,11 +1,12 @@
 import { createContext, use } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Pressable, type PressHandler } from '@/components/ui/pressable';
-import { Spinner } from '@/components/ui/spinner';
-import { radius, sizes, type ColorName } from '@/config/theme';
+import { type ColorName, radius, sizes } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { Pressable, type PressHandler } from './pressable';
+import { Spinner } from './spinner';
 
 const iconColors = {
   outline: 'primary',

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { radius, sizes, tones, type Tone } from '@/config/theme';
+import { radius, sizes, type Tone, tones } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
 
 interface IconTileProps {
   icon: IconName;

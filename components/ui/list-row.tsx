@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Pressable, type PressHandler } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/config/theme';
+
+import { Icon } from './icon';
+import { Pressable, type PressHandler } from './pressable';
+import { Text } from './text';
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,

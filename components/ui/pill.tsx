@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { radius, spacing, tones, type Tone } from '@/config/theme';
+import { radius, spacing, type Tone, tones } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
 
 interface PillProps {
   label: string;

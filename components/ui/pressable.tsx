@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -42,9 +42,7 @@ export function Pressable({ onPress, role = 'button', style, ...pressableProps }
   }));
 
   function handlePress() {
-    if (isPendingRef.current) {
-      return;
-    }
+    if (isPendingRef.current) return;
     const result = onPress();
     if (result instanceof Promise) {
       isPendingRef.current = true;

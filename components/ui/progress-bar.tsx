@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radius, type ColorName } from '@/config/theme';
+import { type ColorName, radius } from '@/config/theme';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 
 interface ProgressBarProps {

@@ -1,9 +1,10 @@
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Pressable, type LabeledAction } from '@/components/ui/pressable';
-import { VStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { Icon, type IconName } from './icon';
+import { type LabeledAction, Pressable } from './pressable';
+import { VStack } from './stack';
+import { Text } from './text';
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   return isSelected ? (

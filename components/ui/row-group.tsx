@@ -1,14 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 
-import { FieldError } from '@/components/ui/field-error';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Pressable, type PressHandler } from '@/components/ui/pressable';
-import { SectionTitle } from '@/components/ui/section-title';
-import { VStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { FieldError } from './field-error';
+import { Icon, type IconName } from './icon';
+import { Pressable, type PressHandler } from './pressable';
+import { SectionTitle } from './section-title';
+import { VStack } from './stack';
+import { Text } from './text';
 
 export function RowGroup({ title, children }: PropsWithChildren<{ title?: string }>) {
   const styles = useStyles();

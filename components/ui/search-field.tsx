@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { spacing } from '@/config/theme';
+
+import { IconButton } from './icon-button';
+import { TextField, type TextFieldProps } from './text-field';
 
 interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
   /** Also the accessibility label. */

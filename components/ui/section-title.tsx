@@ -1,4 +1,4 @@
-import { Text, type TextProps } from '@/components/ui/text';
+import { Text, type TextProps } from './text';
 
 export function SectionTitle(props: TextProps) {
   return <Text role="heading" variant="label" color="textMuted" {...props} />;

@@ -1,6 +1,6 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,9 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { HStack, VStack } from '@/components/ui/stack';
 import { radius, sizes, spacing } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
+
+import { HStack, VStack } from './stack';
 
 /** Pulses its `Skeleton` children together and announces them as one loading indicator. */
 export function SkeletonGroup({ children }: PropsWithChildren) {

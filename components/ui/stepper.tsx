@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { HStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { IconButton } from './icon-button';
+import { HStack } from './stack';
+import { Text } from './text';
 
 interface StepperProps {
   label: string;

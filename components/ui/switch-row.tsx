@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { GroupRow, type GroupRowProps } from '@/components/ui/row-group';
 import { radius } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { GroupRow, type GroupRowProps } from './row-group';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 18;

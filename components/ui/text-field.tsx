@@ -1,16 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { FieldError } from '@/components/ui/field-error';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
-import { HStack, VStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { TextInput, type TextInputProps } from '@/components/ui/text-input';
 import { radius, sizes, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
 import { countCharacters } from '@/utils/text';
+
+import { FieldError } from './field-error';
+import { Icon, type IconName } from './icon';
+import { IconButton } from './icon-button';
+import { HStack, VStack } from './stack';
+import { Text } from './text';
+import { TextInput, type TextInputProps } from './text-input';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;

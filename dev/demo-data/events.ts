@@ -1,6 +1,6 @@
 import { createEvent, type EventInput } from '@/types/generated';
 
-import { DEMO_TIME_ZONE, getDemoTime, type DemoContext } from './context';
+import { DEMO_TIME_ZONE, type DemoContext, getDemoTime } from './context';
 import { DEMO_EVENT_IDS } from './event-ids';
 import type { DemoMemberName } from './people';
 

@@ -4,8 +4,8 @@ import {
   createGuestbookEntry,
   recordEventView,
   recordRsvp,
-  updateOwnRsvp,
   type RsvpAnswer,
+  updateOwnRsvp,
 } from '@/types/generated';
 
 import type { DemoContext } from './context';
@@ -98,9 +98,7 @@ async function loadVisit(
   const request = { client, path: { id: eventId } };
 
   await recordEventView(request);
-  if (answer) {
-    await updateOwnRsvp({ ...request, body: answer });
-  }
+  if (answer) await updateOwnRsvp({ ...request, body: answer });
   if (message) {
     const body = { name: user.displayName, message: localize(...message) };
     await createGuestbookEntry({ ...request, body });

@@ -4,13 +4,13 @@ import path from 'node:path';
 import type { Account } from '@/dev/server/accounts';
 import {
   createEvent,
+  type EventInput,
   getEvent,
   updateEvent,
   uploadImage,
-  type EventInput,
 } from '@/types/generated';
 
-import { DEMO_TIME_ZONE, getDemoTime, type DemoContext } from './context';
+import { DEMO_TIME_ZONE, type DemoContext, getDemoTime } from './context';
 import { DEMO_EVENT_IDS } from './event-ids';
 
 const WEDDING_PHOTO_NAMES = ['blossoms', 'bouquet', 'sunset', 'rings', 'garden', 'evening'];

@@ -1,4 +1,4 @@
-import { sendInvitations, type InvitationRecipient } from '@/types/generated';
+import { type InvitationRecipient, sendInvitations } from '@/types/generated';
 
 import type { Account } from './accounts';
 import type { DevApi } from './dev-api';

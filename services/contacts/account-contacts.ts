@@ -1,10 +1,10 @@
+import type { CoreServices } from '@/services/app-services';
 import type { ContactsState } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
 import { getConfig, syncContacts } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
 import { getDefaultRegion } from '@/utils/phone-number';
 
-import type { CoreServices } from '../app-services';
 import {
   type ContactSnapshot,
   readSnapshot,

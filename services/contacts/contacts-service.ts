@@ -1,13 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
+import type { CoreServices } from '@/services/app-services';
 import { type ContactsState, createContactsStore, hasContactsAccess } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
 import type { Unsubscribe } from '@/types/gateways';
 import { coalesceCalls } from '@/utils/coalesce-calls';
 import { addResumeListener } from '@/utils/resume-listener';
 
-import type { CoreServices } from '../app-services';
 import { type AccountContacts, openAccountContacts } from './account-contacts';
 
 export interface ContactsService {

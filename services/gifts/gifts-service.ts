@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 
+import type { CoreServices } from '@/services/app-services';
 import { createGiftsStore, type GiftsState } from '@/store/gifts-store';
 import type { Gift, GiftContent, GiftLedger } from '@/types/gifts';
 import { coalesceCalls } from '@/utils/coalesce-calls';
@@ -8,7 +9,6 @@ import { ignoreError } from '@/utils/ignore-error';
 import { addResumeListener } from '@/utils/resume-listener';
 import { createSerialExecutor } from '@/utils/serial-executor';
 
-import type { CoreServices } from '../app-services';
 import { type AccountLedger, type LedgerUpdate, openAccountLedger } from './account-ledger';
 import {
   discardChanges,

@@ -1,9 +1,9 @@
+import type { ApiClient } from '@/services/api-client';
+import { ApiError } from '@/services/api-error';
 import { applyGiftBatch, listGiftChanges } from '@/types/generated';
 import { GiftBatchSchema } from '@/types/generated/schemas.gen';
 import type { GiftChange } from '@/types/gifts';
 
-import type { ApiClient } from '../api-client';
-import { ApiError } from '../api-error';
 import type { AccountLedger } from './account-ledger';
 import {
   applyBatchResults,

@@ -1,7 +1,6 @@
+import type { AppServices } from '@/services/app-services';
 import { getUnreadCount } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
-
-import type { AppServices } from '../app-services';
 
 /**
  * Fetches invitations, notices and reminders, and uploads queued gift edits, while the app is

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import { createI18n } from '@/locales/create-i18n';
+import type { CoreServices } from '@/services/app-services';
 import type { ContactsState } from '@/store/contacts-store';
 import type { NotificationsState } from '@/store/notifications-store';
 import type { PushMessage } from '@/types/gateways';
@@ -16,7 +17,6 @@ import {
 } from '@/utils/notification-formatter';
 import { getAccountKey, readJson, writeJson } from '@/utils/storage';
 
-import type { CoreServices } from '../app-services';
 import { mirrorReminders } from './mirror-reminders';
 
 const PAGE_SIZE = 100;
@@ -101,8 +101,9 @@ export function createDeviceSync(dependencies: DeviceSyncDependencies, userId: s
 
   return {
     async run() {
-      if (!isRegistered)
+      if (!isRegistered) {
         await registerDevice({ ...request, body: { token: await push.register() } });
+      }
       isRegistered = true;
       const alertedIds = new Set(await readJson<string[]>(storage, alertedIdsKey));
       try {

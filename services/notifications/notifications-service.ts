@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand';
 
+import type { CoreServices } from '@/services/app-services';
+import type { ContactsService } from '@/services/contacts/contacts-service';
 import { createNotificationsStore, type NotificationsState } from '@/store/notifications-store';
 import type { Unsubscribe } from '@/types/gateways';
 import type { LiveTopic } from '@/types/generated';
@@ -7,8 +9,6 @@ import { coalesceCalls } from '@/utils/coalesce-calls';
 import { ignoreError } from '@/utils/ignore-error';
 import { addResumeListener } from '@/utils/resume-listener';
 
-import type { CoreServices } from '../app-services';
-import type { ContactsService } from '../contacts/contacts-service';
 import { createDeviceSync, type DeviceSync } from './device-sync';
 
 const PROMPT_SHOWN_KEY = 'notifications/permission-prompt-shown';

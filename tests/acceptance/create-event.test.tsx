@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { changeDeviceState, fillField, pickDate, pressButton } from '@/tests/support/interactions';
 import {
   NEW_EVENT_TITLE,
   pickOption,
@@ -9,6 +8,7 @@ import {
   startNewEvent,
 } from '@/tests/support/event-form';
 import { listHostedEvents } from '@/tests/support/events';
+import { changeDeviceState, fillField, pickDate, pressButton } from '@/tests/support/interactions';
 import { setUpTestServer } from '@/tests/support/test-server';
 import {
   createPhoneNumber,

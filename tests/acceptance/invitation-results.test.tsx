@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { deliverInvitations } from '@/dev/server/invitations';
 import { createTestEvent } from '@/tests/support/events';
 import { pressButton } from '@/tests/support/interactions';
-import { saveNonMember, type NonMember } from '@/tests/support/invitations';
+import { type NonMember, saveNonMember } from '@/tests/support/invitations';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';

@@ -8,7 +8,7 @@ import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { findTimeZoneAtHour } from '@/tests/support/time-zones';
 import { createVerifiedUser, saveContacts } from '@/tests/support/users';
-import { getEvent, getInvitationDraft, listInvitations, type EventInput } from '@/types/generated';
+import { type EventInput, getEvent, getInvitationDraft, listInvitations } from '@/types/generated';
 
 const server = setUpTestServer();
 

@@ -1,7 +1,7 @@
 import { addDays, addHours, startOfHour } from 'date-fns';
 
 import type { Account } from '@/dev/server/accounts';
-import { createEvent, listEvents, type Event, type EventInput } from '@/types/generated';
+import { createEvent, type Event, type EventInput, listEvents } from '@/types/generated';
 
 /** A public two-hour meetup in 7 days. */
 export function buildEventInput(overrides: Partial<EventInput> = {}): EventInput {

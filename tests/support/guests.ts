@@ -1,7 +1,8 @@
-import { createTestEvent } from '@/tests/support/events';
-import type { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser, saveContacts } from '@/tests/support/users';
 import type { EventInput } from '@/types/generated';
+
+import { createTestEvent } from './events';
+import type { setUpTestServer } from './test-server';
+import { createVerifiedUser, saveContacts } from './users';
 
 /** A public event by Mina, and the verified viewer Junho who holds her number. */
 export async function createEventWithViewer(

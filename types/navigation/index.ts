@@ -4,9 +4,9 @@ import type { AccountsParamList } from './accounts';
 import type { AudienceParamList } from './audience';
 import type { EntryParamList } from './entry';
 import type { EventsParamList } from './events';
-import type { InvitationsParamList } from './invitations';
 import type { GiftsParamList } from './gifts';
 import type { GuestsParamList } from './guests';
+import type { InvitationsParamList } from './invitations';
 import type { MainParamList } from './main';
 import type { NotificationsParamList } from './notifications';
 

@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import type { AudienceSelection } from '@/hooks/use-audience-selection';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { useServices } from '@/providers/services-provider';
+
+import type { AudienceSelection } from './use-audience-selection';
 
 /** Returns the selection to the caller. Leaving in any other way asks first and returns null. */
 export function ConfirmSelectionButton({ selection }: { selection: AudienceSelection }) {

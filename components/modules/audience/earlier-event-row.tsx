@@ -76,8 +76,9 @@ function OwnEventList({ excludedEventId, loadingEventId, onSelect }: OwnEventLis
     .flatMap((query) => query.data?.pages.flatMap((page) => page.items) ?? [])
     .filter(({ id }) => id !== excludedEventId);
 
-  if (unloadedQuery)
+  if (unloadedQuery) {
     return <QueryFallback query={unloadedQuery} skeleton={<SkeletonRows rowCount={3} />} />;
+  }
   if (events.length === 0) return <Text color="textMuted">{t('earlierEvent.empty')}</Text>;
   return (
     <>

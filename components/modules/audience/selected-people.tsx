@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, RemovableChip } from '@/components/ui/chip';
-import type { AudienceSelection } from '@/hooks/use-audience-selection';
 import { useContactNameResolver } from '@/hooks/use-contacts';
+
+import type { AudienceSelection } from './use-audience-selection';
 
 // The row is not virtualized. The first chip lists the whole selection.
 const MAX_CHIP_COUNT = 12;

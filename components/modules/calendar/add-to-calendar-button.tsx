@@ -35,9 +35,7 @@ export function AddToCalendarButton({ event }: { event: Event }) {
     }
   }
 
-  if (event.status === 'cancelled') {
-    return null;
-  }
+  if (event.status === 'cancelled') return null;
   return (
     <Button
       variant="text"

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EventThumbnail } from '@/components/common/event-cover';
-import { useDayLabel } from '@/components/modules/calendar/use-day-label';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { radius, spacing, type ColorName } from '@/config/theme';
+import { type ColorName, radius, spacing } from '@/config/theme';
 import type { CalendarDayDetails } from '@/hooks/use-calendar';
 import { createStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/text';
+
+import { useDayLabel } from './use-day-label';
 
 const THUMBNAIL_SIZE = 28;
 /** The new moon and the full moon, which Korean wall calendars mark. */
@@ -76,9 +77,7 @@ function DayMark({ details, isSelected }: { details: CalendarDayDetails; isSelec
       </View>
     );
   }
-  if (!isSelected && !LABELED_LUNAR_DAYS.includes(lunarDate.day)) {
-    return null;
-  }
+  if (!isSelected && !LABELED_LUNAR_DAYS.includes(lunarDate.day)) return null;
   return (
     <Text
       variant="micro"
@@ -93,15 +92,9 @@ function DayMark({ details, isSelected }: { details: CalendarDayDetails; isSelec
 }
 
 function selectNumberColor({ date, today, isSunday, isSelected }: DayCellProps): ColorName {
-  if (isSelected) {
-    return 'onPrimary';
-  }
-  if (date === today) {
-    return 'primary';
-  }
-  if (isSunday) {
-    return 'danger';
-  }
+  if (isSelected) return 'onPrimary';
+  if (date === today) return 'primary';
+  if (isSunday) return 'danger';
   return date < today ? 'textMuted' : 'text';
 }
 

@@ -7,9 +7,6 @@ import { List } from '@/components/common/list';
 import { QueryFallback, StaleDataBanner } from '@/components/common/query-state';
 import { ScreenBackground } from '@/components/common/screen';
 import { TabHeader } from '@/components/common/screen-header';
-import { MonthGrid } from '@/components/modules/calendar/month-grid';
-import { SearchButton } from '@/components/modules/calendar/search-button';
-import { useDayLabel } from '@/components/modules/calendar/use-day-label';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
@@ -19,6 +16,10 @@ import { Text } from '@/components/ui/text';
 import { sizes } from '@/config/theme';
 import { useCalendarMonth } from '@/hooks/use-calendar';
 import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
+
+import { MonthGrid } from './month-grid';
+import { SearchButton } from './search-button';
+import { useDayLabel } from './use-day-label';
 
 /** Home as a month: the events of all three tabs, and those of the selected day as a list. */
 export function MonthCalendar({ onShowList }: { onShowList: () => void }) {

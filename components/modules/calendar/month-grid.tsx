@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { DayCell } from '@/components/modules/calendar/day-cell';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
@@ -10,6 +9,8 @@ import { Text } from '@/components/ui/text';
 import { sizes, spacing } from '@/config/theme';
 import type { CalendarDayDetails } from '@/hooks/use-calendar';
 import { DAYS_PER_WEEK, listMonthWeeks, moveByMonths } from '@/utils/month-grid';
+
+import { DayCell } from './day-cell';
 
 const MIN_SWIPE_DISTANCE = 32;
 

@@ -11,7 +11,10 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useToast } from '@/hooks/use-toast';
-import { useConfirmVerification, useStartVerification } from '@/hooks/use-verification';
+import {
+  useConfirmVerificationMutation,
+  useStartVerificationMutation,
+} from '@/hooks/use-verification';
 import { hasErrorCode } from '@/services/api-error';
 import type { ConfirmVerificationRequest } from '@/types/generated';
 import { playSuccessHaptic } from '@/utils/haptics';
@@ -30,8 +33,8 @@ export function CodeStep({ flow, phoneE164, onChangeNumber }: CodeStepProps) {
   const { t } = useTranslation('entry');
   const getErrorMessage = useErrorMessage();
   const { showToast } = useToast();
-  const startVerification = useStartVerification();
-  const { mutate: confirmVerification, error, isPending, reset } = useConfirmVerification();
+  const startVerification = useStartVerificationMutation();
+  const { mutate: confirmVerification, error, isPending, reset } = useConfirmVerificationMutation();
   const inputRef = useRef<CodeInputHandle>(null);
   const [code, setCode] = useState('');
   const phoneNumber = formatPhoneNumber(phoneE164, usePhoneRegion());

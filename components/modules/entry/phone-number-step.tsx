@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { Form, FormTextField, SubmitButton } from '@/components/common/form';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { usePhoneRegion } from '@/hooks/use-contacts';
-import { useStartVerification } from '@/hooks/use-verification';
+import { useStartVerificationMutation } from '@/hooks/use-verification';
 import { createPhoneNumberRule } from '@/schema/phone-number';
 import { isTransientError } from '@/services/api-error';
 import { formatPhoneNumber } from '@/utils/phone-number';
@@ -20,7 +20,7 @@ interface PhoneNumberStepProps {
 export function PhoneNumberStep({ flow, initialPhoneE164, onCodeSent }: PhoneNumberStepProps) {
   const { t, i18n } = useTranslation(['entry', 'common']);
   const region = usePhoneRegion();
-  const startVerification = useStartVerification();
+  const startVerification = useStartVerificationMutation();
   const schema = object({ phoneE164: createPhoneNumberRule(i18n, region) });
   const context = flow.purpose === 'initial' ? undefined : flow.purpose;
   const canRetry = isTransientError(startVerification.error);

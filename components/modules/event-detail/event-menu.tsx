@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHostMenuActions } from '@/components/modules/event-detail/use-host-menu-actions';
 import { useSafetyActions } from '@/components/modules/safety/use-safety-actions';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useContactName } from '@/hooks/use-contacts';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Event } from '@/types/generated';
+
+import { useHostMenuActions } from './use-host-menu-actions';
 
 export function EventMenu({ event }: { event: Event }) {
   const { t } = useTranslation();

@@ -9,9 +9,7 @@ export function MeetingRow({ event: { meetingUrl, category } }: { event: Event }
   const { t } = useTranslation('eventDetail', { keyPrefix: 'meeting' });
   const openUrl = useOpenUrl();
 
-  if (!meetingUrl && category === 'funeral') {
-    return null;
-  }
+  if (!meetingUrl && category === 'funeral') return null;
   return (
     <ListRow
       leading={

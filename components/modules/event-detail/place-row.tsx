@@ -15,9 +15,7 @@ export function PlaceRow({ event: { place, funeral } }: { event: Event }) {
   const copyText = useCopyText();
   const openUrl = useOpenUrl();
 
-  if (!place) {
-    return null;
-  }
+  if (!place) return null;
   const mapActions = mapApps.map<SheetAction>((mapApp) => ({
     icon: mapApp === 'tmap' ? 'car-outline' : 'map-outline',
     label: t(`mapApps.${mapApp}`),

@@ -28,9 +28,7 @@ export function ReachCard({
   const emptyOutcome = isSharedEvent(event) || event.hasShareLink ? 'noMembers' : 'private';
   const outcome = memberCount > 0 ? 'shared' : emptyOutcome;
 
-  if (event.status === 'cancelled') {
-    return null;
-  }
+  if (event.status === 'cancelled') return null;
   return (
     <Card>
       <ListRow

@@ -40,9 +40,7 @@ export function useEventCommands() {
 
   function closeEventScreens() {
     showToast(t('delete.done'));
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.popToTop());
-    }
+    if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
   }
 
   return {

@@ -19,9 +19,7 @@ export function useAudienceListField({ list, eventId }: AudienceListOptions) {
 
   async function openPicker() {
     const pickedHashes = await pickAudience({ list, eventId, selectedHashes: phoneHashes });
-    if (pickedHashes) {
-      setValue(pickedHashes);
-    }
+    if (pickedHashes) setValue(pickedHashes);
   }
 
   return { phoneHashes, error, openPicker };

@@ -2,13 +2,14 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { ReminderOffsetsRow } from '@/components/common/reminder-offsets-row';
-import { AudienceListRow } from '@/components/modules/event-form/audience-list-row';
-import { VisibilityRows } from '@/components/modules/event-form/visibility-rows';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import type { EventFormValues } from '@/schema/event-form-values';
 import type { Event } from '@/types/generated';
+
+import { AudienceListRow } from './audience-list-row';
+import { VisibilityRows } from './visibility-rows';
 
 export function AudienceSection({ editedEvent }: { editedEvent?: Event }) {
   const { t } = useTranslation('eventForm', { keyPrefix: 'reminders' });

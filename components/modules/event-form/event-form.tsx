@@ -6,20 +6,21 @@ import { Form, SubmitButton, UnsavedChangesGuard } from '@/components/common/for
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { useEventCommands } from '@/components/modules/event-detail/use-event-commands';
-import { AudienceSection } from '@/components/modules/event-form/audience-section';
-import { BasicsSection } from '@/components/modules/event-form/basics-section';
-import { DetailsSection } from '@/components/modules/event-form/details-section';
-import { TitleField } from '@/components/modules/event-form/title-field';
-import { useSubmitEvent } from '@/components/modules/event-form/use-submit-event';
 import { FuneralFields } from '@/components/modules/occasions/funeral-fields';
 import { OccasionFields } from '@/components/modules/occasions/occasion-fields';
 import { Button } from '@/components/ui/button';
 import { useIsUploadingImage } from '@/hooks/use-image-upload';
 import { ThemeScope } from '@/providers/theme-provider';
 import { createEventSchema } from '@/schema/event';
-import { isSharedEvent, toEventInput, type EventFormValues } from '@/schema/event-form-values';
+import { type EventFormValues, isSharedEvent, toEventInput } from '@/schema/event-form-values';
 import { completeFuneralValues, prepareFuneralValues } from '@/schema/funeral';
 import type { Event } from '@/types/generated';
+
+import { AudienceSection } from './audience-section';
+import { BasicsSection } from './basics-section';
+import { DetailsSection } from './details-section';
+import { TitleField } from './title-field';
+import { useSubmitEvent } from './use-submit-event';
 
 interface EventFormProps {
   /** Read once, when the form opens. */

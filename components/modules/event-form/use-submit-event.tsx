@@ -63,18 +63,12 @@ export function useSubmitEvent(editedEvent?: Event): (input: EventInput) => Prom
       playSuccessHaptic();
       openEventDetail(reach);
     } catch (error) {
-      if (hasErrorCode(error, 'verification_required') && !requireVerification()) {
-        return;
-      }
-      if (!hasErrorCode(error, 'version_conflict')) {
-        throw error;
-      }
+      if (hasErrorCode(error, 'verification_required') && !requireVerification()) return;
+      if (!hasErrorCode(error, 'version_conflict')) throw error;
       const latestEvent = await services.queryClient.fetchQuery(
         createEventQueryOptions(services, id),
       );
-      if (await confirmOverwrite(latestEvent)) {
-        await saveEvent(input, latestEvent.version);
-      }
+      if (await confirmOverwrite(latestEvent)) await saveEvent(input, latestEvent.version);
     }
   }
 

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  AudienceListRow,
-  useAudienceListField,
-} from '@/components/modules/event-form/audience-list-row';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { RadioOption } from '@/components/ui/radio-option';
@@ -16,6 +12,8 @@ import { useFormField } from '@/hooks/use-form-field';
 import type { Event, Visibility } from '@/types/generated';
 import { VisibilitySchema } from '@/types/generated/schemas.gen';
 import { formatVisibility } from '@/utils/visibility';
+
+import { AudienceListRow, useAudienceListField } from './audience-list-row';
 
 const visibilityIcons: Record<Visibility, IconName> = {
   public: 'globe-outline',
@@ -35,9 +33,7 @@ export function VisibilityRows({ editedEvent }: { editedEvent?: Event }) {
 
   function finishSelection() {
     sheet.close();
-    if (needsShareList) {
-      void shareList.openPicker();
-    }
+    if (needsShareList) void shareList.openPicker();
   }
 
   return (

@@ -15,11 +15,13 @@ import type { GiftImportItem } from '@/types/generated';
 import { TEN_THOUSAND } from '@/utils/gifts/amount';
 import {
   ALL_SHEETS,
+  type AnswersBySheet,
   findQuestions,
   getSheetAnswers,
+  type ImportAnswers,
+  type ImportQuestions,
   listSheetQuestions,
 } from '@/utils/gifts/import-plan';
-import type { AnswersBySheet, ImportAnswers, ImportQuestions } from '@/utils/gifts/import-plan';
 import { GIFT_DIRECTIONS } from '@/utils/gifts/statistics';
 
 const UNITS_KRW = [TEN_THOUSAND, 1];

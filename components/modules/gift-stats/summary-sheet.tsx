@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { type SummaryFormat, useShareGiftSummary } from '@/hooks/use-gift-files';
+import { type SummaryFormat, useShareGiftSummaryMutation } from '@/hooks/use-gift-files';
 import { useGiftEntries } from '@/hooks/use-gifts';
 import { selectSummaryGifts } from '@/utils/gifts/summary-document';
 import { ignoreError } from '@/utils/ignore-error';
@@ -33,7 +33,7 @@ function SummaryOptions({ year }: { year: number }) {
   const getErrorMessage = useErrorMessage();
   const entries = useGiftEntries();
   const [businessOnly, setBusinessOnly] = useState(false);
-  const sharing = useShareGiftSummary({ year, businessOnly });
+  const sharing = useShareGiftSummaryMutation({ year, businessOnly });
   const recordCount = useMemo(
     () => selectSummaryGifts(entries, { year, businessOnly }).length,
     [entries, year, businessOnly],

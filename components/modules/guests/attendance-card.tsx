@@ -16,9 +16,7 @@ export function AttendanceCard({ event }: { event: Event }) {
   const resolveName = useContactNameResolver();
   const { data: insights } = useInsightsQuery(event.id);
 
-  if (!insights?.attendees.length) {
-    return null;
-  }
+  if (!insights?.attendees.length) return null;
   const { attendees, rsvpCounts, noReplyCount, headcounts } = insights;
   const names = attendees
     .filter(({ status }) => status === 'yes')

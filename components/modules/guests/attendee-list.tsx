@@ -1,15 +1,16 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
 import { List } from '@/components/common/list';
-import { AttendeeRow } from '@/components/modules/guests/attendee-row';
-import { RecordRsvpSheet } from '@/components/modules/guests/record-rsvp-sheet';
-import { useRsvpStatusOptions } from '@/components/modules/guests/use-rsvp-labels';
 import { ChipRow, ChoiceChips } from '@/components/ui/chip';
-import { useNamedAttendees, type NamedAttendee } from '@/hooks/use-attendees';
 import type { Attendee, Event, RsvpStatus } from '@/types/generated';
 import { searchContacts } from '@/utils/contact-search';
+
+import { AttendeeRow } from './attendee-row';
+import { RecordRsvpSheet } from './record-rsvp-sheet';
+import { type NamedAttendee, useNamedAttendees } from './use-named-attendees';
+import { useRsvpStatusOptions } from './use-rsvp-labels';
 
 type StatusFilter = 'all' | RsvpStatus | 'noReply';
 

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { statusTones } from '@/components/common/event-status-pill';
-import { useRsvpDetailsFormatter } from '@/components/modules/guests/use-rsvp-labels';
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
-import type { NamedAttendee } from '@/hooks/use-attendees';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import type { Category } from '@/types/generated';
 import { joinDetails } from '@/utils/text';
+
+import type { NamedAttendee } from './use-named-attendees';
+import { useRsvpDetailsFormatter } from './use-rsvp-labels';
 
 interface AttendeeRowProps {
   attendee: NamedAttendee;

@@ -29,9 +29,7 @@ export function GuestbookEntryMenu({ event, entry, ...sheetProps }: GuestbookEnt
       confirmLabel: t('delete.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await deleteEntry.mutateAsync(entry.id).catch(showErrorToast);
-    }
+    if (isConfirmed) await deleteEntry.mutateAsync(entry.id).catch(showErrorToast);
   }
 
   const actions: SheetAction[] = [

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '@/components/common/stat-tile';
-import { RepliesCard } from '@/components/modules/guests/replies-card';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Category, Insights } from '@/types/generated';
+
+import { RepliesCard } from './replies-card';
 
 interface InsightsSummaryProps {
   category: Category;

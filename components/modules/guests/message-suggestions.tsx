@@ -11,9 +11,7 @@ export function MessageSuggestions({ category }: { category: Category }) {
   const { t } = useTranslation('guestbook', { keyPrefix: 'suggestions' });
   const message = useFormField<string>('message');
 
-  if (message.value) {
-    return null;
-  }
+  if (message.value) return null;
   return (
     <RowGroup title={t('title')}>
       {SUGGESTION_KEYS.map((key) => {

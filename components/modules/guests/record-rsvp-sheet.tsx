@@ -4,13 +4,9 @@ import { object } from 'yup';
 
 import { FormTextField, SubmitButton } from '@/components/common/form';
 import { FormSheet } from '@/components/common/form-sheet';
-import { ChoiceButtons } from '@/components/modules/guests/choice-buttons';
-import { RsvpDetailFields } from '@/components/modules/guests/rsvp-detail-fields';
-import { useRsvpStatusOptions } from '@/components/modules/guests/use-rsvp-labels';
 import { Button } from '@/components/ui/button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
-import type { NamedAttendee } from '@/hooks/use-attendees';
 import { useConfirm } from '@/hooks/use-confirm';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useRecordRsvpMutation, useRemoveRsvpMutation } from '@/hooks/use-insights';
@@ -18,10 +14,15 @@ import { useOpenUrl } from '@/hooks/use-open-url';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import { createGuestNameRule } from '@/schema/guestbook';
-import { toRsvpFormValues, type RsvpFormValues } from '@/schema/rsvp';
+import { type RsvpFormValues, toRsvpFormValues } from '@/schema/rsvp';
 import type { Event } from '@/types/generated';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { formatPhoneNumber } from '@/utils/phone-number';
+
+import { ChoiceButtons } from './choice-buttons';
+import { RsvpDetailFields } from './rsvp-detail-fields';
+import type { NamedAttendee } from './use-named-attendees';
+import { useRsvpStatusOptions } from './use-rsvp-labels';
 
 interface RecordRsvpSheetProps {
   event: Event;
@@ -113,9 +114,7 @@ function RemoveRsvpButton({ eventId, guestId, onRemoved }: RemoveRsvpButtonProps
       confirmLabel: t('confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await removeRsvp.mutateAsync(guestId).then(onRemoved, showErrorToast);
-    }
+    if (isConfirmed) await removeRsvp.mutateAsync(guestId).then(onRemoved, showErrorToast);
   }
 
   return <Button variant="dangerText" size="medium" label={t('label')} onPress={confirmRemoval} />;

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DonutChart } from '@/components/modules/guests/donut-chart';
-import { useRsvpStatusOptions } from '@/components/modules/guests/use-rsvp-labels';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Category, RsvpCounts } from '@/types/generated';
+
+import { DonutChart } from './donut-chart';
+import { useRsvpStatusOptions } from './use-rsvp-labels';
 
 const statusColors = { yes: 'success', maybe: 'chartAmber', no: 'chartNeutral' } as const;
 

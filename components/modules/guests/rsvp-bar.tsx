@@ -2,12 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ScreenFooter } from '@/components/common/screen';
-import { ChoiceButtons } from '@/components/modules/guests/choice-buttons';
-import { RsvpDetailsSheet } from '@/components/modules/guests/rsvp-details-sheet';
-import {
-  useRsvpDetailsFormatter,
-  useRsvpStatusOptions,
-} from '@/components/modules/guests/use-rsvp-labels';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
 import { HStack } from '@/components/ui/stack';
@@ -20,6 +14,10 @@ import { useRequireVerification } from '@/hooks/use-verification';
 import type { Event, Rsvp, RsvpStatus } from '@/types/generated';
 import { playSuccessHaptic } from '@/utils/haptics';
 
+import { ChoiceButtons } from './choice-buttons';
+import { RsvpDetailsSheet } from './rsvp-details-sheet';
+import { useRsvpDetailsFormatter, useRsvpStatusOptions } from './use-rsvp-labels';
+
 /** The footer of Event detail for a viewer. One tap saves the answer. */
 export function RsvpBar({ event }: { event: Event }) {
   const statusOptions = useRsvpStatusOptions(event.category);
@@ -31,9 +29,7 @@ export function RsvpBar({ event }: { event: Event }) {
 
   function handleSaved({ status, side }: Rsvp) {
     playSuccessHaptic();
-    if (event.category === 'wedding' && status === 'yes' && !side) {
-      detailsSheet.open();
-    }
+    if (event.category === 'wedding' && status === 'yes' && !side) detailsSheet.open();
   }
 
   function saveStatus(status: RsvpStatus) {
@@ -42,9 +38,7 @@ export function RsvpBar({ event }: { event: Event }) {
     }
   }
 
-  if (event.status === 'cancelled') {
-    return null;
-  }
+  if (event.status === 'cancelled') return null;
   const savedStatus = rsvp?.status ?? event.rsvpStatus;
 
   return (

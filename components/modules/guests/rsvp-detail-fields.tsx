@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceButtons } from '@/components/modules/guests/choice-buttons';
 import { SectionTitle } from '@/components/ui/section-title';
 import { VStack } from '@/components/ui/stack';
 import { Stepper } from '@/components/ui/stepper';
 import { useFormField } from '@/hooks/use-form-field';
 import { MAX_ADDITIONAL_GUESTS } from '@/schema/rsvp';
 import type { Category, WeddingSide } from '@/types/generated';
+
+import { ChoiceButtons } from './choice-buttons';
 
 /** The fields of `RsvpFormValues` besides the status. */
 export function RsvpDetailFields({ category }: { category: Category }) {

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/components/common/form';
 import { FormSheet } from '@/components/common/form-sheet';
-import { RsvpDetailFields } from '@/components/modules/guests/rsvp-detail-fields';
 import type { SheetProps } from '@/components/ui/sheet';
 import { useSaveRsvpMutation } from '@/hooks/use-rsvp';
-import { toRsvpFormValues, type RsvpFormValues } from '@/schema/rsvp';
+import { type RsvpFormValues, toRsvpFormValues } from '@/schema/rsvp';
 import type { Event, Rsvp } from '@/types/generated';
 import { playSuccessHaptic } from '@/utils/haptics';
+
+import { RsvpDetailFields } from './rsvp-detail-fields';
 
 interface RsvpDetailsSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   event: Event;

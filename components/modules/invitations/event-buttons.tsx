@@ -17,9 +17,7 @@ import { useInviteAction } from './use-invite-action';
 export function SendInvitationsFooter({ event }: { event: Event }) {
   const count = useInvitationDraftQuery(event.id).data?.pendingInvitees.length;
 
-  if (!count || event.status === 'cancelled' || isPast(event.endAt)) {
-    return null;
-  }
+  if (!count || event.status === 'cancelled' || isPast(event.endAt)) return null;
   return (
     <ScreenFooter>
       <SendInvitationsButton event={event} count={count} />

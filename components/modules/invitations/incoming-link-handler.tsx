@@ -25,9 +25,7 @@ export function IncomingLinkHandler() {
   function takePendingToken(handleToken: (token: string) => unknown) {
     const token = pendingTokenRef.current;
     pendingTokenRef.current = null;
-    if (token) {
-      handleToken(token);
-    }
+    if (token) handleToken(token);
   }
 
   const openPendingLink = useEffectEvent(() =>
@@ -36,9 +34,7 @@ export function IncomingLinkHandler() {
 
   const receiveUrl = useEffectEvent((url: string | null) => {
     const token = parseLinkToken(url ?? '');
-    if (!token) {
-      return;
-    }
+    if (!token) return;
     pendingTokenRef.current = token;
     if (isSignedIn) {
       openPendingLink();
@@ -53,9 +49,7 @@ export function IncomingLinkHandler() {
   }, [links]);
 
   useEffect(() => {
-    if (isSignedIn) {
-      openPendingLink();
-    }
+    if (isSignedIn) openPendingLink();
   }, [isSignedIn]);
 
   function openInBrowser() {

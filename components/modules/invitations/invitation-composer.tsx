@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useContactsState } from '@/hooks/use-contacts';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Event, InvitationDraft } from '@/types/generated';
-import { planInvitations, type InvitationPlan } from '@/utils/invitation-plan';
+import { type InvitationPlan, planInvitations } from '@/utils/invitation-plan';
 
 import { ChannelSummary } from './channel-summary';
 import { InvitationCardPreview } from './invitation-card-preview';

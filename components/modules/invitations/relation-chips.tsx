@@ -22,13 +22,9 @@ export function RelationChips({ event, card, onEnterOther }: RelationChipsProps)
   const { category } = event;
   const savedRelation = card.senderRelation;
 
-  if (!hasSenderRelation(category)) {
-    return null;
-  }
+  if (!hasSenderRelation(category)) return null;
   const relations = t(`${category}.options`).split(',');
-  if (savedRelation && !relations.includes(savedRelation)) {
-    relations.unshift(savedRelation);
-  }
+  if (savedRelation && !relations.includes(savedRelation)) relations.unshift(savedRelation);
 
   function toggleRelation(relation: string) {
     const senderRelation = relation === savedRelation ? null : relation;

@@ -55,9 +55,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
       confirmLabel: t('revokeConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      setShareLink({ isEnabled: false });
-    }
+    if (isConfirmed) setShareLink({ isEnabled: false });
   }
 
   if (!event || !query.data) {

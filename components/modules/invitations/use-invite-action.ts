@@ -13,9 +13,7 @@ export function useInviteAction(event: Event): Pick<ButtonProps, 'onPress' | 'is
   const { pickInvitees, isSaving } = usePickInvitees(event);
 
   function openInvitations() {
-    if (requireVerification()) {
-      navigation.navigate('Invitations', { eventId: event.id });
-    }
+    if (requireVerification()) navigation.navigate('Invitations', { eventId: event.id });
   }
 
   return {

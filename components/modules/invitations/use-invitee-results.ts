@@ -5,9 +5,9 @@ import { useContactNameResolver, usePhoneRegion } from '@/hooks/use-contacts';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { Invitation, PendingInvitee } from '@/types/generated';
 import {
+  compareStatuses,
   getInvitationStatus,
   type InviteeStatus,
-  compareStatuses,
 } from '@/utils/invitation-status';
 import { formatPhoneNumber } from '@/utils/phone-number';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAudiencePicker } from '@/hooks/use-audience-picker';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { useUpdateInviteListMutation, type InviteListChanges } from '@/hooks/use-invitations';
+import { type InviteListChanges, useUpdateInviteListMutation } from '@/hooks/use-invitations';
 import { useRequireVerification } from '@/hooks/use-verification';
 import type { Event } from '@/types/generated';
 
@@ -47,14 +47,10 @@ export function usePickInvitees({ id: eventId, inviteList }: Event) {
     const selectedHashes = inviteList ?? [];
     const hashes =
       requireVerification() && (await pickAudience({ list: 'invite', selectedHashes, eventId }));
-    if (!hashes) {
-      return;
-    }
+    if (!hashes) return;
     const addedHashes = hashes.filter((hash) => !selectedHashes.includes(hash));
     const removedHashes = selectedHashes.filter((hash) => !hashes.includes(hash));
-    if (removedHashes.length > 0 && !(await confirmRemoval(removedHashes.length))) {
-      return;
-    }
+    if (removedHashes.length > 0 && !(await confirmRemoval(removedHashes.length))) return;
     if ((await saveChanges({ addedHashes, removedHashes })) && addedHashes.length > 0) {
       navigation.navigate('InvitationSend', { eventId });
     }

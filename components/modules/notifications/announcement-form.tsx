@@ -8,7 +8,7 @@ import { ScrollScreen } from '@/components/common/scroll-screen';
 import { ChipRow, ChoiceChips } from '@/components/ui/chip';
 import { SectionTitle } from '@/components/ui/section-title';
 import { VStack } from '@/components/ui/stack';
-import { useNoticePreviewQuery, useSendAnnouncement } from '@/hooks/use-announcements';
+import { useNoticePreviewQuery, useSendAnnouncementMutation } from '@/hooks/use-announcements';
 import { useFormField } from '@/hooks/use-form-field';
 import { useToast } from '@/hooks/use-toast';
 import { useRequireVerification } from '@/hooks/use-verification';
@@ -30,7 +30,7 @@ export function AnnouncementForm({ event, onSent }: { event: Event; onSent: () =
   const { t, i18n } = useTranslation('announcements');
   const { showToast } = useToast();
   const requireVerification = useRequireVerification();
-  const { mutateAsync: sendAnnouncement } = useSendAnnouncement(event.id);
+  const { mutateAsync: sendAnnouncement } = useSendAnnouncementMutation(event.id);
   // A retry after a lost response repeats the ID, so nobody gets the message twice.
   const [id] = useState(useServices().gateways.crypto.createUuid);
 

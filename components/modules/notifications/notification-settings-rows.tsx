@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupRow } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useUpdateUser } from '@/hooks/use-account';
+import { useUpdateUserMutation } from '@/hooks/use-account';
 import { useNotificationPermission } from '@/hooks/use-notification-permission';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
@@ -14,7 +14,7 @@ export function NotificationSettingsRows() {
   const { gateways, notifications } = useServices();
   const { showErrorToast } = useToast();
   const { missingPermission, requestPermission } = useNotificationPermission();
-  const { mutateAsync: updateUser, isPending, variables } = useUpdateUser();
+  const { mutateAsync: updateUser, isPending, variables } = useUpdateUserMutation();
   const user = useCurrentUser();
   const pendingChanges = isPending ? variables : {};
   const pushEnabled = pendingChanges.pushEnabled ?? user.pushEnabled;

@@ -1,5 +1,5 @@
 import type { FormikValues } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AnyObjectSchema } from 'yup';

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { SideGroups } from '@/components/modules/occasions/side-groups';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { FamilyMember } from '@/types/generated';
+
+import { SideGroups } from './side-groups';
 
 export function FamilyCard({ members }: { members: FamilyMember[] }) {
   const { t } = useTranslation('occasions');

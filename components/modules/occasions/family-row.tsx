@@ -2,22 +2,23 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/common/form';
-import { EntryListRow } from '@/components/modules/occasions/entry-list-row';
-import { SideChips, SuggestionChips } from '@/components/modules/occasions/form-chips';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useCurrentUser } from '@/hooks/use-session';
 import type { EventFormValues } from '@/schema/event-form-values';
 import {
   createFamilyMemberSchema,
+  type FamilyMemberValues,
   occasionLimits,
   selectDefaultSide,
   toFamilyMember,
   toFamilyMemberValues,
-  type FamilyMemberValues,
 } from '@/schema/occasion';
 import type { Category, FamilyMember, WeddingSide } from '@/types/generated';
 import { formatPhoneNumber } from '@/utils/phone-number';
 import { joinDetails } from '@/utils/text';
+
+import { EntryListRow } from './entry-list-row';
+import { SideChips, SuggestionChips } from './form-chips';
 
 const FUNERAL_RELATIONS = [
   'son',

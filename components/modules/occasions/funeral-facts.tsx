@@ -10,9 +10,7 @@ export function FuneralFacts({ event }: { event: Event }) {
   const { formatStart, formatStartInEventZone } = useEventTimeFormatter();
   const { funeral, timeZone, title } = event;
 
-  if (!funeral) {
-    return null;
-  }
+  if (!funeral) return null;
   const { deceasedName, room, departureAt, burialSite } = funeral;
   const placeholder = t('funeral.undecided');
 

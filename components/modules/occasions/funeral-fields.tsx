@@ -9,9 +9,6 @@ import { FormTextRow } from '@/components/common/form-text-row';
 import { CategoryRow, ScheduleRows } from '@/components/modules/event-form/basics-section';
 import { DetailsSection } from '@/components/modules/event-form/details-section';
 import { VisibilityRows } from '@/components/modules/event-form/visibility-rows';
-import { FamilyRow } from '@/components/modules/occasions/family-row';
-import { GiftAccountsRow } from '@/components/modules/occasions/gift-accounts-row';
-import { PhotosRow } from '@/components/modules/occasions/photos-row';
 import { Button } from '@/components/ui/button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { HStack, VStack } from '@/components/ui/stack';
@@ -21,6 +18,10 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import type { EventFormValues } from '@/schema/event-form-values';
 import { formatFuneralTitle, getDefaultDeparture, setDeparture } from '@/schema/funeral';
 import type { Event } from '@/types/generated';
+
+import { FamilyRow } from './family-row';
+import { GiftAccountsRow } from './gift-accounts-row';
+import { PhotosRow } from './photos-row';
 
 /** The short form of a funeral notice. It replaces the sections of the event form. */
 export function FuneralFields({ editedEvent }: { editedEvent?: Event }) {

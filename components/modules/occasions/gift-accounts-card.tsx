@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { SideGroups } from '@/components/modules/occasions/side-groups';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -10,6 +9,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import type { Event, GiftAccount } from '@/types/generated';
+
+import { SideGroups } from './side-groups';
 
 /** Starts collapsed, so that the invitation does not open with a request for money. */
 export function GiftAccountsCard({ event: { category, giftAccounts } }: { event: Event }) {

@@ -2,8 +2,6 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/common/form';
-import { EntryListRow } from '@/components/modules/occasions/entry-list-row';
-import { SideChips, SuggestionChips } from '@/components/modules/occasions/form-chips';
 import type { EventFormValues } from '@/schema/event-form-values';
 import {
   createGiftAccountSchema,
@@ -12,6 +10,9 @@ import {
   toGiftAccount,
 } from '@/schema/occasion';
 import type { GiftAccount } from '@/types/generated';
+
+import { EntryListRow } from './entry-list-row';
+import { SideChips, SuggestionChips } from './form-chips';
 
 export function GiftAccountsRow() {
   const { t, i18n } = useTranslation('occasions');

@@ -2,12 +2,13 @@ import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FamilyRow } from '@/components/modules/occasions/family-row';
-import { GiftAccountsRow } from '@/components/modules/occasions/gift-accounts-row';
-import { PhotosRow } from '@/components/modules/occasions/photos-row';
-import { YearlyRow } from '@/components/modules/occasions/yearly-row';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import type { EventFormValues } from '@/schema/event-form-values';
+
+import { FamilyRow } from './family-row';
+import { GiftAccountsRow } from './gift-accounts-row';
+import { PhotosRow } from './photos-row';
+import { YearlyRow } from './yearly-row';
 
 /** The rows that only some categories use. A row that holds a value stays in every category. */
 export function OccasionFields() {

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FamilyCard } from '@/components/modules/occasions/family-card';
-import { GiftAccountsCard } from '@/components/modules/occasions/gift-accounts-card';
-import { PhotoGrid } from '@/components/modules/occasions/photo-grid';
 import { Banner } from '@/components/ui/banner';
 import { SectionTitle } from '@/components/ui/section-title';
 import { VStack } from '@/components/ui/stack';
 import { spacing } from '@/config/theme';
 import { useRequireVerification } from '@/hooks/use-verification';
 import type { Event } from '@/types/generated';
+
+import { FamilyCard } from './family-card';
+import { GiftAccountsCard } from './gift-accounts-card';
+import { PhotoGrid } from './photo-grid';
 
 /** The photos, the family and the gift accounts on Event detail. */
 export function OccasionSections({ event }: { event: Event }) {

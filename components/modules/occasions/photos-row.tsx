@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PhotoGrid } from '@/components/modules/occasions/photo-grid';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { Banner } from '@/components/ui/banner';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -15,6 +14,8 @@ import { useFormField } from '@/hooks/use-form-field';
 import { useImageUpload } from '@/hooks/use-image-upload';
 import type { EventFormValues } from '@/schema/event-form-values';
 import { occasionLimits } from '@/schema/occasion';
+
+import { PhotoGrid } from './photo-grid';
 
 export function PhotosRow() {
   const { t } = useTranslation(['occasions', 'eventForm', 'common']);
@@ -68,9 +69,7 @@ function PhotoActionSheet({ index, onClose }: { index: number; onClose: () => vo
   const { value: urls, setValue: setUrls } = useFormField<string[]>('photoUrls');
   const { setValue: setCoverUrl } = useFormField<string>('coverUrl');
   const url = urls[index];
-  if (!url) {
-    return null;
-  }
+  if (!url) return null;
 
   const otherUrls = urls.filter((_, otherIndex) => otherIndex !== index);
   const movePhoto = (newIndex: number) =>

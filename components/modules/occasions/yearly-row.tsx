@@ -2,7 +2,6 @@ import { isPast } from 'date-fns';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { YearlyEditor } from '@/components/modules/occasions/yearly-editor';
 import { GroupRow } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { useAnniversaryQuery } from '@/hooks/use-calendar';
@@ -12,6 +11,8 @@ import type { EventFormValues } from '@/schema/event-form-values';
 import type { RecurrenceInput } from '@/types/generated';
 import { moveToDate } from '@/utils/event-schedule';
 import { formatRecurrence } from '@/utils/recurrence';
+
+import { YearlyEditor } from './yearly-editor';
 
 export function YearlyRow() {
   const { t, i18n } = useTranslation('occasions', { keyPrefix: 'yearly' });

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ui/action-sheet';
-import { useCreateBlock } from '@/hooks/use-blocks';
+import { useCreateBlockMutation } from '@/hooks/use-blocks';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useToast } from '@/hooks/use-toast';
 import type { SafetyTarget } from '@/types/safety';
@@ -12,7 +12,7 @@ export function useSafetyActions(): (target: SafetyTarget) => SheetAction[] {
   const { t } = useTranslation('safety');
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const createBlock = useCreateBlock();
+  const createBlock = useCreateBlockMutation();
   const { showErrorToast, showToast } = useToast();
 
   async function blockAuthor(target: SafetyTarget) {

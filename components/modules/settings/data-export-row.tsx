@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupRow } from '@/components/ui/row-group';
 import { Spinner } from '@/components/ui/spinner';
-import { useExportUserData } from '@/hooks/use-account';
+import { useExportUserDataMutation } from '@/hooks/use-account';
 import { useToast } from '@/hooks/use-toast';
 
 export function DataExportRow() {
   const { t } = useTranslation('settings');
   const { showErrorToast } = useToast();
-  const { isPending, mutateAsync: exportUserData } = useExportUserData();
+  const { isPending, mutateAsync: exportUserData } = useExportUserDataMutation();
 
   return (
     <GroupRow

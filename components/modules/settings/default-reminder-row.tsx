@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ReminderOffsetsRow } from '@/components/common/reminder-offsets-row';
-import { useUpdateUser } from '@/hooks/use-account';
+import { useUpdateUserMutation } from '@/hooks/use-account';
 import { useCurrentUser } from '@/hooks/use-session';
 import { useToast } from '@/hooks/use-toast';
 
@@ -9,7 +9,7 @@ export function DefaultReminderRow() {
   const { t } = useTranslation('settings');
   const { showErrorToast } = useToast();
   const user = useCurrentUser();
-  const { isPending, mutateAsync: updateUser, variables } = useUpdateUser();
+  const { isPending, mutateAsync: updateUser, variables } = useUpdateUserMutation();
   const pendingOffsetsMin = isPending ? variables.defaultReminderOffsetsMin : null;
 
   return (

@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { FormTextField, SubmitButton } from '@/components/common/form';
 import { FormSheet } from '@/components/common/form-sheet';
 import { GroupRow } from '@/components/ui/row-group';
-import { useUpdateUser } from '@/hooks/use-account';
+import { useUpdateUserMutation } from '@/hooks/use-account';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useCurrentUser } from '@/hooks/use-session';
 import { createDisplayNameRule } from '@/schema/credentials';
@@ -12,7 +12,7 @@ import { createDisplayNameRule } from '@/schema/credentials';
 export function DisplayNameRow() {
   const { t, i18n } = useTranslation(['settings', 'entry', 'common']);
   const { displayName } = useCurrentUser();
-  const updateUser = useUpdateUser();
+  const updateUser = useUpdateUserMutation();
   const sheet = useDisclosure();
 
   return (

@@ -1,4 +1,4 @@
-import { DEMO_TIME_ZONE, getDemoTime, type DemoContext } from '@/dev/demo-data/context';
+import { DEMO_TIME_ZONE, type DemoContext, getDemoTime } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import type { Scenario, ScenarioRoute } from '@/dev/screenshots/scenario';
 import { cancelEvent, createEvent, type EventInput } from '@/types/generated';

@@ -1,9 +1,8 @@
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import { DEMO_WEDDING_DESK } from '@/dev/demo-data/gifts';
+import type { Scenario, ScenarioControls, ScenarioRoute } from '@/dev/screenshots/scenario';
 import { createLocalFile } from '@/dev/stand-ins/local-files';
 import { createGift, updateGift } from '@/types/generated';
-
-import type { Scenario, ScenarioControls, ScenarioRoute } from '../scenario';
 
 const ledger: ScenarioRoute = { name: 'Main', params: { screen: 'Gifts' } };
 const lastYear = new Date().getFullYear() - 1;

@@ -3,7 +3,7 @@ import ICAL from 'ical.js';
 import { createTestEvent } from '@/tests/support/events';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createVerifiedUser, type VerifiedTestUser } from '@/tests/support/users';
-import { cancelEvent, exportEventIcs, updateEvent, type Event } from '@/types/generated';
+import { cancelEvent, type Event, exportEventIcs, updateEvent } from '@/types/generated';
 
 const server = setUpTestServer();
 let host: VerifiedTestUser;

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useEventCommands } from '@/components/modules/event-detail/use-event-commands';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { getAnnouncementTitle } from '@/schema/announcement';
 import type { Event } from '@/types/generated';
+
+import { useEventCommands } from './use-event-commands';
 
 export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPending: boolean } {
   const { t, i18n } = useTranslation('eventDetail', { keyPrefix: 'menu' });
