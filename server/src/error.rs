@@ -90,6 +90,8 @@ fn is_transient(error: &sqlx::Error) -> bool {
     const TRANSIENT_SQLSTATE_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
     match error {
         sqlx::Error::Io(_) | sqlx::Error::Tls(_) | sqlx::Error::PoolTimedOut => true,
+        // SQLx reports a connection that a proxy closes during the TLS negotiation this way.
+        sqlx::Error::Protocol(_) => true,
         sqlx::Error::Database(error) => error.code().is_some_and(|sqlstate| {
             TRANSIENT_SQLSTATE_CLASSES.iter().any(|class| sqlstate.starts_with(class))
         }),

@@ -30,7 +30,9 @@ impl ImageStore {
             matches!(scheme, "file" | "s3"),
             "MEDIA_STORAGE_URL has the scheme {scheme}; the supported schemes are file and s3"
         );
-        let (store, prefix) = object_store::parse_url_opts(storage_url, std::env::vars())
+        // object_store also accepts names without the prefix, and would send an unrelated `TOKEN`.
+        let options = std::env::vars().filter(|(name, _)| name.starts_with("AWS_"));
+        let (store, prefix) = object_store::parse_url_opts(storage_url, options)
             .context("MEDIA_STORAGE_URL is invalid")?;
         Ok(Self {
             objects: PrefixStore::new(store, prefix),

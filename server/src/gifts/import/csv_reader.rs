@@ -1,12 +1,14 @@
 use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
 
 use super::header::is_header;
-use super::sheet::{ContentBudget, Row, Sheet, to_unreadable_error};
+use super::sheet::{ContentBudget, Row, Sheet, check_limit, to_unreadable_error};
 use crate::csv_export::unescape_formula;
 use crate::error::ApiResult;
 
 const DELIMITERS: [u8; 4] = *b",;\t|";
 const HEADER_SEARCH_ROW_COUNT: usize = 100;
+/// The width of an Excel sheet. Empty cells count toward no other limit.
+const MAX_COLUMN_COUNT: usize = 16_384;
 
 pub fn read_sheet(file: &[u8]) -> ApiResult<Sheet> {
     let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
@@ -57,6 +59,7 @@ impl RowReader<'_> {
             if !self.reader.read_record(&mut self.record).map_err(to_unreadable_error)? {
                 return Ok(None);
             }
+            check_limit(self.record.len(), MAX_COLUMN_COUNT, "columns")?;
             let source = &self.source[start_offset..self.reader.position().byte() as usize];
             // The parser skips empty lines, which a spreadsheet program numbers.
             self.row_number += 1 + source.iter().take_while(|byte| **byte == b'\n').count() as u32;
