@@ -1,8 +1,11 @@
 //! The background jobs. Every instance runs all of them, so each step claims its rows.
 
+use std::panic::AssertUnwindSafe;
 use std::time::Duration;
 
 use actix_web::web::Data;
+use anyhow::anyhow;
+use futures_util::FutureExt;
 use futures_util::future::BoxFuture;
 
 use crate::error::ApiResult;
@@ -105,7 +108,11 @@ pub async fn run_due_jobs(state: &AppState) -> ApiResult<()> {
 
 async fn poll_job(job: &Job, state: Data<AppState>) {
     while !state.shutdown.is_cancelled() {
-        let row_count = (job.run_step)(&state).await.unwrap_or_else(|error| {
+        // An uncaught panic would end this job while the server still reports itself healthy.
+        let step = AssertUnwindSafe((job.run_step)(&state)).catch_unwind();
+        let result = step.await.unwrap_or_else(|_| Err(anyhow!("the step panicked").into()));
+        state.metrics.record_job_step(job.name, result.is_err());
+        let row_count = result.unwrap_or_else(|error| {
             tracing::error!(job = job.name, %error, "job step failed");
             0
         });

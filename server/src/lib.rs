@@ -27,6 +27,7 @@ pub mod jobs;
 pub mod limits;
 pub mod live;
 pub mod logging;
+pub mod metrics;
 pub mod notices;
 pub mod notifications;
 pub mod occasions;

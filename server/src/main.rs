@@ -11,6 +11,7 @@ use gibyeol_server::clock::SystemClock;
 use gibyeol_server::config::{Config, SmtpConfig, Variables};
 use gibyeol_server::jobs::spawn_jobs;
 use gibyeol_server::logging::init_logging;
+use gibyeol_server::metrics::spawn_metrics_server;
 use gibyeol_server::operator::{OperatorCommand, run_operator_command};
 use gibyeol_server::server::{create_app, serve_until_signal};
 use gibyeol_server::sms::SmtpSmsSender;
@@ -45,6 +46,7 @@ async fn main() -> anyhow::Result<()> {
 }
 
 async fn run_server(state: Data<AppState>) -> anyhow::Result<()> {
+    spawn_metrics_server(state.clone())?;
     let bind_address = state.config.bind_address;
     let listener = TcpListener::bind(bind_address)
         .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;

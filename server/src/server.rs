@@ -5,11 +5,13 @@ use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
 use actix_web::middleware::{Next, from_fn};
 use actix_web::web::{self, Data, PathConfig};
 use actix_web::{App, Error, HttpResponse};
+use tokio::time::timeout;
 use utoipa_actix_web::AppExt;
 
 use crate::error::{ApiError, ErrorCode};
 use crate::http::log_request;
 use crate::limits::limit_request_rate;
+use crate::live::flush_updates;
 use crate::routes::configure_routes;
 use crate::state::AppState;
 use crate::web::render_page_errors;
@@ -46,15 +48,26 @@ pub async fn serve_until_signal(server: Server, state: &AppState) -> anyhow::Res
     let handle = server.handle();
     let stop_on_signal = async {
         wait_for_signal().await?;
-        tracing::info!("shutting down");
-        state.shutdown.cancel();
-        state.tasks.close();
-        state.tasks.wait().await;
-        handle.stop(true).await;
+        let is_drained = timeout(state.config.shutdown_timeout, drain_tasks(state)).await.is_ok();
+        if !is_drained {
+            tracing::warn!(task_count = state.tasks.len(), "SHUTDOWN_TIMEOUT_MS has elapsed");
+        }
+        // The publisher has stopped, and other instances need the updates of the drained tasks.
+        if let Err(error) = flush_updates(state).await {
+            tracing::warn!(%error, "cannot publish the last live updates");
+        }
+        handle.stop(is_drained).await;
         Ok(())
     };
     tokio::try_join!(server, stop_on_signal)?;
     Ok(())
+}
+
+async fn drain_tasks(state: &AppState) {
+    state.shutdown.cancel();
+    tracing::info!("shutting down");
+    state.tasks.close();
+    state.tasks.wait().await;
 }
 
 async fn track_request(

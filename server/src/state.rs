@@ -13,6 +13,7 @@ use crate::database::connect_database;
 use crate::images::ImageStore;
 use crate::limits::IpRateLimiter;
 use crate::live::{LiveHub, start_live_updates};
+use crate::metrics::Metrics;
 use crate::sms::SmsSender;
 
 /// The dependencies that every handler and job shares.
@@ -28,6 +29,7 @@ pub struct AppState {
     pub import_pool: BlockingPool,
     pub ip_rate_limiter: IpRateLimiter,
     pub live: LiveHub,
+    pub metrics: Metrics,
     /// Cancelled when the server starts to shut down.
     pub shutdown: CancellationToken,
     /// The requests and background tasks that a shutdown waits for.
@@ -50,6 +52,7 @@ impl AppState {
             import_pool: BlockingPool::new(1),
             ip_rate_limiter: IpRateLimiter::new(config.ip_rate_limit_per_minute),
             live: LiveHub::default(),
+            metrics: Metrics::default(),
             shutdown: CancellationToken::new(),
             tasks: TaskTracker::new(),
             config,

@@ -18,4 +18,4 @@ pub use queue::{SmsBatch, SmsKind, SmsRecipient, enqueue_sms_messages};
 pub use quota::{SmsQuota, delete_old_sms_attempts, enforce_sms_limits, get_sms_quota};
 pub use sender::{SmsSendError, SmsSender};
 pub use smtp::{RecipientTemplate, SmtpSmsSender};
-pub use worker::send_due_sms_messages;
+pub use worker::{UNREACHABLE_GATEWAY_DELAY, send_due_sms_messages};

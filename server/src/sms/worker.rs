@@ -15,7 +15,7 @@ use crate::invitations::{FailureReason, SmsOutcome, record_sms_outcome};
 use crate::live::LiveUpdate;
 use crate::state::AppState;
 
-const UNREACHABLE_GATEWAY_DELAY: TimeDelta = TimeDelta::seconds(15);
+pub const UNREACHABLE_GATEWAY_DELAY: TimeDelta = TimeDelta::seconds(15);
 const AUTOMATIC_RETRY_DELAY: TimeDelta = TimeDelta::minutes(1);
 
 /// Processes one batch of due messages concurrently and returns their count.
