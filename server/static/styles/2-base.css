@@ -147,9 +147,30 @@ main {
   font-size: 2.25rem;
 }
 
+.brand-bar {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 1rem var(--gutter) 0;
+}
+
+.brand-bar .brand {
+  margin: 0;
+}
+
+.brand-bar a {
+  padding: 0.625rem 1rem;
+  border: 1px solid var(--border);
+  border-radius: 2rem;
+  font-size: 0.9375rem;
+  font-weight: 700;
+  text-decoration: none;
+}
+
 /* A page of running text. */
 .prose {
-  padding: 2.5rem var(--gutter) 3rem;
+  padding: 2rem var(--gutter) 3rem;
+  font-size: 1rem;
 }
 
 .prose h1 {
@@ -161,37 +182,49 @@ main {
   font-size: 1.25rem;
 }
 
-.prose p,
-.prose ul,
-.prose dt,
-.prose table {
+.prose :is(p, ul, table) {
   margin-top: 0.875rem;
 }
 
+.prose-summary {
+  padding: 1rem 1.125rem;
+  border-radius: 1.125rem;
+  background: var(--tint);
+}
+
 .prose ul {
+  display: grid;
+  gap: 0.5rem;
   padding-left: 1.25rem;
-}
-
-.prose dt {
-  font-weight: 700;
-}
-
-.prose dd {
-  color: var(--muted-text);
 }
 
 .prose table {
   width: 100%;
-  border-collapse: collapse;
-  font-size: 1rem;
+  padding: 0.125rem 1rem;
+  border: 1px solid var(--border);
+  border-radius: 1.125rem;
+  border-spacing: 0;
+  background: var(--card);
+  font-size: 0.9375rem;
 }
 
-.prose th,
-.prose td {
-  padding: 0.75rem 0.75rem 0.75rem 0;
-  border-bottom: 1px solid var(--border);
+.prose :is(th, td) {
+  padding: 0.75rem 0;
   text-align: left;
   vertical-align: top;
+}
+
+.prose td {
+  border-top: 1px solid var(--border);
+}
+
+.prose :is(th, td):last-child {
+  width: 44%;
+  padding-left: 1rem;
+}
+
+.prose td:last-child {
+  color: var(--muted-text);
 }
 
 @media (min-width: 36rem) {

@@ -1,6 +1,5 @@
 <h1>Privacy notice</h1>
-<p><a href="/privacy?lang=ko" lang="ko">한국어</a></p>
-<p>Gibyeol uses your information only to deliver events, invitations and reminders, to keep your gift ledger, and to prevent fraud. There are no ads and no trackers, and nothing is sold.</p>
+<p class="prose-summary">Gibyeol uses your information only to deliver events, invitations and reminders, to keep your gift ledger, and to prevent fraud. There are no ads and no trackers, and nothing is sold.</p>
 
 <h2>Your contacts</h2>
 <p>Contact names never leave your phone. Numbers are hashed on your phone before they are uploaded. A hashed number can be worked out again, so we protect it like a phone number. A contact’s actual number is uploaded only when you invite them by text.</p>
