@@ -24,3 +24,8 @@ export function getDemoTime(dayOffset: number, wallTime: string): string {
   const day = addDays(TZDate.tz(DEMO_TIME_ZONE), dayOffset);
   return new Date(parse(wallTime, 'HH:mm', day)).toISOString();
 }
+
+/** Returns the `dayOffset` of the Saturday that is `weekOffset` weeks after this week's. */
+export function getSaturdayOffset(weekOffset: number): number {
+  return 6 - TZDate.tz(DEMO_TIME_ZONE).getDay() + 7 * weekOffset;
+}

@@ -1,6 +1,6 @@
 import { createEvent, type EventInput } from '@/types/generated';
 
-import { DEMO_TIME_ZONE, type DemoContext, getDemoTime } from './context';
+import { DEMO_TIME_ZONE, type DemoContext, getDemoTime, getSaturdayOffset } from './context';
 import { DEMO_EVENT_IDS } from './event-ids';
 import type { DemoMemberName } from './people';
 
@@ -68,8 +68,8 @@ function listDemoEvents({ members, nonMembers, localize }: DemoContext): DemoEve
       hostName: 'seoyeon',
       title: localize('서연 · 도윤 결혼합니다', 'Seoyeon & Doyun'),
       category: 'wedding',
-      startAt: getDemoTime(15, '12:30'),
-      endAt: getDemoTime(15, '14:30'),
+      startAt: getDemoTime(getSaturdayOffset(2), '12:30'),
+      endAt: getDemoTime(getSaturdayOffset(2), '14:30'),
       place: localize('라온홀 3층', 'Raon Hall, 3rd floor'),
       meetingUrl: 'https://meet.example.com/seoyeon-doyun',
       description: localize(
@@ -96,8 +96,8 @@ function listDemoEvents({ members, nonMembers, localize }: DemoContext): DemoEve
       hostName: 'jiwoo',
       title: localize('아버지 칠순 잔치', 'Dad’s 70th birthday'),
       category: 'birthday',
-      startAt: getDemoTime(43, '18:00'),
-      endAt: getDemoTime(43, '21:00'),
+      startAt: getDemoTime(getSaturdayOffset(6), '18:00'),
+      endAt: getDemoTime(getSaturdayOffset(6), '21:00'),
       place: localize('수라정 2층', 'Sura Garden'),
       description: localize(
         '아버지의 일흔 번째 생신을 가까운 분들과 함께 축하하려고 해요.',

@@ -70,7 +70,7 @@ function createOccasions(localize: Localize) {
     firstBirthday: {
       date: `${currentYear - 4}-12-31`,
       category: 'birthday',
-      eventTitle: localize('하늘이 돌잔치', 'Haneul’s first birthday'),
+      eventTitle: localize('서아 돌잔치', 'Seoa’s first birthday'),
     },
     funeral: {
       date: `${currentYear - 1}-09-12`,

@@ -10,6 +10,7 @@ import { loadDemoGuests } from './guests';
 import { loadDemoInvitations } from './invitations';
 import { loadDemoNotifications } from './notifications';
 import { loadDemoOccasions } from './occasions';
+import { loadDemoWebReplies } from './web-replies';
 
 // In order: a loader may rely on the data of those before it.
 const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
@@ -17,6 +18,7 @@ const FEATURE_LOADERS: ((context: DemoContext) => Promise<void>)[] = [
   loadDemoEvents,
   loadDemoOccasions,
   loadDemoInvitations,
+  loadDemoWebReplies,
   loadDemoGuests,
   loadDemoGifts,
   loadDemoNotifications,

@@ -42,6 +42,36 @@ export const DEMO_NON_MEMBERS = {
   sora: createPerson('0123', '임소라', 'Sora'),
 };
 
+/** Non-members who fill the guest lists, and reply on the web. */
+export const DEMO_ACQUAINTANCES = (
+  [
+    ['고은별', 'Eunbyeol Ko'],
+    ['권나래', 'Narae Kwon'],
+    ['남궁현', 'Hyun Namgung'],
+    ['노승아', 'Seungah Noh'],
+    ['류재민', 'Jaemin Ryu'],
+    ['막내 고모', 'Aunt Okja'],
+    ['배수빈', 'Subin Bae'],
+    ['백인호', 'Inho Baek'],
+    ['사촌 지호', 'Cousin Jiho'],
+    ['손예지', 'Yeji Son'],
+    ['신동우', 'Dongwoo Shin'],
+    ['안채원', 'Chaewon Ahn'],
+    ['양기태', 'Kitae Yang'],
+    ['외삼촌', 'Uncle Byungho'],
+    ['유보라', 'Bora Yoo'],
+    ['이 교수님', 'Professor Lee'],
+    ['작은어머니', 'Aunt Youngmi'],
+    ['장원석', 'Wonseok Jang'],
+    ['전다인', 'Dain Jeon'],
+    ['조리나', 'Rina Cho'],
+    ['차은호', 'Eunho Cha'],
+    ['하태경', 'Taekyung Ha'],
+    ['홍가을', 'Gaeul Hong'],
+    ['황로운', 'Rowoon Hwang'],
+  ] as const
+).map(([ko, en], index) => createPerson(String(1047 + 313 * index), ko, en));
+
 /** Accounts without any data, for empty states. Nobody has saved the verified one's number. */
 export const DEMO_EMPTY_ACCOUNTS = {
   empty: createPerson('0200', '서하준', 'Hajun'),
@@ -50,10 +80,11 @@ export const DEMO_EMPTY_ACCOUNTS = {
 
 export type DemoMemberName = keyof typeof DEMO_MEMBERS;
 export type DemoNonMemberName = keyof typeof DEMO_NON_MEMBERS;
-export type DemoUsername = DemoMemberName | keyof typeof DEMO_EMPTY_ACCOUNTS;
+type DemoUsername = DemoMemberName | keyof typeof DEMO_EMPTY_ACCOUNTS;
 
 export function createDemoContacts(language: Language): DeviceContact[] {
-  return Object.values<DemoPerson>({ ...DEMO_MEMBERS, ...DEMO_NON_MEMBERS }).map((person) => ({
+  const people = Object.values<DemoPerson>({ ...DEMO_MEMBERS, ...DEMO_NON_MEMBERS });
+  return [...people, ...DEMO_ACQUAINTANCES].map((person) => ({
     name: (person.savedName ?? person.name)[language],
     phoneNumbers: [person.phoneE164],
   }));
