@@ -43,17 +43,15 @@ runScript(async () => {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   if (!options['skip-build']) await buildPreview();
 
-  const browser = await launchChromium();
   const preview = await servePreview();
   try {
-    for (const variant of variants) await captureVariant(browser, preview.url, variant, scenarios);
-    await writeContactSheets(
-      browser,
-      scenarios.flatMap((scenario) => variants.map((variant) => getFilePath(scenario, variant))),
+    for (const variant of variants) await captureVariant(preview.url, variant, scenarios);
+    const filePaths = scenarios.flatMap((scenario) =>
+      variants.map((variant) => getFilePath(scenario, variant)),
     );
+    await runInBrowser((browser) => writeContactSheets(browser, filePaths));
   } finally {
     preview.stop();
-    await browser.close();
   }
 });
 
@@ -91,7 +89,6 @@ function getFilePath(scenario: Scenario, variant: Variant): string {
  * scenarios of a flow in order.
  */
 async function captureVariant(
-  browser: Browser,
   previewUrl: string,
   variant: Variant,
   scenarios: FlowScenario[],
@@ -102,7 +99,7 @@ async function captureVariant(
     const flowNames = new Set(scenarios.map(({ flowName }) => flowName));
     const pendingFlowNames = flowNames.values();
 
-    async function runWorker(): Promise<void> {
+    async function runWorker(browser: Browser): Promise<void> {
       const page = await openPage(browser, variant, scale);
       for (const name of pendingFlowNames) {
         for (const scenario of scenarios.filter(({ flowName }) => flowName === name)) {
@@ -111,13 +108,17 @@ async function captureVariant(
           reportCapture(filePath, await captureScenario(page, previewUrl, capture));
         }
       }
-      await page.close();
     }
     const workerCount = Math.min(flowNames.size, availableParallelism());
-    await Promise.all(Array.from({ length: workerCount }, runWorker));
+    await Promise.all(Array.from({ length: workerCount }, () => runInBrowser(runWorker)));
   } finally {
     await server.stop();
   }
+}
+
+async function runInBrowser(runTask: (browser: Browser) => Promise<void>): Promise<void> {
+  const browser = await launchChromium();
+  await runTask(browser).finally(() => browser.close());
 }
 
 function reportCapture(filePath: string, errors: string[]): void {

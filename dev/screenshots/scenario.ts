@@ -2,7 +2,6 @@ import type { i18n as I18n } from 'i18next';
 import type { Page } from 'playwright-core';
 
 import type { DemoContext } from '@/dev/demo-data/context';
-import type { DemoUsername } from '@/dev/demo-data/people';
 import type { DeviceState } from '@/dev/stand-ins/device-state';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -25,8 +24,11 @@ export interface ScenarioControls {
 
 export interface Scenario {
   name: string;
-  /** Defaults to `jiwoo`. Null starts signed out. `empty` also has no contacts. */
-  username?: DemoUsername | null;
+  /**
+   * A demo account, or one that `route` creates. Defaults to `jiwoo`. Null starts signed out.
+   * `empty` also has no contacts.
+   */
+  username?: string | null;
   /** A function can first create data through the API. */
   route?: ScenarioRoute | ((demo: DemoContext) => Promise<ScenarioRoute>);
   /** Opens one of the server's web pages instead of the app. */

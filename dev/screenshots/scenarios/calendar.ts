@@ -1,3 +1,4 @@
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
 
 const openCalendar = ({ press, t }: ScenarioControls) => press(t('calendar:showCalendar'));
@@ -7,17 +8,19 @@ async function searchEvents({ fill, scrollBy, t }: ScenarioControls, text: strin
   await scrollBy(0);
 }
 
+const SEARCH_RESULTS: Scenario = {
+  name: 'search-results',
+  route: { name: 'EventSearch' },
+  act: (controls) => searchEvents(controls, controls.demo.localize('잔치', 'birthday')),
+};
+
 export const scenarios: Scenario[] = [
   { name: 'month', act: openCalendar },
   { name: 'month-empty', username: 'empty', act: openCalendar },
-  { name: 'month-loading', pendingPath: /^\/calendar/, act: openCalendar },
-  { name: 'month-error', failingPath: /^\/calendar/, act: openCalendar },
+  ...createRequestStates({ name: 'month', act: openCalendar }, /^\/calendar/),
   { name: 'search', route: { name: 'EventSearch' } },
-  {
-    name: 'search-results',
-    route: { name: 'EventSearch' },
-    act: (controls) => searchEvents(controls, controls.demo.localize('잔치', 'birthday')),
-  },
+  SEARCH_RESULTS,
+  ...createRequestStates(SEARCH_RESULTS, /search/),
   {
     name: 'search-empty',
     route: { name: 'EventSearch' },

@@ -12,6 +12,18 @@ const EDIT: ScenarioRoute = {
 export const scenarios: Scenario[] = [
   { name: 'new', route: CREATE },
   { name: 'edit', route: EDIT },
+  {
+    name: 'duplicate',
+    route: { name: 'DuplicateEvent', params: { eventId: DEMO_EVENT_IDS.housewarming } },
+  },
+  {
+    name: 'discard',
+    route: CREATE,
+    async act({ demo, fill, press, t }) {
+      await fill(t('eventForm:title.label'), demo.localize('한강 피크닉', 'Picnic by the river'));
+      await press(t('common:actions.close'));
+    },
+  },
   { name: 'scrolled', route: EDIT, act: ({ scrollBy }) => scrollBy(900) },
   {
     name: 'visibility',

@@ -1,5 +1,6 @@
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import { DEMO_WEDDING_DESK } from '@/dev/demo-data/gifts';
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioControls, ScenarioRoute } from '@/dev/screenshots/scenario';
 import { createLocalFile } from '@/dev/stand-ins/local-files';
 import { createGift, updateGift } from '@/types/generated';
@@ -99,6 +100,8 @@ export const scenarios: Scenario[] = [
     route: stats,
     act: ({ press, t }) => press(t('gifts:stats.download', { year: lastYear })),
   },
+  { name: 'stats-empty', username: 'empty', route: stats },
+  ...createRequestStates({ name: 'stats', route: stats }, /^\/gifts/),
   { name: 'empty', username: 'empty', route: ledger },
   { name: 'loading', route: ledger, pendingPath: /^\/gifts/ },
   { name: 'error', route: ledger, failingPath: /^\/gifts/ },

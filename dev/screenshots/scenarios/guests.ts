@@ -1,4 +1,5 @@
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioRoute } from '@/dev/screenshots/scenario';
 
 function createRoute(
@@ -19,13 +20,8 @@ export const scenarios: Scenario[] = [
   },
   { name: 'guestbook', route: GUESTBOOK },
   { name: 'guestbook-empty', route: createRoute('Guestbook', 'orientation') },
-  { name: 'guestbook-loading', route: GUESTBOOK, pendingPath: /guestbook/ },
-  { name: 'guestbook-error', route: GUESTBOOK, failingPath: /guestbook/ },
-  {
-    name: 'guestbook-offline',
-    route: GUESTBOOK,
-    act: ({ setDeviceState }) => setDeviceState({ isOnline: false }),
-  },
+  ...createRequestStates({ name: 'guestbook', route: GUESTBOOK }, /guestbook/),
+  { name: 'guestbook-funeral', route: createRoute('Guestbook', 'funeral') },
   { name: 'guestbook-sign', route: createRoute('SignGuestbook', 'funeral') },
   { name: 'insights', route: INSIGHTS },
   { name: 'insights-wedding', username: 'seoyeon', route: createRoute('Insights', 'wedding') },
@@ -40,11 +36,6 @@ export const scenarios: Scenario[] = [
     act: ({ press, demo }) => press(demo.localize('미나 이모', 'Aunt Mina')),
   },
   { name: 'insights-empty', route: createRoute('Insights', 'appointment') },
-  { name: 'insights-loading', route: INSIGHTS, pendingPath: /insights/ },
-  { name: 'insights-error', route: INSIGHTS, failingPath: /insights/ },
-  {
-    name: 'insights-offline',
-    route: INSIGHTS,
-    act: ({ setDeviceState }) => setDeviceState({ isOnline: false }),
-  },
+  { name: 'insights-funeral', username: 'dohyun', route: createRoute('Insights', 'funeral') },
+  ...createRequestStates({ name: 'insights', route: INSIGHTS }, /insights/),
 ];

@@ -1,3 +1,4 @@
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioRoute } from '@/dev/screenshots/scenario';
 import type { HomeTab } from '@/types/navigation/main';
 
@@ -13,9 +14,10 @@ export const scenarios: Scenario[] = [
   { name: 'invited', route: createTabRoute('invited') },
   { name: 'mine', route: createTabRoute('mine') },
   { name: 'empty', username: 'empty', route: createTabRoute('mine') },
-  { name: 'loading', pendingPath: /^\/events$/ },
-  { name: 'error', failingPath: /^\/events$/ },
-  { name: 'offline', act: ({ setDeviceState }) => setDeviceState({ isOnline: false }) },
+  ...createRequestStates({ name: 'feed' }, /^\/events$/),
+  { name: 'offline-uncached', deviceState: { isOnline: false } },
+  { name: 'sync-error', failingPath: /contacts\/sync/ },
   { name: 'past', route: PAST_EVENTS },
   { name: 'past-empty', username: 'empty', route: PAST_EVENTS },
+  ...createRequestStates({ name: 'past', route: PAST_EVENTS }, /^\/events$/),
 ];

@@ -1,9 +1,11 @@
 import { getDemoTime } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
-import { createShareLink } from '@/types/generated';
+import { createShareLink, type InvitationDraft } from '@/types/generated';
 import { parseLinkToken } from '@/utils/link-token';
 
+const DRAFT_PATH = /draft$/;
 const birthday = { eventId: DEMO_EVENT_IDS.seventiethBirthday };
 const appointment = { eventId: DEMO_EVENT_IDS.appointment };
 
@@ -14,6 +16,16 @@ function openSendScreenAt(wallTime: string, eventId: string) {
     await page.evaluate(`{ const { now } = Date; Date.now = () => now() + ${offsetMs}; null }`);
     await navigate({ name: 'InvitationSend', params: { eventId } });
   };
+}
+
+/** Reports the daily limit as used up, without sending 500 texts first. */
+async function overrideSmsQuota({ page }: ScenarioControls, delayedCount: number): Promise<void> {
+  const smsQuota = { remainingCount: 0, delayedCount, nextReleaseAt: getDemoTime(1, '09:30') };
+  await page.route(DRAFT_PATH, async (route) => {
+    const response = await route.fetch();
+    const draft = (await response.json()) as InvitationDraft;
+    await route.fulfill({ response, json: { ...draft, smsQuota } });
+  });
 }
 
 const openBirthdaySendScreen = openSendScreenAt('14:10', birthday.eventId);
@@ -29,13 +41,18 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'send', act: openBirthdaySendScreen },
+  ...createRequestStates({ name: 'send', act: openBirthdaySendScreen }, DRAFT_PATH),
   {
-    name: 'send-offline',
+    name: 'send-over-quota',
     async act(controls) {
+      await overrideSmsQuota(controls, 0);
       await openBirthdaySendScreen(controls);
-      await controls.setDeviceState({ isOnline: false });
-      await controls.scrollBy(400);
     },
+  },
+  {
+    name: 'send-missing-numbers',
+    deviceState: { contactsPermission: 'denied' },
+    act: openBirthdaySendScreen,
   },
   {
     name: 'send-funeral',
@@ -55,10 +72,16 @@ export const scenarios: Scenario[] = [
     act: ({ scrollBy }) => scrollBy(1200),
   },
   { name: 'results-empty', route: { name: 'Invitations', params: appointment } },
+  ...createRequestStates(
+    { name: 'results', route: { name: 'Invitations', params: birthday } },
+    /\/invitations$/,
+  ),
   {
-    name: 'results-loading',
-    route: { name: 'Invitations', params: birthday },
-    pendingPath: /\/invitations$/,
+    name: 'results-delayed',
+    async act(controls) {
+      await overrideSmsQuota(controls, 42);
+      await controls.navigate({ name: 'Invitations', params: birthday });
+    },
   },
   {
     name: 'share-link-off',

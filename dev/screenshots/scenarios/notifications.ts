@@ -1,4 +1,5 @@
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario } from '@/dev/screenshots/scenario';
 
 const INBOX = { route: { name: 'Main', params: { screen: 'Notifications' } } } as const;
@@ -7,8 +8,7 @@ const params = { eventId: DEMO_EVENT_IDS.seventiethBirthday };
 export const scenarios: Scenario[] = [
   { name: 'inbox', ...INBOX },
   { name: 'inbox-empty', ...INBOX, username: 'empty' },
-  { name: 'inbox-loading', ...INBOX, pendingPath: /^\/notifications$/ },
-  { name: 'inbox-error', ...INBOX, failingPath: /^\/notifications$/ },
+  ...createRequestStates({ name: 'inbox', ...INBOX }, /^\/notifications$/),
   { name: 'inbox-denied', ...INBOX, deviceState: { notificationPermission: 'denied' } },
   { name: 'permission-prompt', deviceState: { notificationPermission: 'undetermined' } },
   {
@@ -17,6 +17,10 @@ export const scenarios: Scenario[] = [
     deviceState: { notificationPermission: 'denied', hasExactAlarmSetting: true },
   },
   { name: 'announcement', route: { name: 'Announcement', params } },
+  ...createRequestStates(
+    { name: 'announcement', route: { name: 'Announcement', params } },
+    /announcements|notice/,
+  ),
   {
     name: 'thank-you',
     route: { name: 'Announcement', params: { eventId: DEMO_EVENT_IDS.housewarming } },

@@ -1,12 +1,31 @@
+import type { DemoContext } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import { DEMO_PASSWORD } from '@/dev/demo-data/people';
+import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario } from '@/dev/screenshots/scenario';
+import { createAccount, verifyAccount } from '@/dev/server/accounts';
+import { confirmVerification, startVerification } from '@/types/generated';
 
 const SETTINGS = { route: { name: 'Main', params: { screen: 'Settings' } } } as const;
 const EVENT = {
   route: { name: 'EventDetail', params: { eventId: DEMO_EVENT_IDS.reunion } },
 } as const;
 const BLOCKED_PEOPLE = { route: { name: 'BlockedPeople' } } as const;
+
+/** Creates the account `moved`, whose number another account then verifies. */
+async function moveNumber({ server, localize }: DemoContext): Promise<void> {
+  const phoneE164 = '+821055500250';
+  const profile = { password: DEMO_PASSWORD, displayName: localize('배도윤', 'Doyun') };
+  await verifyAccount(
+    server,
+    await createAccount(server, { ...profile, username: 'moved' }),
+    phoneE164,
+  );
+  const { client } = await createAccount(server, { ...profile, username: 'newowner' });
+  await startVerification({ client, body: { phoneE164 } });
+  const code = await server.readVerificationCode(phoneE164);
+  await confirmVerification({ client, body: { code, allowPhoneNumberTransfer: true } });
+}
 
 export const scenarios: Scenario[] = [
   { name: 'top', ...SETTINGS },
@@ -16,6 +35,11 @@ export const scenarios: Scenario[] = [
     ...SETTINGS,
     username: 'unverified',
     deviceState: { contactsPermission: 'denied' },
+  },
+  {
+    name: 'number-moved',
+    username: 'moved',
+    route: (demo) => moveNumber(demo).then(() => SETTINGS.route),
   },
   { name: 'name', ...SETTINGS, act: ({ press, t }) => press(t('entry:fields.displayName')) },
   {
@@ -43,7 +67,7 @@ export const scenarios: Scenario[] = [
   { name: 'delete-account', route: { name: 'DeleteAccount' } },
   { name: 'blocked', ...BLOCKED_PEOPLE },
   { name: 'blocked-empty', ...BLOCKED_PEOPLE, username: 'empty' },
-  { name: 'blocked-error', ...BLOCKED_PEOPLE, failingPath: /^\/blocks/ },
+  ...createRequestStates({ name: 'blocked', ...BLOCKED_PEOPLE }, /^\/blocks/),
   { name: 'event-menu', ...EVENT, act: ({ press, t }) => press(t('common:actions.more')) },
   {
     name: 'report',
