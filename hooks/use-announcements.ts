@@ -1,12 +1,8 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-provider';
+import type { AppServices } from '@/services/app-services';
+import { CURSOR_PAGING } from '@/services/query-client';
 import {
   type AnnouncementAudience,
   createAnnouncement,
@@ -21,34 +17,54 @@ export const announcementKeys = {
 };
 
 /** Who an announcement to `audience` would reach or, without `audience`, a notice. */
-export function useNoticePreviewQuery(eventId: string, audience?: AnnouncementAudience) {
-  const { apiClient: client } = useServices();
-  return useQuery({
+export function createNoticePreviewQueryOptions(
+  { apiClient }: AppServices,
+  eventId: string,
+  audience?: AnnouncementAudience,
+) {
+  return queryOptions({
     queryKey: [...announcementKeys.previews(eventId), audience],
     queryFn: async ({ signal }) =>
-      (await getNoticePreview({ client, signal, path: { id: eventId }, query: { audience } })).data,
-    placeholderData: keepPreviousData,
+      (
+        await getNoticePreview({
+          client: apiClient,
+          signal,
+          path: { id: eventId },
+          query: { audience },
+        })
+      ).data,
+    // The host decides by these counts, so an earlier result must never stand in for them.
+    gcTime: 0,
     meta: { persist: false },
   });
 }
 
+export function useNoticePreviewQuery(eventId: string, audience?: AnnouncementAudience) {
+  return useQuery(createNoticePreviewQueryOptions(useServices(), eventId, audience));
+}
+
 export function useAnnouncementsQuery(eventId: string) {
-  const { apiClient: client } = useServices();
+  const { apiClient } = useServices();
   return useInfiniteQuery({
     queryKey: announcementKeys.list(eventId),
     queryFn: async ({ pageParam: cursor, signal }) =>
-      (await listAnnouncements({ client, signal, path: { id: eventId }, query: { cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+      (
+        await listAnnouncements({
+          client: apiClient,
+          signal,
+          path: { id: eventId },
+          query: { cursor },
+        })
+      ).data,
+    ...CURSOR_PAGING,
   });
 }
 
 export function useSendAnnouncementMutation(eventId: string) {
-  const { apiClient: client } = useServices();
-  const queryClient = useQueryClient();
+  const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: async (body: NewAnnouncement) =>
-      (await createAnnouncement({ client, body, path: { id: eventId } })).data,
+      (await createAnnouncement({ client: apiClient, body, path: { id: eventId } })).data,
     onSuccess: () =>
       void queryClient.invalidateQueries({ queryKey: announcementKeys.list(eventId) }),
   });

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-provider';
+import { CURSOR_PAGING } from '@/services/query-client';
 import { createBlock, deleteBlock, listBlocks } from '@/types/generated';
 import type { SafetyTarget } from '@/types/safety';
 
@@ -12,8 +13,7 @@ export function useBlocksQuery() {
       const { data } = await listBlocks({ client: apiClient, query: { cursor }, signal });
       return data;
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }
 

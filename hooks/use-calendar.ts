@@ -2,6 +2,7 @@ import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tansta
 import { useEffect, useMemo } from 'react';
 
 import { useServices } from '@/providers/services-provider';
+import { CURSOR_PAGING } from '@/services/query-client';
 import {
   type Event,
   getAnniversary,
@@ -41,8 +42,7 @@ export function useCalendarMonth(date: string) {
       });
       return { days: data.days, ...data.events };
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     meta: { persist: Math.abs(countDaysFromToday(date)) <= MAX_PERSISTED_DISTANCE_DAYS },
   });
 
@@ -79,8 +79,7 @@ export function useEventSearchQuery(text: string) {
     queryKey: [...eventKeys.feeds, 'search', text],
     queryFn: async ({ pageParam: cursor }) =>
       (await searchEvents({ client: apiClient, query: { text, cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { persist: false },

@@ -1,3 +1,4 @@
+import { constructNow } from 'date-fns';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,4 +24,9 @@ export function useEventTimeFormatter(): EventTimeFormatter {
   const { i18n } = useTranslation();
   const viewerTimeZone = useViewerTimeZone();
   return useMemo(() => createEventTimeFormatter(i18n, viewerTimeZone), [i18n, viewerTimeZone]);
+}
+
+/** Today's calendar date in the viewer's time zone. */
+export function useToday(): string {
+  return useDateFormatter().formatCalendarDate(constructNow(undefined));
 }

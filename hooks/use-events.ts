@@ -10,6 +10,7 @@ import {
 import { useServices } from '@/providers/services-provider';
 import { hasErrorCode } from '@/services/api-error';
 import type { AppServices } from '@/services/app-services';
+import { CURSOR_PAGING, EVENT_LISTS_KEY } from '@/services/query-client';
 import {
   cancelEvent,
   createEvent,
@@ -30,10 +31,10 @@ type EventPages = InfiniteData<{ items: Event[] }>;
 export const eventKeys = {
   all: ['events'],
   /** The prefix of every query that a saved, cancelled or deleted event invalidates. */
-  lists: ['events', 'lists'],
-  counts: ['events', 'lists', 'counts'],
-  feeds: ['events', 'lists', 'feeds'],
-  feed: (tab: HomeTab, period: EventPeriod) => ['events', 'lists', 'feeds', tab, period],
+  lists: EVENT_LISTS_KEY,
+  counts: [...EVENT_LISTS_KEY, 'counts'],
+  feeds: [...EVENT_LISTS_KEY, 'feeds'],
+  feed: (tab: HomeTab, period: EventPeriod) => [...EVENT_LISTS_KEY, 'feeds', tab, period],
   detail: (eventId: string) => ['events', 'detail', eventId],
 } as const;
 
@@ -43,8 +44,7 @@ export function useEventFeedQuery(tab: HomeTab, period: EventPeriod) {
     queryKey: eventKeys.feed(tab, period),
     queryFn: async ({ pageParam: cursor }) =>
       (await listEvents({ client: apiClient, query: { tab, period, cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }
 
@@ -64,6 +64,9 @@ export function createEventQueryOptions({ apiClient, queryClient }: AppServices,
         return (await getEvent({ client: apiClient, path: { id: eventId } })).data;
       } catch (error) {
         if (hasErrorCode(error, 'not_found')) void invalidateEventLists(queryClient);
+        // Any other error would bring back the cached copy of an event that is known to be gone.
+        const previousError = queryClient.getQueryState(eventKeys.detail(eventId))?.error;
+        if (previousError && hasErrorCode(previousError, 'not_found')) throw previousError;
         throw error;
       }
     },

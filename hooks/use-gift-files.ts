@@ -19,7 +19,7 @@ import {
   type SummaryScope,
 } from '@/utils/gifts/summary-document';
 
-import { useToday } from './use-gifts';
+import { useToday } from './use-date-formatter';
 import { useCurrentUser } from './use-session';
 
 // Android reports a CSV file under several types, depending on the app that saved it.
@@ -45,7 +45,7 @@ export interface PreviewedFile {
 /** The result is null once the summary is shared, or the reason why it would be incomplete. */
 export function useShareGiftSummaryMutation(scope: SummaryScope) {
   const { t, i18n } = useTranslation('gifts');
-  const { apiClient: client, gateways, gifts } = useServices();
+  const { apiClient, gateways, gifts } = useServices();
   const { displayName: ownerName } = useCurrentUser();
   const issueDate = useToday();
   const title = t(scope.businessOnly ? 'summary.businessTitle' : 'summary.title', {
@@ -61,7 +61,7 @@ export function useShareGiftSummaryMutation(scope: SummaryScope) {
 
       if (format === 'csv') {
         await shareDownload(gateways.files, `${title}.csv`, (options) =>
-          exportGiftSummary({ client, query: scope, ...options }),
+          exportGiftSummary({ client: apiClient, query: scope, ...options }),
         );
       } else {
         const document = {
@@ -100,7 +100,7 @@ export function useShareReceptionCsv(): (date: string, envelopes: Envelope[]) =>
 
 /** `previewedFile` keeps the last preview while another one loads or after it has failed. */
 export function useGiftImportPreview() {
-  const { apiClient: client, gateways, gifts } = useServices();
+  const { apiClient, gateways, gifts } = useServices();
   const [previewedFile, setPreviewedFile] = useState<PreviewedFile | null>(null);
 
   const { mutate, isPending, error } = useMutation({
@@ -110,7 +110,7 @@ export function useGiftImportPreview() {
       const { dateOrder } = request;
       const uploadOptions = await createUploadOptions(gateways.files, file);
       const { data: preview } = await previewGiftImport({
-        client,
+        client: apiClient,
         query: { dateOrder },
         ...uploadOptions,
       });

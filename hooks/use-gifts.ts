@@ -9,7 +9,7 @@ import type { Gift, LedgerEntry } from '@/types/gifts';
 import { type Counterpart, listCounterparts } from '@/utils/gifts/counterparts';
 import { getYear } from '@/utils/gifts/statistics';
 
-import { useDateFormatter } from './use-date-formatter';
+import { useToday } from './use-date-formatter';
 import { useToast } from './use-toast';
 
 export function useGiftsState<Value>(selectValue: (state: GiftsState) => Value): Value {
@@ -34,11 +34,6 @@ export function useUnsyncedGiftCount(): number {
 export function useCounterparts(): Counterpart[] {
   const entries = useGiftEntries();
   return useMemo(() => listCounterparts(entries), [entries]);
-}
-
-/** Today's calendar date in the viewer's time zone. */
-export function useToday(): string {
-  return useDateFormatter().formatCalendarDate(new Date());
 }
 
 /** `years` are the current one and those with records, newest first. */

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-provider';
 import { shareDownload } from '@/services/file-transfer';
+import { CURSOR_PAGING } from '@/services/query-client';
 import {
   createGuestbookEntry,
   deleteGuestbookEntry,
@@ -16,13 +17,13 @@ export const guestbookKeys = {
 } as const;
 
 export function useGuestbookQuery(eventId: string) {
-  const { apiClient: client } = useServices();
+  const { apiClient } = useServices();
   return useInfiniteQuery({
     queryKey: guestbookKeys.entries(eventId),
     queryFn: async ({ pageParam: cursor }) =>
-      (await listGuestbookEntries({ client, path: { id: eventId }, query: { cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+      (await listGuestbookEntries({ client: apiClient, path: { id: eventId }, query: { cursor } }))
+        .data,
+    ...CURSOR_PAGING,
   });
 }
 

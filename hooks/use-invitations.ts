@@ -14,6 +14,7 @@ import {
   updateInvitationCard,
 } from '@/types/generated';
 import { InvitationSelectionSchema } from '@/types/generated/schemas.gen';
+import { applyListChanges, type ListChanges } from '@/utils/list-changes';
 
 import { eventKeys, useSaveEventMutation } from './use-events';
 import { useCurrentUser } from './use-session';
@@ -28,55 +29,51 @@ export const invitationKeys = {
   results: (eventId: string) => [...invitationKeys.event(eventId), 'results'],
 };
 
-export function useInvitationDraftQuery(id: string) {
+export function useInvitationDraftQuery(eventId: string) {
   const { apiClient } = useServices();
   return useQuery({
-    queryKey: invitationKeys.draft(id),
-    queryFn: async () => (await getInvitationDraft({ client: apiClient, path: { id } })).data,
+    queryKey: invitationKeys.draft(eventId),
+    queryFn: async () =>
+      (await getInvitationDraft({ client: apiClient, path: { id: eventId } })).data,
     enabled: useCurrentUser().verified,
   });
 }
 
-export function useInvitationsQuery(id: string) {
+export function useInvitationsQuery(eventId: string) {
   const { apiClient } = useServices();
   return useQuery({
-    queryKey: invitationKeys.results(id),
+    queryKey: invitationKeys.results(eventId),
     queryFn: async () => {
       const query = { limit: MAX_INVITATIONS };
-      return (await listInvitations({ client: apiClient, path: { id }, query })).data.items;
+      return (await listInvitations({ client: apiClient, path: { id: eventId }, query })).data
+        .items;
     },
   });
-}
-
-export interface InviteListChanges {
-  addedHashes: string[];
-  removedHashes: string[];
 }
 
 /** Applies the changes to the latest version of the event, so that they overwrite no other edit. */
-export function useUpdateInviteListMutation(id: string) {
+export function useUpdateInviteListMutation(eventId: string) {
   const { apiClient } = useServices();
   const saveEvent = useSaveEventMutation();
   return useMutation({
-    mutationFn: async ({ addedHashes, removedHashes }: InviteListChanges) => {
-      const { data: event } = await getEvent({ client: apiClient, path: { id } });
+    mutationFn: async (changes: ListChanges) => {
+      const { data: event } = await getEvent({ client: apiClient, path: { id: eventId } });
       const values = toEventFormValues(event);
-      const keptHashes = values.inviteList.filter((hash) => !removedHashes.includes(hash));
-      const input = { ...values, inviteList: [...new Set([...keptHashes, ...addedHashes])] };
-      await saveEvent.mutateAsync({ id, input, version: event.version });
+      const input = { ...values, inviteList: applyListChanges(values.inviteList, changes) };
+      await saveEvent.mutateAsync({ id: eventId, input, version: event.version });
     },
   });
 }
 
-export function useUpdateCardMutation(id: string) {
+export function useUpdateCardMutation(eventId: string) {
   const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationKey: CARD_MUTATION_KEY,
     // A scope runs its mutations in order, so the last choice is the one that is saved.
-    scope: { id },
+    scope: { id: eventId },
     mutationFn: (body: InvitationCardInput) =>
-      updateInvitationCard({ client: apiClient, path: { id }, body }),
-    onSuccess: ({ data }) => queryClient.setQueryData(invitationKeys.draft(id), data),
+      updateInvitationCard({ client: apiClient, path: { id: eventId }, body }),
+    onSuccess: ({ data }) => queryClient.setQueryData(invitationKeys.draft(eventId), data),
   });
 }
 
@@ -84,13 +81,14 @@ export function useIsUpdatingCard(): boolean {
   return useIsMutating({ mutationKey: CARD_MUTATION_KEY }) > 0;
 }
 
-export function useSendInvitationsMutation(id: string) {
+export function useSendInvitationsMutation(eventId: string) {
   const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: (body: SendInvitationsRequest) =>
-      sendInvitations({ client: apiClient, path: { id }, body }),
+      sendInvitations({ client: apiClient, path: { id: eventId }, body }),
     // A refusal also refetches, because it means that the quota in the draft is stale.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: invitationKeys.event(id) }),
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: invitationKeys.event(eventId) }),
   });
 }
 
@@ -101,11 +99,15 @@ interface ResendVariables {
   invitationIds: string[];
 }
 
-export function useResendInvitationsMutation(id: string) {
+export function useResendInvitationsMutation(eventId: string) {
   const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: ({ action, invitationIds }: ResendVariables) =>
-      resendOperations[action]({ client: apiClient, path: { id }, body: { invitationIds } }),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: invitationKeys.event(id) }),
+      resendOperations[action]({
+        client: apiClient,
+        path: { id: eventId },
+        body: { invitationIds },
+      }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: invitationKeys.event(eventId) }),
   });
 }

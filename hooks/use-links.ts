@@ -16,26 +16,26 @@ const linkKeys = {
   target: (token: string) => ['links', 'target', token],
 };
 
-export function useShareLinkQuery(id: string) {
+export function useShareLinkQuery(eventId: string) {
   const { apiClient } = useServices();
   return useQuery({
-    queryKey: linkKeys.shareLink(id),
-    queryFn: async () => (await getShareLink({ client: apiClient, path: { id } })).data,
+    queryKey: linkKeys.shareLink(eventId),
+    queryFn: async () => (await getShareLink({ client: apiClient, path: { id: eventId } })).data,
   });
 }
 
-export function useSetShareLinkMutation(id: string) {
+export function useSetShareLinkMutation(eventId: string) {
   const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: async ({ isEnabled }: { isEnabled: boolean }): Promise<ShareLink> => {
-      const options = { client: apiClient, path: { id } };
+      const options = { client: apiClient, path: { id: eventId } };
       if (isEnabled) return (await createShareLink(options)).data;
       await revokeShareLink(options);
       return { url: null };
     },
     onSuccess: (shareLink) => {
-      queryClient.setQueryData(linkKeys.shareLink(id), shareLink);
-      void queryClient.invalidateQueries({ queryKey: eventKeys.detail(id) });
+      queryClient.setQueryData(linkKeys.shareLink(eventId), shareLink);
+      void queryClient.invalidateQueries({ queryKey: eventKeys.detail(eventId) });
     },
   });
 }

@@ -1,13 +1,8 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/providers/services-provider';
+import { CURSOR_PAGING } from '@/services/query-client';
 import type { NotificationsState } from '@/store/notifications-store';
 import {
   getUnreadCount,
@@ -29,32 +24,30 @@ export function useNotificationsState<Value>(
 }
 
 export function useNotificationsQuery() {
-  const { apiClient: client } = useServices();
+  const { apiClient } = useServices();
   return useInfiniteQuery({
     queryKey: notificationKeys.list,
     queryFn: async ({ pageParam: cursor, signal }) =>
-      (await listNotifications({ client, signal, query: { cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+      (await listNotifications({ client: apiClient, signal, query: { cursor } })).data,
+    ...CURSOR_PAGING,
   });
 }
 
 export function useUnreadCount(): number {
-  const { apiClient: client } = useServices();
+  const { apiClient } = useServices();
   const { data } = useQuery({
     queryKey: notificationKeys.unreadCount,
-    queryFn: async ({ signal }) => (await getUnreadCount({ client, signal })).data,
+    queryFn: async ({ signal }) => (await getUnreadCount({ client: apiClient, signal })).data,
   });
   return data?.unreadCount ?? 0;
 }
 
 /** Without IDs, the mutation marks every notification. */
 export function useMarkNotificationsReadMutation() {
-  const { apiClient: client } = useServices();
-  const queryClient = useQueryClient();
+  const { apiClient, queryClient } = useServices();
   return useMutation({
     mutationFn: (notificationIds?: string[]) =>
-      markNotificationsRead({ client, body: { notificationIds } }),
+      markNotificationsRead({ client: apiClient, body: { notificationIds } }),
     onSuccess: (_response, notificationIds) => {
       queryClient.setQueryData<InfiniteData<PageNotification>>(
         notificationKeys.list,

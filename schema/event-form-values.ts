@@ -1,7 +1,9 @@
 import { isEqual, isFuture } from 'date-fns';
 
-import type { Event, EventInput } from '@/types/generated';
+import type { Event, EventInput, RecurrenceInput } from '@/types/generated';
 import { createDefaultSchedule, resolveInstants } from '@/utils/event-schedule';
+import type { EventTime } from '@/utils/event-time-formatter';
+import { applyListChanges, findListChanges } from '@/utils/list-changes';
 import { normalizeMeetingUrl } from '@/utils/meeting-url';
 import { normalizeText } from '@/utils/text';
 
@@ -11,7 +13,15 @@ type NullableField = 'coverUrl' | 'funeral' | 'recurrence';
 export type EventFormValues = {
   [Field in Exclude<keyof EventInput, 'id' | 'version'>]:
     NonNullable<EventInput[Field]> | (Field extends NullableField ? null : never);
+} & {
+  /** What the last change to or from the funeral category replaced. It is not saved. */
+  replacedTiming?: EventTiming;
 };
+
+export interface EventTiming extends EventTime {
+  recurrence: RecurrenceInput | null;
+  reminderOffsetsMin: number[];
+}
 
 export function createEventFormValues(
   timeZone: string,
@@ -63,22 +73,26 @@ export function toEventFormValues(event: Event): EventFormValues {
   };
 }
 
-/**
- * Builds the request body. A list that is unchanged from `savedValues` is omitted, so that an edit
- * never removes people who were added elsewhere while the form was open.
- */
-export function toEventInput(values: EventFormValues, savedValues?: EventFormValues): EventInput {
-  const getChangedList = (name: 'shareList' | 'inviteList') =>
-    values[name].join() === savedValues?.[name].join() ? undefined : values[name];
-
+export function toEventInput({ replacedTiming, ...values }: EventFormValues): EventInput {
   return {
     ...values,
     ...resolveInstants(values),
     place: normalizeText(values.place) || null,
     meetingUrl: normalizeMeetingUrl(values.meetingUrl) || null,
-    shareList: getChangedList('shareList'),
-    inviteList: getChangedList('inviteList'),
   };
+}
+
+/**
+ * Applies the list changes from `editedEvent` to `input` to the lists of `latestEvent`, so that an
+ * edit never undoes what was added or removed elsewhere while the form was open.
+ */
+export function rebaseLists(input: EventInput, editedEvent: Event, latestEvent: Event): EventInput {
+  function rebaseList(name: 'shareList' | 'inviteList'): string[] {
+    const changes = findListChanges(editedEvent[name] ?? [], input[name] ?? []);
+    return applyListChanges(latestEvent[name] ?? [], changes);
+  }
+
+  return { ...input, shareList: rebaseList('shareList'), inviteList: rebaseList('inviteList') };
 }
 
 /** Whether anyone but the host can see the event, which requires a verified host. */
@@ -86,13 +100,13 @@ export function isSharedEvent(input: Pick<EventInput, 'visibility' | 'inviteList
   return input.visibility !== 'private' || Boolean(input.inviteList?.length);
 }
 
-/** Whether `input` changes the time or place of an upcoming event that can have guests. */
-export function mayNotifyGuests(event: Event, input: EventInput): boolean {
+/** Whether saving `input` over `event` makes the server send a notice to its guests. */
+export function causesNotice(event: Event, input: EventInput): boolean {
   const hasChanged =
     !isEqual(input.startAt, event.startAt) ||
     !isEqual(input.endAt, event.endAt) ||
     !isEqual(input.funeral?.departureAt ?? 0, event.funeral?.departureAt ?? 0) ||
     (input.funeral?.room || null) !== (event.funeral?.room ?? null) ||
     (input.place ?? null) !== event.place;
-  return hasChanged && isFuture(input.endAt) && isSharedEvent(event);
+  return hasChanged && event.status === 'active' && isFuture(input.endAt);
 }

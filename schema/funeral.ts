@@ -5,10 +5,10 @@ import { object } from 'yup';
 
 import type { Category, Funeral } from '@/types/generated';
 import { FuneralSchema } from '@/types/generated/schemas.gen';
-import { toTimestamp } from '@/utils/event-schedule';
+import { toTimestamp, transposeTimestamp } from '@/utils/event-schedule';
 import { normalizeText } from '@/utils/text';
 
-import type { EventFormValues } from './event-form-values';
+import type { EventFormValues, EventTiming } from './event-form-values';
 import { createTextRule } from './text';
 
 /** A Korean funeral lasts three days, and the departure is on the morning of the last. */
@@ -52,33 +52,34 @@ export function completeFuneralValues(i18n: I18n, values: EventFormValues): Even
   return {
     ...values,
     title: normalizeText(title) || formatFuneralTitle(i18n, funeral),
-    funeral: { ...funeral, deceasedName: getDeceasedName(funeral), room: place },
+    funeral: { ...funeral, deceasedName: getDeceasedName(funeral), room: normalizeText(place) },
   };
 }
 
-/**
- * Sets the category. A funeral spans three days from today and does not repeat.
- * Leaving that category restores those fields from `initialValues`.
- */
-export function changeCategory(
-  values: EventFormValues,
-  category: Category,
-  initialValues: EventFormValues,
-): EventFormValues {
+/** Sets the category. A funeral has its own timing, and changing back restores the replaced one. */
+export function changeCategory(values: EventFormValues, category: Category): EventFormValues {
   const isFuneral = category === 'funeral';
   if (isFuneral === (values.category === 'funeral')) return { ...values, category };
-  if (!isFuneral || initialValues.category === 'funeral') {
-    const { startAt, endAt, allDay, recurrence } = initialValues;
-    return { ...values, category, startAt, endAt, allDay, recurrence };
-  }
-  const today = startOfDay(Date.now(), { in: tz(values.timeZone) });
+
+  const { startAt, endAt, timeZone, allDay, recurrence, reminderOffsetsMin } = values;
   return {
     ...values,
+    ...(isFuneral && createFuneralTiming(timeZone)),
+    ...values.replacedTiming,
     category,
-    startAt: toTimestamp(today),
-    endAt: toTimestamp(addDays(today, LAST_DAY_OFFSET)),
-    allDay: true,
-    recurrence: null,
+    replacedTiming: { startAt, endAt, timeZone, allDay, recurrence, reminderOffsetsMin },
+  };
+}
+
+/** Returns `funeral` with the wall time of its departure in `newTimeZone`. */
+export function changeDepartureTimeZone(
+  { funeral, timeZone }: EventFormValues,
+  newTimeZone: string,
+): Funeral | null {
+  if (!funeral?.departureAt) return funeral;
+  return {
+    ...funeral,
+    departureAt: transposeTimestamp(funeral.departureAt, timeZone, newTimeZone),
   };
 }
 
@@ -96,6 +97,19 @@ export function setDeparture(values: EventFormValues, departure: Date): EventFor
       : values.startAt,
     endAt: departureAt,
     funeral: { ...values.funeral, departureAt },
+  };
+}
+
+/** Three days from today. It has begun, so a reminder would only repeat the notice. */
+function createFuneralTiming(timeZone: string): EventTiming {
+  const today = startOfDay(Date.now(), { in: tz(timeZone) });
+  return {
+    startAt: toTimestamp(today),
+    endAt: toTimestamp(addDays(today, LAST_DAY_OFFSET)),
+    timeZone,
+    allDay: true,
+    recurrence: null,
+    reminderOffsetsMin: [],
   };
 }
 

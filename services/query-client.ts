@@ -4,6 +4,15 @@ import type { Gateways, NetworkGateway } from '@/types/gateways';
 
 import { isTransientError } from './api-error';
 
+/** The prefix of the event queries that a contact sync refetches. */
+export const EVENT_LISTS_KEY = ['events', 'lists'] as const;
+
+/** The options of an infinite query whose page parameter is the API's `cursor`. */
+export const CURSOR_PAGING = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: { nextCursor?: string | null }) => page.nextCursor,
+};
+
 export function createQueryClient(network: NetworkGateway): QueryClient {
   // With `networkMode: 'always'`, an offline request fails at once instead of pausing.
   return new QueryClient({

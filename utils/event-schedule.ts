@@ -56,15 +56,21 @@ export function moveToUpcomingWeek(schedule: EventTime): EventTime {
 
 /** Sets the zone and keeps the wall times: 19:00 in Seoul becomes 19:00 in `timeZone`. */
 export function changeTimeZone(schedule: EventTime, timeZone: string): EventTime {
-  const keepWallTime = (timestamp: string) =>
-    toTimestamp(transpose(new TZDate(timestamp, schedule.timeZone), tz(timeZone)));
-
   return {
     ...schedule,
     timeZone,
-    startAt: keepWallTime(schedule.startAt),
-    endAt: keepWallTime(schedule.endAt),
+    startAt: transposeTimestamp(schedule.startAt, schedule.timeZone, timeZone),
+    endAt: transposeTimestamp(schedule.endAt, schedule.timeZone, timeZone),
   };
+}
+
+/** Returns the instant whose wall time in `newTimeZone` is that of `timestamp` in `timeZone`. */
+export function transposeTimestamp(
+  timestamp: string,
+  timeZone: string,
+  newTimeZone: string,
+): string {
+  return toTimestamp(transpose(new TZDate(timestamp, timeZone), tz(newTimeZone)));
 }
 
 /**

@@ -43,6 +43,6 @@ export function getInvitationStatus(
   return state === 'failed' ? 'retrying' : 'queued';
 }
 
-export function compareStatuses(a: InviteeStatus, b: InviteeStatus): number {
-  return STATUS_ORDER.indexOf(a) - STATUS_ORDER.indexOf(b);
+export function compareStatuses(first: InviteeStatus, second: InviteeStatus): number {
+  return STATUS_ORDER.indexOf(first) - STATUS_ORDER.indexOf(second);
 }

@@ -1,6 +1,11 @@
+import { addHours, addMinutes, isFuture } from 'date-fns';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { i18n as I18n } from 'i18next';
 
+import type { Event } from '@/types/generated';
+
+/** The offsets of an all-day event count from this hour. */
+const ALL_DAY_BASE_HOUR = 9;
 const MINUTES_IN_WEEK = 7 * minutesInDay;
 
 const PRESET_OFFSETS_MIN = [
@@ -38,4 +43,11 @@ export function formatReminderOffset(i18n: I18n, offsetMin: number): string {
   return i18n.t(`dates:units.${unit?.name ?? 'minutes'}`, {
     count: offsetMin / (unit?.minuteCount ?? 1),
   });
+}
+
+/** Whether a non-member who is invited now also gets a reminder by SMS. */
+export function hasPendingSmsReminder(event: Event): boolean {
+  const baseTime = addHours(event.startAt, event.allDay ? ALL_DAY_BASE_HOUR : 0);
+  const isPending = (offsetMin: number) => isFuture(addMinutes(baseTime, -offsetMin));
+  return event.smsReminderEnabled && event.reminderOffsetsMin.some(isPending);
 }

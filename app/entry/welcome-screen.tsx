@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Logo } from '@/components/common/logo';
 import { ScrollScreen } from '@/components/common/scroll-screen';
@@ -8,13 +7,12 @@ import { Button } from '@/components/ui/button';
 import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import type { RootScreenProps } from '@/types/navigation';
-
-const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation(['entry', 'common']);
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TITLE;
+  const isCompactWindow = useIsCompactWindow();
 
   return (
     <ScrollScreen
@@ -35,7 +33,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
       </HStack>
       <WelcomeIllustration />
       <VStack gap="md" justify="center" style={{ flexGrow: 1 }}>
-        <Text role="heading" variant={isNarrow ? 'title' : 'display'} align="center">
+        <Text role="heading" variant={isCompactWindow ? 'title' : 'display'} align="center">
           {t('welcome.title')}
         </Text>
         <Text color="textMuted" align="center">

@@ -25,8 +25,8 @@ import { useReportEventView } from '@/hooks/use-insights';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventDetail'>) {
-  const { eventId, reach } = route.params;
-  const dismissReach = () => navigation.setParams({ reach: undefined });
+  const { eventId, saveResult } = route.params;
+  const dismissReach = () => navigation.setParams({ saveResult: undefined });
   useReportEventView(eventId);
 
   return (
@@ -46,7 +46,9 @@ export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventD
         >
           <StaleDataBanner query={query} />
           <EventHeading event={event} />
-          {reach && <ReachCard event={event} reach={reach} onDismiss={dismissReach} />}
+          {saveResult?.version === event.version && (
+            <ReachCard event={event} reach={saveResult.reach} onDismiss={dismissReach} />
+          )}
           {event.isHost && <HostActions event={event} />}
           <FuneralFacts event={event} />
           <View>

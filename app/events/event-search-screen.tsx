@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
+import { EventRow } from '@/components/common/event-row';
 import { MonthlyEventList } from '@/components/common/monthly-event-list';
 import { Gutter, Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
+import { useEventsByContactName } from '@/components/modules/calendar/use-events-by-contact-name';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { useEventSearchQuery } from '@/hooks/use-calendar';
@@ -39,12 +42,24 @@ export function EventSearchScreen() {
 function SearchResults({ text }: { text: string }) {
   const { t } = useTranslation('calendar', { keyPrefix: 'search' });
   const query = useEventSearchQuery(text);
+  const resultIds = new Set(query.data?.pages.flatMap((page) => page.items.map(({ id }) => id)));
+  const contactMatches = useEventsByContactName(text).filter(({ id }) => !resultIds.has(id));
 
   return (
     <MonthlyEventList
       query={query}
+      header={
+        contactMatches.length > 0 && (
+          <View>
+            {contactMatches.map((event) => (
+              <EventRow key={event.id} event={event} />
+            ))}
+          </View>
+        )
+      }
       emptyState={
-        !query.isPlaceholderData && (
+        !query.isPlaceholderData &&
+        contactMatches.length === 0 && (
           <EmptyState
             illustration={<IconIllustration icon="search-outline" />}
             title={t('emptyTitle', { text })}

@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/common/error-banner';
 import { Gutter } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { ImportIntro } from '@/components/modules/gift-import/import-intro';
 import { ImportPreview } from '@/components/modules/gift-import/import-preview';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useGiftImportPreview } from '@/hooks/use-gift-files';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function GiftImportScreen({ navigation }: RootScreenProps<'GiftImport'>) {
   const { t } = useTranslation('gifts');
-  const getErrorMessage = useErrorMessage();
   const { previewedFile, isPending, error, chooseFile, chooseDateOrder } = useGiftImportPreview();
-  const errorBanner = error && (
-    <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
-  );
 
   if (!previewedFile) {
     return (
@@ -26,7 +21,7 @@ export function GiftImportScreen({ navigation }: RootScreenProps<'GiftImport'>) 
         header={<ScreenHeader title={t('import.title')} />}
         footer={
           <>
-            {errorBanner}
+            <ErrorBanner error={error} />
             <Button
               icon="document-outline"
               label={t('import.chooseFile')}
@@ -54,7 +49,11 @@ export function GiftImportScreen({ navigation }: RootScreenProps<'GiftImport'>) 
               onPress={chooseFile}
             />
           </ScreenHeader>
-          {errorBanner && <Gutter>{errorBanner}</Gutter>}
+          {error && (
+            <Gutter>
+              <ErrorBanner error={error} />
+            </Gutter>
+          )}
         </>
       }
       onChooseDateOrder={chooseDateOrder}

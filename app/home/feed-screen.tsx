@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { CoverFan } from '@/components/common/cover-fan';
@@ -16,6 +15,7 @@ import { radius, sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { invalidateEventLists, useEventFeedQuery } from '@/hooks/use-events';
 import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
+import { useServices } from '@/providers/services-provider';
 import type { HomeTabParamList } from '@/types/navigation/main';
 
 const illustrationCategories = {
@@ -28,7 +28,7 @@ const illustrationCategories = {
 export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTabParamList>) {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const { queryClient } = useServices();
   const { formatUpcomingPeriod } = useEventTimeFormatter();
   const isCompactWindow = useIsCompactWindow();
   const query = useEventFeedQuery(tab, 'upcoming');

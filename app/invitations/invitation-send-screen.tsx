@@ -13,7 +13,7 @@ import type { RootScreenProps } from '@/types/navigation';
 
 export function InvitationSendScreen({ route }: RootScreenProps<'InvitationSend'>) {
   return (
-    <EventLoader eventId={route.params.eventId}>
+    <EventLoader eventId={route.params.eventId} requiresAudienceLists>
       {(event) => <InvitationSendContent event={event} />}
     </EventLoader>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
@@ -8,6 +8,8 @@ import { Screen } from '@/components/common/screen';
 import { TabHeader } from '@/components/common/screen-header';
 import { NotificationRow } from '@/components/modules/notifications/notification-row';
 import { PermissionBanner } from '@/components/modules/notifications/permission-banner';
+import { useSafetyActions } from '@/components/modules/safety/use-safety-actions';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 import { useDateFormatter, useViewerTimeZone } from '@/hooks/use-date-formatter';
@@ -18,6 +20,7 @@ import {
 } from '@/hooks/use-notifications';
 import { useOpenNotification } from '@/hooks/use-open-notification';
 import { useToast } from '@/hooks/use-toast';
+import type { SafetyTarget } from '@/types/safety';
 import { createNotificationFormatter } from '@/utils/notification-formatter';
 
 export function NotificationsScreen() {
@@ -25,6 +28,8 @@ export function NotificationsScreen() {
   const navigation = useNavigation();
   const query = useNotificationsQuery();
   const openNotification = useOpenNotification();
+  const getSafetyActions = useSafetyActions();
+  const [menuTarget, setMenuTarget] = useState<SafetyTarget | null>(null);
   const { formatRelativeDay } = useDateFormatter();
   const timeZone = useViewerTimeZone();
   const resolveName = useContactNameResolver();
@@ -51,6 +56,7 @@ export function NotificationsScreen() {
             notification={notification}
             message={formatNotification(notification)}
             onOpen={openNotification}
+            onOpenMenu={setMenuTarget}
           />
         )}
         emptyState={
@@ -65,6 +71,14 @@ export function NotificationsScreen() {
           />
         }
       />
+      {menuTarget && (
+        <ActionSheet
+          isOpen
+          onClose={() => setMenuTarget(null)}
+          title={menuTarget.authorName}
+          actions={getSafetyActions(menuTarget)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { UsernameField } from '@/components/common/credential-fields';
-import { Form, FormTextField, SubmitButton } from '@/components/common/form';
+import { PhoneNumberField, UsernameField } from '@/components/common/credential-fields';
+import { Form, SubmitButton } from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
@@ -36,16 +36,7 @@ export function ForgotPasswordScreen({ navigation, route }: RootScreenProps<'For
       >
         <ScreenIntro title={t('start.title')}>{t('start.message')}</ScreenIntro>
         <UsernameField />
-        <FormTextField
-          name="phoneE164"
-          label={t('entry:verify.phoneNumber')}
-          placeholder={t('entry:verify.phoneNumberPlaceholder')}
-          hint={t('entry:verify.phoneNumberHint')}
-          icon="call-outline"
-          autoComplete="tel"
-          inputMode="tel"
-          returnKeyType="go"
-        />
+        <PhoneNumberField />
         <LinkPrompt
           message={t('start.alternative')}
           label={t('recover.title')}

@@ -1,15 +1,14 @@
 import type { FormikHelpers } from 'formik';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 
 import { CodeInput } from '@/components/common/code-input';
+import { CodeIntro } from '@/components/common/code-intro';
 import { PasswordField } from '@/components/common/credential-fields';
 import { Form, SubmitButton } from '@/components/common/form';
 import { ResendCodeButton } from '@/components/common/resend-code-button';
 import { ScreenHeader } from '@/components/common/screen-header';
-import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { HStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useFormField } from '@/hooks/use-form-field';
 import {
@@ -52,16 +51,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
       onSubmit={resetPassword}
     >
       <ScrollScreen header={<ScreenHeader />} footer={<SubmitButton label={t('submit')} />}>
-        <ScreenIntro title={t('reset.title')}>
-          <Trans
-            t={t}
-            i18nKey="entry:verify.codeMessage"
-            values={{ phoneNumber }}
-            parent={Text}
-            color="textMuted"
-            components={{ bold: <Text weight="bold" /> }}
-          />
-        </ScreenIntro>
+        <CodeIntro title={t('reset.title')} phoneNumber={phoneNumber} />
         <CodeField />
         <HStack>
           <ResendCodeButton onResend={() => startReset.mutateAsync(phoneE164)} />

@@ -1,33 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
+import { FieldError } from '@/components/ui/field-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/config/theme';
-import { useErrorMessage } from '@/hooks/use-error-message';
+import { useFormField } from '@/hooks/use-form-field';
 import { useImageUpload } from '@/hooks/use-image-upload';
 import { createStyles } from '@/hooks/use-theme';
 import type { Category } from '@/types/generated';
 
 import { EventCover } from './event-cover';
+import { UploadErrorBanner } from './upload-error-banner';
 
 interface CoverPickerProps {
+  /** The form value: the URL of an uploaded image, or null. */
+  name: string;
   category: Category;
-  url: string | null;
-  /** Shown while `url` is null, in place of the default cover of `category`. */
+  /** Shown while the value is null, instead of the default cover of `category`. */
   fallbackUrl?: string | null;
-  onChange: (url: string | null) => void;
 }
 
 /** An image that the user replaces from the camera or the library. */
-export function CoverPicker({ category, url, fallbackUrl, onChange }: CoverPickerProps) {
-  const { t } = useTranslation(['eventForm', 'common']);
+export function CoverPicker({ name, category, fallbackUrl }: CoverPickerProps) {
+  const { t } = useTranslation('eventForm');
   const styles = useStyles();
-  const getErrorMessage = useErrorMessage();
-  const upload = useImageUpload((image) => onChange(image.url));
+  const { value: url, error, setValue: setUrl } = useFormField<string | null>(name);
+  const upload = useImageUpload((image) => setUrl(image.url));
 
   return (
     <VStack gap="sm">
@@ -48,7 +49,7 @@ export function CoverPicker({ category, url, fallbackUrl, onChange }: CoverPicke
                 variant="onImage"
                 icon="trash-outline"
                 accessibilityLabel={t('cover.remove')}
-                onPress={() => onChange(null)}
+                onPress={() => setUrl(null)}
               />
             )}
             {upload.isCameraAvailable && (
@@ -68,14 +69,8 @@ export function CoverPicker({ category, url, fallbackUrl, onChange }: CoverPicke
           </HStack>
         )}
       </EventCover>
-      {upload.error && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={t('cover.uploadFailed', { reason: getErrorMessage(upload.error) })}
-          action={{ label: t('common:actions.retry'), onPress: upload.retry }}
-        />
-      )}
+      <UploadErrorBanner upload={upload} />
+      {!!error && <FieldError message={t('cover.refused')} />}
     </VStack>
   );
 }

@@ -52,3 +52,22 @@ export function PasswordField({
     />
   );
 }
+
+/** The form field `phoneE164`, which holds the number as the user types it. */
+export function PhoneNumberField({ autoFocus }: { autoFocus?: boolean }) {
+  const { t } = useTranslation('entry');
+
+  return (
+    <FormTextField
+      name="phoneE164"
+      label={t('verify.phoneNumber')}
+      placeholder={t('verify.phoneNumberPlaceholder')}
+      hint={t('verify.phoneNumberHint')}
+      icon="call-outline"
+      autoFocus={autoFocus}
+      autoComplete="tel"
+      inputMode="tel"
+      returnKeyType="go"
+    />
+  );
+}

@@ -6,7 +6,7 @@ import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Form, type FormProps } from './form';
 
 type FormSheetProps<Values> = FormProps<Values> &
-  Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'titleAccessory'>;
+  Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'titleAccessory' | 'hasUnsavedChanges'>;
 
 /** A `Form` in a `Sheet`. It starts from `initialValues` each time, and asks before discarding. */
 export function FormSheet<Values extends FormikValues>({
@@ -14,6 +14,7 @@ export function FormSheet<Values extends FormikValues>({
   onClose,
   title,
   titleAccessory,
+  hasUnsavedChanges,
   children,
   ...formProps
 }: FormSheetProps<Values>) {
@@ -25,7 +26,7 @@ export function FormSheet<Values extends FormikValues>({
       onClose={onClose}
       title={title}
       titleAccessory={titleAccessory}
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={isDirty || hasUnsavedChanges}
     >
       <Form {...formProps}>
         {(form) => (

@@ -8,7 +8,10 @@ import type { Event } from '@/types/generated';
 import { EventRow } from './event-row';
 import { PagedList } from './paged-list';
 
-type MonthlyEventListProps = Pick<ComponentProps<typeof PagedList<Event>>, 'query' | 'emptyState'>;
+type MonthlyEventListProps = Pick<
+  ComponentProps<typeof PagedList<Event>>,
+  'query' | 'header' | 'emptyState'
+>;
 
 /** Event rows under the name of the month in which they start. */
 export function MonthlyEventList(props: MonthlyEventListProps) {

@@ -28,8 +28,9 @@ export async function interceptRequests(
 
   const matchPath = (pattern: RegExp) => (url: URL) =>
     url.origin === apiBaseUrl && pattern.test(url.pathname);
-  if (pendingPath)
+  if (pendingPath) {
     await page.route(matchPath(pendingPath), (route) => finishRequest(route.request()));
+  }
   if (failingPath) {
     const json = { code: 'service_unavailable', message: 'forced by failingPath' };
     await page.route(matchPath(failingPath), (route) => route.fulfill({ status: 503, json }));

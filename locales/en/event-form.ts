@@ -9,6 +9,7 @@ export const eventForm = {
     remove: 'Remove photo',
     uploading: 'Uploading photo',
     uploadFailed: 'The photo wasn’t uploaded. {{reason}}',
+    refused: 'This photo can’t be used. Choose it again, or remove it.',
   },
   title: { label: 'Title', placeholder: 'Event title' },
   category: 'Category',

@@ -28,6 +28,8 @@ export const invitations = {
     smsCount: '{{count, number}} by text',
     smsNote: 'You can send {{remainingCount, number}} more today.',
     smsNote_funeral: '{{remainingCount, number}} more can be sent today.',
+    smsReminder: 'Each gets one reminder by text',
+    smsReminderNote: 'To turn it off, edit the event’s reminders.',
     overQuota_one: '{{count, number}} text is over today’s limit. That person stays on your list.',
     overQuota_other:
       '{{count, number}} texts are over today’s limit. Those people stay on your list.',

@@ -4,6 +4,7 @@ export const notifications = {
   unread: 'Unread',
   view: 'View',
   joinMeeting: 'Join meeting',
+  invitationMenu: 'Options for the invitation from {{name}}',
   empty: {
     title: 'No notifications yet',
     message: 'Invitations, reminders and changes of plan will show up here.',

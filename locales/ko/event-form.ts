@@ -12,6 +12,7 @@ export const eventForm: Translation<typeof english> = {
     remove: '사진 지우기',
     uploading: '사진 올리는 중',
     uploadFailed: '사진을 올리지 못했어요. {{reason}}',
+    refused: '이 사진은 사용할 수 없어요. 다시 고르거나 지워 주세요.',
   },
   title: { label: '제목', placeholder: '일정 제목' },
   category: '종류',

@@ -29,6 +29,8 @@ export const invitations: Translation<typeof english> = {
     smsCount: '문자 {{count, number}}명',
     smsNote: '오늘 {{remainingCount, number}}건을 더 보낼 수 있어요.',
     smsNote_funeral: '오늘 {{remainingCount, number}}건을 더 보낼 수 있습니다.',
+    smsReminder: '시작 전 알림 문자 1회',
+    smsReminderNote: '일정 수정의 ‘미리 알림’에서 변경 가능',
     overQuota_other: '오늘 문자 한도 초과 · {{count, number}}명은 내일 전송 가능',
     missingNumbers_other:
       '{{count, number}}명의 번호가 이 휴대폰에 없어요. 문자를 보내려면 번호를 다시 추가해 주세요.',
@@ -96,7 +98,8 @@ export const invitations: Translation<typeof english> = {
   shareLink: {
     title: '링크로 공유',
     introTitle: '링크 하나로 모두에게',
-    intro: '단체 대화방이나 종이 초대장에 넣어 보세요. 누구나 앱 없이 일정을 보고 응답할 수 있어요.',
+    intro:
+      '단체 대화방이나 종이 초대장에 넣어 보세요. 누구나 앱 없이 일정을 보고 응답할 수 있어요.',
     intro_funeral:
       '단체 대화방이나 게시판에 올리는 링크입니다. 누구나 앱 없이 부고를 볼 수 있습니다.',
     create: '링크 만들기',

@@ -1,7 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
+import { isTransientError } from '@/services/api-error';
 import type { CoreServices } from '@/services/app-services';
+import { EVENT_LISTS_KEY } from '@/services/query-client';
 import { type ContactsState, createContactsStore, hasContactsAccess } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
 import type { Unsubscribe } from '@/types/gateways';
@@ -24,7 +26,7 @@ export interface ContactsService {
 
 /** Syncs at launch and when the contacts, the permission or the user's number change. */
 export function createContactsService(core: CoreServices): ContactsService {
-  const { gateways, queryClient, session } = core;
+  const { gateways, live, queryClient, session } = core;
   const store = createContactsStore();
   let account: AccountContacts | undefined;
   let removeChangeListener: Unsubscribe | undefined;
@@ -49,6 +51,10 @@ export function createContactsService(core: CoreServices): ContactsService {
   }
 
   addResumeListener(gateways, () => void syncIfOutdated());
+  // A new socket means that the server is reachable again.
+  live.addListener(({ topic }) => {
+    if (topic === 'resync' && isTransientError(store.getState().syncError)) void sync();
+  });
   session.store.subscribe(({ user }, { user: previousUser }) => {
     if (user && previousUser && user.phoneE164 !== previousUser.phoneE164) void sync();
   });
@@ -90,7 +96,7 @@ export function createContactsService(core: CoreServices): ContactsService {
 
 /** Invalidation alone would reuse a first request that started before the sync. */
 async function refetchFeeds(queryClient: QueryClient): Promise<void> {
-  const filter = { queryKey: ['events', 'lists'] };
+  const filter = { queryKey: EVENT_LISTS_KEY };
   await queryClient.cancelQueries(filter);
   await queryClient.invalidateQueries(filter);
 }

@@ -15,7 +15,7 @@ import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { sizes } from '@/config/theme';
 import { useCalendarMonth } from '@/hooks/use-calendar';
-import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
+import { useDateFormatter, useEventTimeFormatter, useToday } from '@/hooks/use-date-formatter';
 
 import { MonthGrid } from './month-grid';
 import { SearchButton } from './search-button';
@@ -24,9 +24,9 @@ import { useDayLabel } from './use-day-label';
 /** Home as a month: the events of all three tabs, and those of the selected day as a list. */
 export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
   const { t } = useTranslation('calendar');
-  const { formatCalendarDate, formatMonthWithYear } = useDateFormatter();
+  const { formatMonthWithYear } = useDateFormatter();
   const { formatTimes } = useEventTimeFormatter();
-  const today = formatCalendarDate(new Date());
+  const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const { query, daysByDate } = useCalendarMonth(selectedDate);
   const selectedDay = daysByDate.get(selectedDate);

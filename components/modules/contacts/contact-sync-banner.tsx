@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { useContactsAccessAction, useContactsState } from '@/hooks/use-contacts';
 import { useErrorMessage } from '@/hooks/use-error-message';
+import { useIsOnline } from '@/hooks/use-network';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
-import { hasErrorCode } from '@/services/api-error';
 import { MAX_SYNCED_CONTACTS } from '@/services/contacts/contact-snapshot';
 import { hasContactsAccess } from '@/store/contacts-store';
 
@@ -14,6 +14,7 @@ export function ContactSyncBanner() {
   const { t } = useTranslation(['entry', 'common']);
   const { contacts } = useServices();
   const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
   const { showErrorToast } = useToast();
   const syncError = useContactsState((state) => state.syncError);
   const permission = useContactsState((state) => state.permission);
@@ -24,7 +25,7 @@ export function ContactSyncBanner() {
     return <Banner icon="people-outline" message={t('contacts.noAccess')} action={accessAction} />;
   }
   // Screens have their own offline banner, and the sync repeats when the connection returns.
-  if (syncError && !hasErrorCode(syncError, 'network_unavailable')) {
+  if (syncError && isOnline) {
     return (
       <Banner
         icon="alert-circle-outline"

@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 
 import { CODE_LENGTH, CodeInput, type CodeInputHandle } from '@/components/common/code-input';
+import { CodeIntro } from '@/components/common/code-intro';
 import { ResendCodeButton } from '@/components/common/resend-code-button';
-import { ScreenIntro } from '@/components/common/screen-intro';
 import { Button } from '@/components/ui/button';
 import { HStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useBackButton } from '@/hooks/use-back-button';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useErrorMessage } from '@/hooks/use-error-message';
@@ -75,16 +74,7 @@ export function CodeStep({ flow, phoneE164, onChangeNumber }: CodeStepProps) {
         />
       }
     >
-      <ScreenIntro title={t('verify.codeTitle')}>
-        <Trans
-          t={t}
-          i18nKey="verify.codeMessage"
-          values={{ phoneNumber }}
-          parent={Text}
-          color="textMuted"
-          components={{ bold: <Text weight="bold" /> }}
-        />
-      </ScreenIntro>
+      <CodeIntro title={t('verify.codeTitle')} phoneNumber={phoneNumber} />
       <CodeInput
         ref={inputRef}
         label={t('verify.code')}

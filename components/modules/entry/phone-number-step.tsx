@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { Form, FormTextField, SubmitButton } from '@/components/common/form';
+import { PhoneNumberField } from '@/components/common/credential-fields';
+import { Form, SubmitButton } from '@/components/common/form';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { usePhoneRegion } from '@/hooks/use-contacts';
 import { useStartVerificationMutation } from '@/hooks/use-verification';
@@ -45,17 +46,7 @@ export function PhoneNumberStep({ flow, initialPhoneE164, onCodeSent }: PhoneNum
         <ScreenIntro title={t('verify.title', { context })}>
           {t('verify.message', { context })}
         </ScreenIntro>
-        <FormTextField
-          name="phoneE164"
-          label={t('verify.phoneNumber')}
-          placeholder={t('verify.phoneNumberPlaceholder')}
-          hint={t('verify.phoneNumberHint')}
-          icon="call-outline"
-          autoFocus
-          autoComplete="tel"
-          inputMode="tel"
-          returnKeyType="go"
-        />
+        <PhoneNumberField autoFocus />
       </VerificationLayout>
     </Form>
   );

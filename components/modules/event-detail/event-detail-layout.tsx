@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
@@ -15,6 +14,7 @@ import { lightCoverCategories } from '@/config/covers';
 import { GUTTER, radius, sizes, spacing } from '@/config/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { createStyles, useTheme } from '@/hooks/use-theme';
+import { useServices } from '@/providers/services-provider';
 import type { Event } from '@/types/generated';
 
 /** The share of the window's height that the cover takes below the status bar. */
@@ -43,7 +43,7 @@ export function EventDetailLayout({
   const coverHeight = useWindowDimensions().height * COVER_HEIGHT_RATIO;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const queryClient = useQueryClient();
+  const { queryClient } = useServices();
   // The sections have their own queries.
   const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   const [isCoverVisible, setIsCoverVisible] = useState(true);

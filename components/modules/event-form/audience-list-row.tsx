@@ -28,10 +28,10 @@ export function useAudienceListField({ list, eventId }: AudienceListOptions) {
 export function AudienceListRow({ list, eventId }: AudienceListOptions) {
   const { t } = useTranslation(['eventForm', 'common']);
   const { phoneHashes, error, openPicker } = useAudienceListField({ list, eventId });
-  const getContactName = useContactNameResolver();
+  const resolveName = useContactNameResolver();
   const isCompactWindow = useIsCompactWindow();
   const count = phoneHashes.length;
-  const names = phoneHashes.slice(0, MAX_STACKED_AVATARS).map((hash) => getContactName(hash));
+  const names = phoneHashes.slice(0, MAX_STACKED_AVATARS).map((hash) => resolveName(hash));
 
   return (
     <GroupRow

@@ -12,32 +12,38 @@ import { AudienceListRow } from './audience-list-row';
 import { VisibilityRows } from './visibility-rows';
 
 export function AudienceSection({ editedEvent }: { editedEvent?: Event }) {
-  const { t } = useTranslation('eventForm', { keyPrefix: 'reminders' });
-  const { values, setFieldValue } = useFormikContext<EventFormValues>();
-
   return (
     <RowGroup>
       <VisibilityRows editedEvent={editedEvent} />
       <AudienceListRow list="invite" eventId={editedEvent?.id} />
-      <ReminderOffsetsRow
-        label={t('label')}
-        offsetsMin={values.reminderOffsetsMin}
-        onChange={(offsetsMin) => void setFieldValue('reminderOffsetsMin', offsetsMin)}
-      >
-        {values.allDay && (
-          <Text variant="small" color="textMuted">
-            {t('allDayNote')}
-          </Text>
-        )}
-        <RowGroup>
-          <SwitchRow
-            label={t('smsLabel')}
-            description={t('smsDescription')}
-            value={values.smsReminderEnabled}
-            onChange={(isEnabled) => void setFieldValue('smsReminderEnabled', isEnabled)}
-          />
-        </RowGroup>
-      </ReminderOffsetsRow>
+      <RemindersRow />
     </RowGroup>
+  );
+}
+
+export function RemindersRow() {
+  const { t } = useTranslation('eventForm', { keyPrefix: 'reminders' });
+  const { values, setFieldValue } = useFormikContext<EventFormValues>();
+
+  return (
+    <ReminderOffsetsRow
+      label={t('label')}
+      offsetsMin={values.reminderOffsetsMin}
+      onChange={(offsetsMin) => void setFieldValue('reminderOffsetsMin', offsetsMin)}
+    >
+      {values.allDay && (
+        <Text variant="small" color="textMuted">
+          {t('allDayNote')}
+        </Text>
+      )}
+      <RowGroup>
+        <SwitchRow
+          label={t('smsLabel')}
+          description={t('smsDescription')}
+          value={values.smsReminderEnabled}
+          onChange={(isEnabled) => void setFieldValue('smsReminderEnabled', isEnabled)}
+        />
+      </RowGroup>
+    </ReminderOffsetsRow>
   );
 }

@@ -33,7 +33,7 @@ export function BasicsSection() {
 
 export function CategoryRow() {
   const { t } = useTranslation('eventForm');
-  const { values, initialValues, setValues } = useFormikContext<EventFormValues>();
+  const { values, setValues } = useFormikContext<EventFormValues>();
   const categoryOptions = useCategoryOptions();
 
   return (
@@ -42,7 +42,7 @@ export function CategoryRow() {
       label={t('category')}
       options={categoryOptions}
       value={values.category}
-      onChange={(category) => void setValues(changeCategory(values, category, initialValues))}
+      onChange={(category) => void setValues(changeCategory(values, category))}
     />
   );
 }

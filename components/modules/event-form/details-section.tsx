@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { useViewerTimeZone } from '@/hooks/use-date-formatter';
 import { eventLimits } from '@/schema/event';
 import type { EventFormValues } from '@/schema/event-form-values';
+import { changeDepartureTimeZone } from '@/schema/funeral';
 import { changeTimeZone } from '@/utils/event-schedule';
 import { formatTimeZone, listTimeZones } from '@/utils/time-zones';
 
@@ -42,8 +43,13 @@ export function DetailsSection() {
 
 function TimeZoneRow() {
   const { t, i18n } = useTranslation('eventForm');
-  const { values, initialValues, setValues } = useFormikContext<EventFormValues>();
+  const { values, errors, initialValues, setValues } = useFormikContext<EventFormValues>();
   const timeZones = listTimeZones([useViewerTimeZone(), initialValues.timeZone]);
+
+  function selectTimeZone(timeZone: string) {
+    const funeral = changeDepartureTimeZone(values, timeZone);
+    void setValues({ ...values, ...changeTimeZone(values, timeZone), funeral });
+  }
 
   return (
     <PickerRow
@@ -51,7 +57,8 @@ function TimeZoneRow() {
       label={t('timeZone')}
       options={timeZones.map((value) => ({ value, label: formatTimeZone(i18n, value) }))}
       value={values.timeZone}
-      onChange={(timeZone) => void setValues({ ...values, ...changeTimeZone(values, timeZone) })}
+      error={errors.timeZone}
+      onChange={selectTimeZone}
     />
   );
 }

@@ -41,11 +41,9 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
     <Form
       initialValues={initialValues}
       validationSchema={createEventSchema(i18n, editedEvent?.startAt)}
-      onSubmit={(values) =>
-        submitEvent(toEventInput(completeFuneralValues(i18n, values), editedEvent && initialValues))
-      }
+      onSubmit={(values) => submitEvent(toEventInput(completeFuneralValues(i18n, values)))}
     >
-      {({ values, setFieldValue }) => (
+      {({ values }) => (
         <ThemeScope isFuneral={values.category === 'funeral'}>
           {!isDeleting && <UnsavedChangesGuard />}
           <ScrollScreen
@@ -68,11 +66,7 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
               <FuneralFields editedEvent={editedEvent} />
             ) : (
               <>
-                <CoverPicker
-                  category={values.category}
-                  url={values.coverUrl}
-                  onChange={(url) => void setFieldValue('coverUrl', url)}
-                />
+                <CoverPicker name="coverUrl" category={values.category} />
                 <TitleField />
                 <BasicsSection />
                 <AudienceSection editedEvent={editedEvent} />

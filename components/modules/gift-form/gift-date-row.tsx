@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DatePickerRow } from '@/components/common/date-picker-row';
-import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useToday } from '@/hooks/use-gifts';
+import { useDateFormatter, useToday } from '@/hooks/use-date-formatter';
 
 interface GiftDateRowProps {
   /** A calendar date such as `2027-01-23`. */

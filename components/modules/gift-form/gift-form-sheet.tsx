@@ -7,7 +7,8 @@ import { FormSheet } from '@/components/common/form-sheet';
 import { Button } from '@/components/ui/button';
 import { ChoiceChips } from '@/components/ui/chip';
 import { HStack } from '@/components/ui/stack';
-import { useDeleteGifts, useToday } from '@/hooks/use-gifts';
+import { useToday } from '@/hooks/use-date-formatter';
+import { useDeleteGifts } from '@/hooks/use-gifts';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import {
@@ -39,6 +40,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
   const deleteGifts = useDeleteGifts();
   const today = useToday();
   const [direction, setDirection] = useState(initialContent.direction ?? 'given');
+  const isDirectionEdited = !!original && direction !== original.direction;
 
   async function saveGift(values: GiftFormValues) {
     const content = toGiftContent(values, direction);
@@ -66,6 +68,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
           onChange={setDirection}
         />
       }
+      hasUnsavedChanges={isDirectionEdited}
       initialValues={toGiftFormValues({ date: today, ...initialContent })}
       validationSchema={createGiftSchema(i18n)}
       onSubmit={saveGift}
@@ -81,7 +84,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
                 size="small"
                 icon="time-outline"
                 label={t('form.history')}
-                isDisabled={dirty}
+                isDisabled={dirty || isDirectionEdited}
                 onPress={() => openHistory(original)}
               />
               <Button

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/common/error-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { type SummaryFormat, useShareGiftSummaryMutation } from '@/hooks/use-gift-files';
 import { useGiftEntries } from '@/hooks/use-gifts';
 import { selectSummaryGifts } from '@/utils/gifts/summary-document';
@@ -30,7 +30,6 @@ export function SummarySheet({ year, ...sheetProps }: SummarySheetProps) {
 
 function SummaryOptions({ year }: { year: number }) {
   const { t } = useTranslation('gifts');
-  const getErrorMessage = useErrorMessage();
   const entries = useGiftEntries();
   const [businessOnly, setBusinessOnly] = useState(false);
   const sharing = useShareGiftSummaryMutation({ year, businessOnly });
@@ -67,7 +66,7 @@ function SummaryOptions({ year }: { year: number }) {
         {t('summary.disclaimer')}
       </Text>
       {sharing.data && <Banner message={t(`summary.errors.${sharing.data}`)} />}
-      {sharing.error && <Banner tone="danger" message={getErrorMessage(sharing.error)} />}
+      <ErrorBanner error={sharing.error} />
       <Button icon="grid-outline" {...getButtonProps('csv')} />
       <Button icon="print-outline" variant="outline" {...getButtonProps('pdf')} />
     </>

@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import type { Category, SmsQuota } from '@/types/generated';
+import type { Event, SmsQuota } from '@/types/generated';
 import type { InvitationPlan } from '@/utils/invitation-plan';
+import { hasPendingSmsReminder } from '@/utils/reminder-offsets';
 
 interface ChannelSummaryProps {
-  category: Category;
+  event: Event;
   plan: InvitationPlan;
   quota: SmsQuota;
 }
 
-export function ChannelSummary({ category: context, plan, quota }: ChannelSummaryProps) {
+export function ChannelSummary({ event, plan, quota }: ChannelSummaryProps) {
   const { t } = useTranslation('invitations');
+  const context = event.category;
   const remainingCount = quota.remainingCount - plan.smsCount;
 
   return (
@@ -32,6 +34,14 @@ export function ChannelSummary({ category: context, plan, quota }: ChannelSummar
         title={t('send.smsCount', { count: plan.smsCount })}
         subtitle={t('send.smsNote', { context, remainingCount })}
       />
+      {plan.smsCount > 0 && hasPendingSmsReminder(event) && (
+        <ListRow
+          isCompact
+          leading={<IconTile icon="alarm-outline" />}
+          title={t('send.smsReminder')}
+          subtitle={t('send.smsReminderNote')}
+        />
+      )}
     </Card>
   );
 }

@@ -37,33 +37,24 @@ export function InvitationCardSheet({ event, card, isOpen, onClose }: Invitation
       validationSchema={createInvitationCardSchema(i18n)}
       onSubmit={(values) => updateCard.mutateAsync(values).then(onClose)}
     >
-      {({ values, setFieldValue }) => (
-        <>
-          <CoverPicker
-            category={category}
-            url={values.imageUrl}
-            fallbackUrl={event.coverUrl}
-            onChange={(url) => void setFieldValue('imageUrl', url)}
-          />
-          <FormTextField
-            name="message"
-            label={t('card.message')}
-            hint={t('card.messageHint')}
-            characterLimit={MAX_CARD_MESSAGE_LENGTH}
-            multiline
-          />
-          {hasSenderRelation(category) && (
-            <FormTextField
-              name="senderRelation"
-              label={t(`relations.${category}.question`)}
-              hint={t('card.relationHint')}
-              autoCapitalize="none"
-              returnKeyType="done"
-            />
-          )}
-          <SubmitButton label={t('common:actions.save')} isDisabled={isUploadingImage} />
-        </>
+      <CoverPicker name="imageUrl" category={category} fallbackUrl={event.coverUrl} />
+      <FormTextField
+        name="message"
+        label={t('card.message')}
+        hint={t('card.messageHint')}
+        characterLimit={MAX_CARD_MESSAGE_LENGTH}
+        multiline
+      />
+      {hasSenderRelation(category) && (
+        <FormTextField
+          name="senderRelation"
+          label={t(`relations.${category}.question`)}
+          hint={t('card.relationHint')}
+          autoCapitalize="none"
+          returnKeyType="done"
+        />
       )}
+      <SubmitButton label={t('common:actions.save')} isDisabled={isUploadingImage} />
     </FormSheet>
   );
 }

@@ -17,6 +17,7 @@ import { RelationChips } from './relation-chips';
 import { SendActions } from './send-actions';
 import { ShareLinkSheet } from './share-link-sheet';
 import { SmsPreview } from './sms-preview';
+import { usePickInvitees } from './use-pick-invitees';
 
 interface InvitationComposerProps {
   header: ReactNode;
@@ -44,7 +45,7 @@ export function InvitationComposer({ header, event, draft }: InvitationComposerP
       {!isFuneral && cardPreview}
       <SmsPreview draft={draft} />
       <RelationChips {...cardProps} onEnterOther={cardSheet.open} />
-      <ChannelSummary category={event.category} plan={plan} quota={draft.smsQuota} />
+      <ChannelSummary event={event} plan={plan} quota={draft.smsQuota} />
       {isFuneral && cardPreview}
       <InvitationCardSheet {...cardProps} isOpen={cardSheet.isOpen} onClose={cardSheet.close} />
     </ScrollScreen>
@@ -54,6 +55,7 @@ export function InvitationComposer({ header, event, draft }: InvitationComposerP
 function ComposerFooter({ event, plan }: { event: Event; plan: InvitationPlan }) {
   const { t } = useTranslation('invitations');
   const shareLinkSheet = useDisclosure();
+  const { pickInvitees } = usePickInvitees(event);
   const { recipients, overQuotaCount, missingNumberCount } = plan;
 
   return (
@@ -66,7 +68,10 @@ function ComposerFooter({ event, plan }: { event: Event; plan: InvitationPlan })
       )}
       {missingNumberCount > 0 && (
         <>
-          <Banner message={t('send.missingNumbers', { count: missingNumberCount })} />
+          <Banner
+            message={t('send.missingNumbers', { count: missingNumberCount })}
+            action={{ label: t('addPeople'), onPress: pickInvitees }}
+          />
           <ContactSyncBanner />
         </>
       )}

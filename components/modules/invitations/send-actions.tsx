@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/common/error-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -8,7 +9,6 @@ import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useDateFormatter, useViewerTimeZone } from '@/hooks/use-date-formatter';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useIsUpdatingCard, useSendInvitationsMutation } from '@/hooks/use-invitations';
 import { useIsOnline } from '@/hooks/use-network';
 import type { Event, InvitationRecipient } from '@/types/generated';
@@ -24,7 +24,6 @@ interface SendActionsProps {
 export function SendActions({ event, recipients }: SendActionsProps) {
   const { t } = useTranslation('invitations');
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
   const { formatTime } = useDateFormatter();
   const isOnline = useIsOnline();
   const isUpdatingCard = useIsUpdatingCard();
@@ -47,9 +46,7 @@ export function SendActions({ event, recipients }: SendActionsProps) {
   return (
     <>
       <ConnectionNeededBanner />
-      {isOnline && error && (
-        <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
-      )}
+      {isOnline && <ErrorBanner error={error} />}
       {morningSendTime ? (
         <>
           <HStack gap="xs" justify="center">

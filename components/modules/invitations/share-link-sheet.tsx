@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
+import { ErrorBanner } from '@/components/common/error-banner';
 import { QueryFallback } from '@/components/common/query-state';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useConfirm } from '@/hooks/use-confirm';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useEventQuery } from '@/hooks/use-events';
 import { useSetShareLinkMutation, useShareLinkQuery } from '@/hooks/use-links';
 import { useRequireVerification } from '@/hooks/use-verification';
@@ -32,13 +31,9 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
   const { t } = useTranslation('invitations', { keyPrefix: 'shareLink' });
   const confirm = useConfirm();
   const requireVerification = useRequireVerification();
-  const getErrorMessage = useErrorMessage();
   const event = useEventQuery(eventId).data;
   const query = useShareLinkQuery(eventId);
   const { mutate: setShareLink, isPending, error } = useSetShareLinkMutation(eventId);
-  const errorBanner = error && (
-    <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
-  );
 
   function createLink() {
     if (requireVerification()) {
@@ -69,7 +64,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
           title={t('introTitle')}
           message={t('intro', { context: event.category })}
         />
-        {errorBanner}
+        <ErrorBanner error={error} />
         <Button label={t('create')} isLoading={isPending} onPress={createLink} />
       </>
     );
@@ -77,7 +72,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
   return (
     <>
       <ShareLinkDetails event={event} url={query.data.url} />
-      {errorBanner}
+      <ErrorBanner error={error} />
       <Button
         variant="dangerText"
         size="small"

@@ -54,7 +54,8 @@ export function useInviteeResults(
     );
     const collator = new Intl.Collator(i18n.language);
     return [...resultsByHash.values()].sort(
-      (a, b) => compareStatuses(a.status, b.status) || collator.compare(a.name, b.name),
+      (first, second) =>
+        compareStatuses(first.status, second.status) || collator.compare(first.name, second.name),
     );
   }, [invitations, pendingInvitees, currentTime, resolveName, region, t, i18n.language]);
 }

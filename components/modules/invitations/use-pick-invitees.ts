@@ -4,31 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { useAudiencePicker } from '@/hooks/use-audience-picker';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
-import { type InviteListChanges, useUpdateInviteListMutation } from '@/hooks/use-invitations';
+import { useUpdateInviteListMutation } from '@/hooks/use-invitations';
 import { useRequireVerification } from '@/hooks/use-verification';
 import type { Event } from '@/types/generated';
+import { findListChanges, type ListChanges } from '@/utils/list-changes';
+
+import { useConfirmInviteeRemoval } from './use-confirm-invitee-removal';
 
 /** Edits the invite list in the Audience picker, and continues to sending when people were added. */
 export function usePickInvitees({ id: eventId, inviteList }: Event) {
   const { t } = useTranslation(['invitations', 'common']);
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmInviteeRemoval = useConfirmInviteeRemoval();
   const getErrorMessage = useErrorMessage();
   const pickAudience = useAudiencePicker();
   const requireVerification = useRequireVerification();
   const updateInviteList = useUpdateInviteListMutation(eventId);
 
-  function confirmRemoval(count: number) {
-    return confirm({
-      title: t('removal.title', { count }),
-      message: t('removal.message'),
-      confirmLabel: t('removal.confirm'),
-      isDestructive: true,
-    });
-  }
-
   /** The picker has closed by now, so a failure keeps the selection until the host discards it. */
-  async function saveChanges(changes: InviteListChanges): Promise<boolean> {
+  async function saveChanges(changes: ListChanges): Promise<boolean> {
     try {
       await updateInviteList.mutateAsync(changes);
       return true;
@@ -48,12 +43,12 @@ export function usePickInvitees({ id: eventId, inviteList }: Event) {
     const hashes =
       requireVerification() && (await pickAudience({ list: 'invite', selectedHashes, eventId }));
     if (!hashes) return;
-    const addedHashes = hashes.filter((hash) => !selectedHashes.includes(hash));
-    const removedHashes = selectedHashes.filter((hash) => !hashes.includes(hash));
-    if (removedHashes.length > 0 && !(await confirmRemoval(removedHashes.length))) return;
-    if ((await saveChanges({ addedHashes, removedHashes })) && addedHashes.length > 0) {
-      navigation.navigate('InvitationSend', { eventId });
-    }
+    const changes = findListChanges(selectedHashes, hashes);
+    const { addedHashes, removedHashes } = changes;
+    if (addedHashes.length + removedHashes.length === 0) return;
+
+    const isSaved = (await confirmInviteeRemoval(changes)) && (await saveChanges(changes));
+    if (isSaved && addedHashes.length > 0) navigation.navigate('InvitationSend', { eventId });
   }
 
   return { pickInvitees, isSaving: updateInviteList.isPending };

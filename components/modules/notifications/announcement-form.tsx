@@ -56,7 +56,7 @@ export function AnnouncementForm({ event, onSent }: { event: Event; onSent: () =
 function AnnouncementFields({ event }: { event: Event }) {
   const { t, i18n } = useTranslation('announcements');
   const { value: audience, setValue: setAudience } = useFormField<AnnouncementAudience>('audience');
-  const { data: preview } = useNoticePreviewQuery(event.id, audience);
+  const { data: preview, isLoading } = useNoticePreviewQuery(event.id, audience);
   const count = preview && preview.memberCount + preview.textCount;
   const options = ANNOUNCEMENT_AUDIENCES.map((value) => ({
     value,
@@ -70,7 +70,7 @@ function AnnouncementFields({ event }: { event: Event }) {
         <SubmitButton
           icon="paper-plane-outline"
           label={count ? t('sendTo', { count }) : t('send')}
-          isDisabled={count === 0}
+          isDisabled={isLoading || count === 0}
         />
       }
     >

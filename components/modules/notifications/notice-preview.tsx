@@ -15,7 +15,7 @@ const MAX_NAME_COUNT = 10;
 
 interface NoticePreviewProps {
   eventId: string;
-  /** Previews an announcement. Without it: the notice of an edit, a cancellation or a deletion. */
+  /** Previews an announcement. Without it: the notice of a cancellation or a deletion. */
   audience?: AnnouncementAudience;
 }
 
@@ -35,10 +35,17 @@ export function NoticePreview({ eventId, audience }: NoticePreviewProps) {
       </SkeletonGroup>
     );
   }
+  if (!hasGuests(preview)) return <Banner tone="neutral" message={t('preview.noGuests')} />;
+  return <NoticeSummary preview={preview} />;
+}
+
+export function hasGuests({ memberCount, textCount, unreachableGuests }: Preview): boolean {
+  return memberCount + textCount + unreachableGuests.length > 0;
+}
+
+export function NoticeSummary({ preview }: { preview: Preview }) {
   const { memberCount, textCount, unreachableGuests } = preview;
-  if (memberCount + textCount + unreachableGuests.length === 0) {
-    return <Banner tone="neutral" message={t('preview.noGuests')} />;
-  }
+
   return (
     <Card>
       {memberCount > 0 && <MembersRow {...preview} />}

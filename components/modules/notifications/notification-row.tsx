@@ -5,12 +5,15 @@ import { EventThumbnail } from '@/components/common/event-cover';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { radius, spacing, type Tone, tones } from '@/config/theme';
+import { useContactName } from '@/hooks/use-contacts';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { PushMessage, PushResponse } from '@/types/gateways';
 import type { Notification, NotificationKind } from '@/types/generated';
+import type { SafetyTarget } from '@/types/safety';
 
 const THUMBNAIL_SIZE = 52;
 
@@ -33,12 +36,20 @@ interface NotificationRowProps {
   notification: Notification;
   message: PushMessage;
   onOpen: (response: PushResponse) => Promise<void>;
+  /** Opens Report and Block for the host of an invitation. */
+  onOpenMenu: (target: SafetyTarget) => void;
 }
 
-export function NotificationRow({ notification, message, onOpen }: NotificationRowProps) {
+export function NotificationRow({
+  notification,
+  message,
+  onOpen,
+  onOpenMenu,
+}: NotificationRowProps) {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
-  const { isRead } = notification;
+  const { eventId, host, isRead, kind } = notification;
+  const authorName = useContactName(host?.phoneHash, host?.displayName);
   const { title, body, meetingUrl } = message;
 
   const row = (
@@ -48,6 +59,17 @@ export function NotificationRow({ notification, message, onOpen }: NotificationR
       aria-label={[...(isRead ? [] : [t('unread')]), title, body].join(', ')}
       leading={<NotificationThumbnail notification={notification} />}
       trailing={<View style={[styles.dot, isRead && styles.hidden]} />}
+      action={
+        kind === 'invitation' &&
+        !!eventId && (
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            accessibilityLabel={t('invitationMenu', { name: authorName })}
+            onPress={() => onOpenMenu({ eventId, authorName, canBlock: true })}
+          />
+        )
+      }
       isCompact={!!meetingUrl}
       onPress={() => onOpen({ ...message, action: 'open' })}
     />

@@ -6,6 +6,8 @@ import { DatePickerRow } from '@/components/common/date-picker-row';
 import { EventThumbnail } from '@/components/common/event-cover';
 import { FormTextField } from '@/components/common/form';
 import { FormTextRow } from '@/components/common/form-text-row';
+import { AudienceListRow } from '@/components/modules/event-form/audience-list-row';
+import { RemindersRow } from '@/components/modules/event-form/audience-section';
 import { CategoryRow, ScheduleRows } from '@/components/modules/event-form/basics-section';
 import { DetailsSection } from '@/components/modules/event-form/details-section';
 import { VisibilityRows } from '@/components/modules/event-form/visibility-rows';
@@ -26,7 +28,7 @@ import { PhotosRow } from './photos-row';
 /** The short form of a funeral notice. It replaces the sections of the event form. */
 export function FuneralFields({ editedEvent }: { editedEvent?: Event }) {
   const { t } = useTranslation('occasions', { keyPrefix: 'funeral' });
-  const { coverUrl } = useFormikContext<EventFormValues>().values;
+  const { coverUrl, inviteList } = useFormikContext<EventFormValues>().values;
 
   return (
     <>
@@ -62,6 +64,7 @@ export function FuneralFields({ editedEvent }: { editedEvent?: Event }) {
         />
         <GiftAccountsRow />
         <VisibilityRows editedEvent={editedEvent} />
+        {inviteList.length > 0 && <AudienceListRow list="invite" eventId={editedEvent?.id} />}
       </RowGroup>
       <AdditionalFields />
     </>
@@ -101,12 +104,14 @@ function DepartureRows() {
 /** The fields that are filled in already or rarely needed. An error in one of them reveals them. */
 function AdditionalFields() {
   const { t, i18n } = useTranslation(['occasions', 'eventForm']);
-  const { values, errors, setFieldValue } = useFormikContext<EventFormValues>();
+  const { values, errors } = useFormikContext<EventFormValues>();
   const section = useDisclosure();
-  const { title, startAt, endAt, meetingUrl, description, coverUrl, photoUrls } = errors;
+  const { title, startAt, endAt, timeZone, meetingUrl, description, coverUrl, photoUrls } = errors;
 
   if (!section.isOpen) {
-    if ([title, startAt, endAt, meetingUrl, description, coverUrl, photoUrls].some(Boolean)) {
+    if (
+      [title, startAt, endAt, timeZone, meetingUrl, description, coverUrl, photoUrls].some(Boolean)
+    ) {
       section.open();
     }
     return (
@@ -130,14 +135,11 @@ function AdditionalFields() {
           emptyLabel={formatFuneralTitle(i18n, values.funeral)}
         />
         <ScheduleRows />
+        <RemindersRow />
         <PhotosRow />
       </RowGroup>
       <DetailsSection />
-      <CoverPicker
-        category="funeral"
-        url={values.coverUrl}
-        onChange={(url) => void setFieldValue('coverUrl', url)}
-      />
+      <CoverPicker name="coverUrl" category="funeral" />
     </>
   );
 }

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { UploadErrorBanner } from '@/components/common/upload-error-banner';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
-import { Banner } from '@/components/ui/banner';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { GroupRow } from '@/components/ui/row-group';
 import { VStack } from '@/components/ui/stack';
 import { spacing } from '@/config/theme';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import { useFormField } from '@/hooks/use-form-field';
 import { useImageUpload } from '@/hooks/use-image-upload';
 import type { EventFormValues } from '@/schema/event-form-values';
@@ -19,7 +18,6 @@ import { PhotoGrid } from './photo-grid';
 
 export function PhotosRow() {
   const { t } = useTranslation(['occasions', 'eventForm', 'common']);
-  const getErrorMessage = useErrorMessage();
   const { setValues } = useFormikContext<EventFormValues>();
   const { value: urls, error } = useFormField<string[]>('photoUrls');
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -48,13 +46,7 @@ export function PhotosRow() {
               accessibilityLabel={t('eventForm:cover.uploading')}
             />
           )}
-          {upload.error && (
-            <Banner
-              tone="danger"
-              message={t('eventForm:cover.uploadFailed', { reason: getErrorMessage(upload.error) })}
-              action={{ label: t('common:actions.retry'), onPress: upload.retry }}
-            />
-          )}
+          <UploadErrorBanner upload={upload} />
         </VStack>
       )}
       {selectedIndex !== null && (

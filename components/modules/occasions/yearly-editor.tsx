@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBanner } from '@/components/common/error-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { PickerRow } from '@/components/ui/picker-row';
@@ -9,7 +10,6 @@ import { RowGroup } from '@/components/ui/row-group';
 import { VStack } from '@/components/ui/stack';
 import { useAnniversaryQuery } from '@/hooks/use-calendar';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
-import { useErrorMessage } from '@/hooks/use-error-message';
 import type { CalendarSystem, Recurrence, RecurrenceInput } from '@/types/generated';
 import { CalendarSystemSchema } from '@/types/generated/schemas.gen';
 import type { EventTime } from '@/utils/event-time-formatter';
@@ -26,7 +26,6 @@ interface YearlyEditorProps {
 export function YearlyEditor({ schedule, initialRecurrence, onDone }: YearlyEditorProps) {
   const { t } = useTranslation(['occasions', 'common']);
   const { formatLongDate } = useDateFormatter();
-  const getErrorMessage = useErrorMessage();
   const [recurrence, setRecurrence] = useState(initialRecurrence);
   const { data: anniversary, error, refetch } = useAnniversaryQuery(recurrence, schedule);
   const shownRecurrence = hasMonthAndDay(recurrence) ? recurrence : anniversary?.recurrence;
@@ -70,13 +69,7 @@ export function YearlyEditor({ schedule, initialRecurrence, onDone }: YearlyEdit
           })}
         />
       )}
-      {error && (
-        <Banner
-          tone="danger"
-          message={getErrorMessage(error)}
-          action={{ label: t('common:actions.retry'), onPress: refetch }}
-        />
-      )}
+      <ErrorBanner error={error} action={{ label: t('common:actions.retry'), onPress: refetch }} />
       <Button
         label={t('common:actions.done')}
         isDisabled={isDatePicked && !anniversary}

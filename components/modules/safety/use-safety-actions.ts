@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ui/action-sheet';
@@ -27,7 +27,7 @@ export function useSafetyActions(): (target: SafetyTarget) => SheetAction[] {
     await createBlock.mutateAsync(target);
     showToast(t('block.done', { name }));
     // The event of a blocked host is no longer visible.
-    if (!target.guestbookEntryId) navigation.dispatch(StackActions.popToTop());
+    if (!target.guestbookEntryId) navigation.navigate('Main', undefined, { pop: true });
   }
 
   return (target) => {
