@@ -37,7 +37,7 @@ export const scenarios: Scenario[] = [
     name: 'next-steps',
     route: {
       name: 'EventDetail',
-      params: { ...appointment, reach: { memberCount: 0, recipients: [] } },
+      params: { ...appointment, saveResult: { version: 1, reach: { memberCount: 0, recipients: [] } } },
     },
   },
   { name: 'send', act: openBirthdaySendScreen },
