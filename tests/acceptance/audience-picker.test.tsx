@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestEvent } from '@/tests/support/events';
 import { fillField, pressButton } from '@/tests/support/interactions';
+import { buildPhoneHashes } from '@/tests/support/invitations';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createTestServices } from '@/tests/support/test-services';
@@ -126,9 +127,7 @@ describe('Audience picker', () => {
   });
 
   it('refuses invitee 301 and offers the share link', async () => {
-    const selectedHashes = Array.from({ length: 300 }, (_, index) =>
-      String(index).padStart(64, '0'),
-    );
+    const selectedHashes = buildPhoneHashes(300);
     await openPicker({ selectedHashes, eventId: (await createTestEvent(host)).id });
 
     await pressButton(/Grandma/, 'checkbox');

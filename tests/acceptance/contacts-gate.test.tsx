@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createStandInDevice } from '@/dev/stand-ins/device';
 import type { DeviceState } from '@/dev/stand-ins/device-state';
+import { ApiError } from '@/services/api-error';
 import { findHome } from '@/tests/support/entry';
 import { changeDeviceState, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
@@ -15,7 +16,7 @@ async function launchApp(deviceState: Partial<DeviceState>, device = createStand
   return renderApp(server, { user: await createUser(server), deviceState, device });
 }
 
-describe('Acceptance check 10: Home needs contacts access', () => {
+describe('acceptance check 10: Home needs contacts access', () => {
   it('shows the gate instead of Home when the user denies access', async () => {
     await launchApp({ contactsPermission: 'undetermined', permissionAnswer: 'denied' });
 
@@ -86,5 +87,39 @@ describe('The first contact sync', () => {
     await launchApp({}, device);
 
     expect(await findHome()).toBeOnTheScreen();
+  });
+});
+
+describe('a contact sync that gets no response while the device is online', () => {
+  async function failSync() {
+    const { services } = await launchApp({});
+    await findHome();
+    const { request } = services.apiClient.instance.interceptors;
+    const error = new ApiError({ code: 'network_unavailable', message: 'injected timeout' });
+    const id = request.use((config) =>
+      config.url?.endsWith('/contacts/sync') ? Promise.reject(error) : config,
+    );
+    await act(services.contacts.sync);
+    return { services, restoreServer: () => request.eject(id) };
+  }
+
+  it('is reported on Home', async () => {
+    await failSync();
+
+    expect(await screen.findByText(/Contacts weren’t synced/)).toBeOnTheScreen();
+  });
+
+  it('is repeated when a socket connects', async () => {
+    const { services, restoreServer } = await failSync();
+    restoreServer();
+
+    const closeSocket = services.live.start();
+
+    await waitFor(() =>
+      expect(services.contacts.store.getState()).toMatchObject({
+        syncError: null,
+        syncProgress: null,
+      }),
+    ).finally(closeSocket);
   });
 });

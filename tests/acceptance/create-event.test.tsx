@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { setUpClock } from '@/tests/support/clock';
 import {
+  fillTextRow,
   NEW_EVENT_TITLE,
   pickOption,
   saveEventForm,
@@ -18,8 +20,9 @@ import {
 } from '@/tests/support/users';
 
 const server = setUpTestServer();
+setUpClock(server);
 
-describe('an unverified member saves a public event', () => {
+describe('acceptance check 1: an unverified member saves a public event', () => {
   async function savePublicEvent() {
     const user = await createUser(server);
     await startNewEvent(server, { user });
@@ -57,7 +60,7 @@ describe('an unverified member saves a public event', () => {
   });
 });
 
-describe('endAt is before startAt', () => {
+describe('acceptance check 12: endAt is before startAt', () => {
   async function pickEndBeforeStart() {
     const user = await createUser(server);
     await startNewEvent(server, { user });
@@ -95,15 +98,22 @@ describe('creating an event', () => {
     ]);
   });
 
+  it('lists the event on Home after going back', async () => {
+    await startNewEvent(server, { user: await createUser(server) });
+    await saveEventForm();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: NEW_EVENT_TITLE })).toBeOnTheScreen();
+  });
+
   it('stores the optional fields', async () => {
     const user = await createUser(server);
     await startNewEvent(server, { user });
 
     await pickOption('Category', 'School');
-    await pressButton(/Place/);
-    await fillField('Place', ' 라온홀 3층 ');
-    await pressButton(/Meeting link/);
-    await fillField('Meeting link', 'zoom.us/j/123');
+    await fillTextRow('Place', ' 라온홀 3층 ');
+    await fillTextRow('Meeting link', 'zoom.us/j/123');
     await fillField('Description', 'Bring a blanket.');
     await saveEventForm();
 

@@ -14,7 +14,7 @@ async function saveAfterUpload() {
   await saveEventForm();
 }
 
-describe('camera access is denied', () => {
+describe('acceptance check 11: camera access is denied', () => {
   const deviceState = { cameraPermission: 'denied' } as const;
 
   it('offers only the library', async () => {
@@ -69,4 +69,18 @@ describe('camera access is granted', () => {
 
     expect(await listHostedEvents(user)).toMatchObject([eventWithCover]);
   });
+});
+
+it('says why the save failed when the server no longer has the cover', async () => {
+  const { services } = await startNewEvent(server, { user: await createUser(server) });
+  const data = { url: `${server.baseUrl}/images/${crypto.randomUUID()}/full.jpg` };
+  services.apiClient.instance.interceptors.response.use((response) =>
+    response.config.url?.endsWith('/images') ? { ...response, data } : response,
+  );
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'Remove photo' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/This photo can’t be used/)).toBeOnTheScreen();
 });

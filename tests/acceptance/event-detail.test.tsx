@@ -1,19 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createTestEvent } from '@/tests/support/events';
-import { pressButton } from '@/tests/support/interactions';
+import { createEventWithViewer } from '@/tests/support/guests';
+import { changeDeviceState, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser, saveContacts } from '@/tests/support/users';
 import { deleteEvent, type EventInput } from '@/types/generated';
 
 const server = setUpTestServer();
 
 async function openEventOfContact(input: Partial<EventInput> = {}) {
-  const host = await createVerifiedUser(server, 'Mina Choi');
-  const viewer = await createVerifiedUser(server);
-  await saveContacts(viewer, [host]);
-  const event = await createTestEvent(host, input);
+  const { host, viewer, event } = await createEventWithViewer(server, input);
   const contacts = [{ name: 'Aunt Mina', phoneNumbers: [host.phoneE164] }];
   const app = await renderApp(server, { user: viewer, deviceState: { contacts } });
   await pressButton(new RegExp(event.title));
@@ -57,6 +53,19 @@ describe('Event detail', () => {
     await pressButton('Copy place');
 
     expect(device.log.copiedTexts).toEqual(['라온홀 3층']);
+  });
+
+  it('keeps a deleted event unavailable offline', async () => {
+    const { device, event, host, navigate, services } = await openEventOfContact();
+    await deleteEvent({ client: host.client, path: { id: event.id } });
+    await act(() => services.queryClient.refetchQueries());
+    await changeDeviceState(device, { isOnline: false });
+    await act(() => services.queryClient.refetchQueries());
+    await pressButton('Back');
+
+    await navigate('EventDetail', { eventId: event.id });
+
+    expect(screen.getByText('This event is no longer available')).toBeOnTheScreen();
   });
 
   it('replaces a cached event that was deleted with the unavailable message', async () => {

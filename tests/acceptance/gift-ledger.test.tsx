@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { pickOption } from '@/tests/support/event-form';
 import { createTestEvent } from '@/tests/support/events';
@@ -11,7 +11,7 @@ import {
   saveGiftForm,
 } from '@/tests/support/gifts';
 import { changeDeviceState, fillField, pickDate, pressButton } from '@/tests/support/interactions';
-import { renderApp } from '@/tests/support/render-app';
+import { renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
 import { createGift, updateGift } from '@/types/generated';
@@ -76,6 +76,16 @@ describe('the gift form', () => {
     expect(services.gifts.store.getState().entries).toEqual([]);
   });
 
+  it('asks before discarding a changed direction', async () => {
+    await openLedger(server, { user: await createUserWithGifts(server, [{}]) });
+    await pressButton(/김민수/);
+    await pressButton('Given');
+
+    await fireEventAsync(screen.getByLabelText('Edit gift'), 'accessibilityEscape');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('links an event of the same month', async () => {
     const user = await createVerifiedUser(server);
     const event = await createTestEvent(user, {
@@ -100,8 +110,7 @@ it('records a gift to the host from Event detail', async () => {
   const viewer = await createUser(server);
   await saveContacts(viewer, [host]);
   const event = await createTestEvent(host, { category: 'wedding' });
-  const { navigate } = await renderApp(server, { user: viewer });
-  await navigate('EventDetail', { eventId: event.id });
+  await renderEventDetail(server, event.id, { user: viewer });
 
   await pressButton(/Record a gift/);
   await fillField('Amount', '100000');

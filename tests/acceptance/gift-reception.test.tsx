@@ -1,10 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createLocalFile } from '@/dev/stand-ins/local-files';
 import { createI18n } from '@/locales/create-i18n';
 import { createUploadOptions } from '@/services/file-transfer';
 import { buildGift } from '@/tests/support/gift-builders';
-import { openLedger } from '@/tests/support/gifts';
+import { enterEnvelope, openLedger } from '@/tests/support/gifts';
 import { fillField, pressButton } from '@/tests/support/interactions';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createTestServices } from '@/tests/support/test-services';
@@ -21,13 +21,6 @@ async function openDeskOffline() {
   await pressButton('Desk');
   await pressButton('Start');
   return app;
-}
-
-async function enterEnvelope(name: string, amount: string) {
-  await fillField('Name', name);
-  await fillField('Amount', amount);
-  await fireEventAsync(screen.getByLabelText('Amount'), 'submitEditing');
-  await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
 }
 
 it('numbers, counts and sums envelopes that are saved with the return key', async () => {

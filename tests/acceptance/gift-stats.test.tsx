@@ -1,11 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { StandInDevice } from '@/dev/stand-ins/device';
+import { setUpClock } from '@/tests/support/clock';
 import {
   createUserWithGifts,
+  downloadCsvRows,
   fillNewGift,
   listServerGifts,
   openLedger,
+  openSummary,
   saveGiftForm,
 } from '@/tests/support/gifts';
 import { changeDeviceState, pickDate, pressButton } from '@/tests/support/interactions';
@@ -13,19 +16,7 @@ import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser } from '@/tests/support/users';
 
 const server = setUpTestServer();
-
-async function openSummary(year: number) {
-  await pressButton('Gift stats');
-  await pressButton(String(year));
-  await pressButton(`Download ${year} summary`);
-}
-
-async function downloadCsvRows({ log }: StandInDevice) {
-  await pressButton('Download CSV for Excel');
-  await waitFor(() => expect(log.sharedFiles).toHaveLength(1));
-  const text = Buffer.from(log.sharedFiles[0]!.content).toString();
-  return text.replaceAll('"', '').split('\r\n').slice(2).filter(Boolean);
-}
+setUpClock(server);
 
 async function downloadPdfHtml({ log }: StandInDevice) {
   await pressButton('Download PDF to print');

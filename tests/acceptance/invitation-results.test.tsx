@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { deliverInvitations } from '@/dev/server/invitations';
 import { createTestEvent } from '@/tests/support/events';
@@ -20,7 +20,6 @@ async function createUndeliveredEvent(host: TestUser, people: NonMember[]) {
 
 async function openResults(host: TestUser, eventId: string) {
   const app = await renderApp(server, { user: host });
-  await act(() => app.services.contacts.sync());
   await app.navigate('Invitations', { eventId });
   return app;
 }

@@ -1,16 +1,17 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { DeviceState } from '@/dev/stand-ins/device-state';
+import { setUpClock } from '@/tests/support/clock';
 import { createTestEvent } from '@/tests/support/events';
 import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
-import { saveNonMember } from '@/tests/support/invitations';
-import { renderApp } from '@/tests/support/render-app';
+import { buildPhoneHashes, saveNonMember } from '@/tests/support/invitations';
+import { renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { findTimeZoneAtHour } from '@/tests/support/time-zones';
-import { createVerifiedUser, saveContacts } from '@/tests/support/users';
+import { createVerifiedUser, hashPhoneNumber, saveContacts } from '@/tests/support/users';
 import { type EventInput, getEvent, getInvitationDraft, listInvitations } from '@/types/generated';
 
 const server = setUpTestServer();
+setUpClock(server);
 
 /** Opens an event whose invite list holds one member and one non-member. */
 async function openEvent(overrides?: Partial<EventInput>, deviceState?: Partial<DeviceState>) {
@@ -20,12 +21,7 @@ async function openEvent(overrides?: Partial<EventInput>, deviceState?: Partial<
   const grandma = await saveNonMember(server, host, 'Grandma');
   const inviteList = [member.phoneHash, grandma.phoneHash];
   const event = await createTestEvent(host, { inviteList, reminderOffsetsMin: [], ...overrides });
-  const app = await renderApp(server, {
-    user: host,
-    deviceState: { timeZone: findTimeZoneAtHour(12), ...deviceState },
-  });
-  await act(() => app.services.contacts.sync());
-  await app.navigate('EventDetail', { eventId: event.id });
+  const app = await renderEventDetail(server, event.id, { user: host, deviceState });
   return { ...app, grandma, request: { client: host.client, path: { id: event.id } } };
 }
 
@@ -49,6 +45,28 @@ it('shows how many texts remain after this send', async () => {
   await pressButton('Send 2 invitations');
 
   expect(await screen.findByText('You can send 499 more today.')).toBeOnTheScreen();
+});
+
+it('says that a reminder text follows', async () => {
+  await openEvent({ reminderOffsetsMin: [60] });
+
+  await pressButton('Send 2 invitations');
+
+  expect(await screen.findByText('Each gets one reminder by text')).toBeOnTheScreen();
+});
+
+it('lets the host enter a number that this device lacks', async () => {
+  await openEvent({ inviteList: [await hashPhoneNumber(server, '+821055500170')] });
+  await pressButton('Send 1 invitation');
+  await screen.findByText(/This phone has no number for 1 person/);
+
+  await pressButton('Add people');
+  await fillField('Name or number', '010-5550-0170');
+  await pressButton(/Add 010-5550-0170/);
+  await screen.findByRole('button', { name: 'Remove 010-5550-0170' });
+  await pressButton('Done');
+
+  expect(await screen.findByText('1 by text')).toBeOnTheScreen();
 });
 
 it('saves the message and the image of the card', async () => {
@@ -75,7 +93,8 @@ it('names the chosen relation in a funeral notice', async () => {
 });
 
 it('schedules the invitations for 8 AM at night', async () => {
-  const { grandma } = await openEvent({}, { timeZone: findTimeZoneAtHour(3) });
+  // The clock starts at 10:00 in Seoul, which is 03:00 in Johannesburg.
+  const { grandma } = await openEvent({}, { timeZone: 'Africa/Johannesburg' });
   await pressButton('Send 2 invitations');
   await screen.findByText('1 by text');
 
@@ -138,8 +157,7 @@ it('removes an invitee after a confirmation', async () => {
 });
 
 it('offers the share link at invitee 301', async () => {
-  const inviteList = Array.from({ length: 300 }, (_, index) => String(index).padStart(64, '0'));
-  await openEvent({ inviteList });
+  await openEvent({ inviteList: buildPhoneHashes(300) });
   await pressButton('Invite');
   await pressButton('Add people');
 

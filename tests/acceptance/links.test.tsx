@@ -1,19 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestEvent } from '@/tests/support/events';
+import { createEventWithViewer } from '@/tests/support/guests';
 import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
-import { renderApp } from '@/tests/support/render-app';
+import { renderApp, renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser, saveContacts, TEST_PASSWORD } from '@/tests/support/users';
+import { createVerifiedUser, TEST_PASSWORD } from '@/tests/support/users';
 import { createShareLink, deleteEvent, getShareLink } from '@/types/generated';
 
 const server = setUpTestServer();
 
 async function createLinkedEvent() {
-  const host = await createVerifiedUser(server, 'Mina');
-  const viewer = await createVerifiedUser(server, 'Junho');
-  await saveContacts(viewer, [host]);
-  const event = await createTestEvent(host);
+  const { host, viewer, event } = await createEventWithViewer(server);
   const request = { client: host.client, path: { id: event.id } };
   const url = (await createShareLink(request)).data.url!;
   return { host, viewer, event, request, url };
@@ -97,8 +95,7 @@ describe('an incoming link', () => {
 describe('the share link', () => {
   async function openShareLink() {
     const { host, event, ...link } = await createLinkedEvent();
-    const app = await renderApp(server, { user: host });
-    await app.navigate('EventDetail', { eventId: event.id });
+    const app = await renderEventDetail(server, event.id, { user: host });
     await pressButton('Share a link');
     return { ...app, ...link };
   }
@@ -106,8 +103,7 @@ describe('the share link', () => {
   it('extends the visibility label once it is created', async () => {
     const host = await createVerifiedUser(server);
     const event = await createTestEvent(host);
-    const { navigate } = await renderApp(server, { user: host });
-    await navigate('EventDetail', { eventId: event.id });
+    await renderEventDetail(server, event.id, { user: host });
 
     await pressButton('Share a link');
     await pressButton('Create link');

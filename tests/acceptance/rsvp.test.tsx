@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEventWithViewer } from '@/tests/support/guests';
 import { changeDeviceState, pressButton } from '@/tests/support/interactions';
-import { renderApp } from '@/tests/support/render-app';
+import { renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, saveContacts, type TestUser } from '@/tests/support/users';
 import { cancelEvent, getOwnRsvp, updateOwnRsvp } from '@/types/generated';
@@ -10,8 +10,7 @@ import { cancelEvent, getOwnRsvp, updateOwnRsvp } from '@/types/generated';
 const server = setUpTestServer();
 
 async function openEvent(user: TestUser, eventId: string) {
-  const app = await renderApp(server, { user });
-  await app.navigate('EventDetail', { eventId });
+  const app = await renderEventDetail(server, eventId, { user });
   await screen.findByText('Guestbook');
   return app;
 }

@@ -1,11 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestEvent } from '@/tests/support/events';
+import { createEventWithViewer } from '@/tests/support/guests';
 import { fillField, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
 import { renderSettings } from '@/tests/support/settings';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
+import { createVerifiedUser, type TestUser } from '@/tests/support/users';
 import {
   createBlock,
   createGuestbookEntry,
@@ -15,15 +16,8 @@ import {
 
 const server = setUpTestServer();
 
-async function createSharedEvent() {
-  const host = await createVerifiedUser(server, 'Mina');
-  const viewer = await createVerifiedUser(server);
-  await saveContacts(viewer, [host]);
-  return { host, viewer, event: await createTestEvent(host) };
-}
-
 async function openEventMenu() {
-  const { viewer } = await createSharedEvent();
+  const { viewer } = await createEventWithViewer(server);
   await renderApp(server, { user: viewer });
   await pressButton(/Reunion dinner/);
   await pressButton('More');
@@ -54,9 +48,7 @@ describe('blocking', () => {
     await server.runJobs();
     await renderApp(server, { user: invitee });
     await pressButton(/Notifications/, 'tab');
-    await pressButton(/Mina invited you/);
-
-    await pressButton('More');
+    await pressButton('Options for the invitation from Mina');
     await pressButton('Block Mina');
     await pressButton('Block');
 
@@ -65,7 +57,7 @@ describe('blocking', () => {
   });
 
   it('hides the guestbook entries of a blocked author', async () => {
-    const { event, host, viewer } = await createSharedEvent();
+    const { event, host, viewer } = await createEventWithViewer(server);
     const body = { name: 'A friend', message: 'Send money here' };
     await createGuestbookEntry({ client: viewer.client, path: { id: event.id }, body });
     const { navigate } = await renderSettings(server, { user: host });
@@ -79,7 +71,7 @@ describe('blocking', () => {
   });
 
   it('restores the events after unblocking in Settings', async () => {
-    const { event, viewer } = await createSharedEvent();
+    const { event, viewer } = await createEventWithViewer(server);
     await createBlock({ client: viewer.client, path: { id: event.id }, body: {} });
     await renderSettings(server, { user: viewer });
 

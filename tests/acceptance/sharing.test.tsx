@@ -1,52 +1,42 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { findHome, submitSignUp, verifyPhoneNumber } from '@/tests/support/entry';
+import { completeOnboarding } from '@/tests/support/entry';
 import { saveEventForm, selectVisibility } from '@/tests/support/event-form';
 import { createTestEvent } from '@/tests/support/events';
 import { fillField, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser, saveContacts } from '@/tests/support/users';
-import type { DeviceContact } from '@/types/gateways';
+import { createHostAndViewer, saveContacts } from '@/tests/support/users';
 
 const EMPTY_FEED_TEXT = 'No events yet – create one.';
 const server = setUpTestServer();
 
 async function createMutualContacts() {
-  const host = await createVerifiedUser(server, 'Mina');
-  const viewer = await createVerifiedUser(server, 'Junho');
+  const { host, viewer } = await createHostAndViewer(server);
   await saveContacts(host, [viewer]);
-  await saveContacts(viewer, [host]);
   return { host, viewer };
 }
 
-async function completeOnboarding(username: string, phoneE164: string, contact: DeviceContact) {
-  const app = await renderApp(server, {
-    deviceState: { contacts: [contact], contactsPermission: 'undetermined' },
-  });
-  await submitSignUp(username);
-  await verifyPhoneNumber(server, phoneE164);
-  await pressButton('Continue');
-  await findHome();
-  return app;
-}
-
-describe('Acceptance check 2: a public event reaches those who hold the host’s number', () => {
+describe('acceptance check 2: a public event reaches those who hold the host’s number', () => {
   it('goes from two new accounts to the opened event through the screens', async () => {
-    const hostApp = await completeOnboarding('mina', '+821055500111', {
-      name: 'Junho',
-      phoneNumbers: ['010-5550-0185'],
-    });
+    const hostApp = await completeOnboarding(server, 'mina', '+821055500111', [
+      {
+        name: 'Junho',
+        phoneNumbers: ['010-5550-0185'],
+      },
+    ]);
     await pressButton('Create event');
     await fillField('Title', 'First birthday');
     await selectVisibility('Public');
     await saveEventForm();
     await hostApp.close();
-    await completeOnboarding('junho', '+821055500185', {
-      name: 'Aunt Mina',
-      phoneNumbers: ['010 5550 0111'],
-    });
+    await completeOnboarding(server, 'junho', '+821055500185', [
+      {
+        name: 'Aunt Mina',
+        phoneNumbers: ['010 5550 0111'],
+      },
+    ]);
 
     await pressButton(/First birthday/);
 
@@ -67,7 +57,7 @@ describe('Acceptance check 2: a public event reaches those who hold the host’s
   });
 });
 
-describe('Acceptance check 3: a private event stays hidden from the host’s contacts', () => {
+describe('acceptance check 3: a private event stays hidden from the host’s contacts', () => {
   async function launchAsContactOfPrivateHost() {
     const { host, viewer } = await createMutualContacts();
     const event = await createTestEvent(host, { visibility: 'private' });

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DevApi } from '@/dev/server/dev-api';
+import type { DeviceContact } from '@/types/gateways';
 
 import { fillField, pressButton } from './interactions';
+import { renderApp, type RenderedApp } from './render-app';
 import { TEST_PASSWORD } from './users';
 
 /** Starts on the Welcome screen. */
@@ -36,6 +38,23 @@ export async function enterTextedCode(server: DevApi, phoneE164: string): Promis
 export async function verifyPhoneNumber(server: DevApi, phoneE164: string): Promise<void> {
   await requestCode(phoneE164);
   await enterTextedCode(server, phoneE164);
+}
+
+/** Goes from a fresh install to Home through the screens. */
+export async function completeOnboarding(
+  server: DevApi,
+  username: string,
+  phoneE164: string,
+  contacts: DeviceContact[],
+): Promise<RenderedApp> {
+  const app = await renderApp(server, {
+    deviceState: { contacts, contactsPermission: 'undetermined' },
+  });
+  await submitSignUp(username);
+  await verifyPhoneNumber(server, phoneE164);
+  await pressButton('Continue');
+  await findHome();
+  return app;
 }
 
 export function findHome() {

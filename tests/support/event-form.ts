@@ -22,16 +22,24 @@ export async function selectVisibility(label: string): Promise<void> {
   await pressButton(/^(Done|Choose people)$/);
 }
 
+/** Expands a `FormTextRow` and enters `text`. */
+export async function fillTextRow(label: string, text: string): Promise<void> {
+  await pressButton(new RegExp(label));
+  await fillField(label, text);
+}
+
 /** Turns the iOS wheel of a `PickerRow` to the option labeled `optionLabel`. */
 export async function pickOption(rowLabel: string, optionLabel: string): Promise<void> {
   await pressButton(new RegExp(rowLabel));
-  const wheel = screen.root.find((node) => String(node.type) === 'RNCPicker');
+  const isWheel = (node: typeof screen.root) => String(node.type) === 'RNCPicker';
+  const wheel = screen.root.find(isWheel);
   const options = wheel.props.items as { label: string; value: string }[];
   const newIndex = options.findIndex(({ label }) => label === optionLabel);
   await fireEventAsync(wheel, 'change', {
     nativeEvent: { newIndex, newValue: options[newIndex]?.value },
   });
-  await pressButton(new RegExp(rowLabel));
+  // An option that replaces the form has closed the wheel already.
+  if (screen.root.findAll(isWheel).length > 0) await pressButton(new RegExp(rowLabel));
 }
 
 /** Saves the form and waits for Event detail with the result of the save. */

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { DevApi } from '@/dev/server/dev-api';
+import type { StandInDevice } from '@/dev/stand-ins/device';
 import { applyGiftBatch, type GiftRecord, listGifts } from '@/types/generated';
 import type { GiftContent } from '@/types/gifts';
 
@@ -45,4 +46,27 @@ export async function fillNewGift(
   await pressButton(direction);
   await fillField('Name', name);
   await fillField('Amount', amount);
+}
+
+/** Saves an envelope on the reception desk with the return key. */
+export async function enterEnvelope(name: string, amount: string): Promise<void> {
+  await fillField('Name', name);
+  await fillField('Amount', amount);
+  await fireEventAsync(screen.getByLabelText('Amount'), 'submitEditing');
+  await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
+}
+
+/** Starts on the Gifts tab. */
+export async function openSummary(year: number): Promise<void> {
+  await pressButton('Gift stats');
+  await pressButton(String(year));
+  await pressButton(`Download ${year} summary`);
+}
+
+/** Returns the rows of the summary after its title and header, without quotes. */
+export async function downloadCsvRows({ log }: StandInDevice): Promise<string[]> {
+  await pressButton('Download CSV for Excel');
+  await waitFor(() => expect(log.sharedFiles).toHaveLength(1));
+  const text = Buffer.from(log.sharedFiles[0]!.content).toString();
+  return text.replaceAll('"', '').split('\r\n').slice(2).filter(Boolean);
 }

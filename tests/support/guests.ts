@@ -1,17 +1,12 @@
+import type { DevApi } from '@/dev/server/dev-api';
 import type { EventInput } from '@/types/generated';
 
 import { createTestEvent } from './events';
-import type { setUpTestServer } from './test-server';
-import { createVerifiedUser, saveContacts } from './users';
+import { createHostAndViewer } from './users';
 
 /** A public event by Mina, and the verified viewer Junho who holds her number. */
-export async function createEventWithViewer(
-  server: ReturnType<typeof setUpTestServer>,
-  overrides?: Partial<EventInput>,
-) {
-  const host = await createVerifiedUser(server, 'Mina');
-  const viewer = await createVerifiedUser(server, 'Junho');
-  await saveContacts(viewer, [host]);
-  const { id: eventId } = await createTestEvent(host, overrides);
-  return { host, viewer, eventId, path: { id: eventId } };
+export async function createEventWithViewer(server: DevApi, overrides?: Partial<EventInput>) {
+  const { host, viewer } = await createHostAndViewer(server);
+  const event = await createTestEvent(host, overrides);
+  return { host, viewer, event, eventId: event.id, path: { id: event.id } };
 }

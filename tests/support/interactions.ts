@@ -10,6 +10,11 @@ export async function pressButton(name: string | RegExp, role: Role = 'button'):
   await fireEventAsync(controls.at(-1)!, 'press');
 }
 
+export async function selectMenuAction(label: string): Promise<void> {
+  await pressButton('More');
+  await pressButton(label);
+}
+
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   const fields = await screen.findAllByLabelText(label);
   await fireEventAsync.changeText(fields.at(-1)!, text);

@@ -17,3 +17,14 @@ export async function saveNonMember(
   owner.contacts.push({ name, phoneNumbers: [phoneE164] });
   return { phoneE164, phoneHash: await hashPhoneNumber(server, phoneE164) };
 }
+
+/** Returns hashes of numbers that no device knows. */
+export function buildPhoneHashes(count: number): string[] {
+  return Array.from({ length: count }, (_, index) => String(index).padStart(64, '0'));
+}
+
+/** Returns the bracketed topic of each text that `phoneE164` has received. */
+export async function listSmsTopics(server: DevApi, phoneE164: string): Promise<string[]> {
+  const messages = await server.listSmsMessages(phoneE164);
+  return messages.map(({ body }) => body.slice(1, body.indexOf(']')));
+}

@@ -23,6 +23,8 @@ export async function renderApp(
   options?: TestAppOptions,
 ): Promise<RenderedApp> {
   const { device, services } = await createTestServices(server, options);
+  // The first render compiles modules synchronously, which can time out a request in flight.
+  if (!options?.device) await services.contacts.sync();
   const { unmountAsync } = await renderAsync(
     <AppRoot services={services}>
       <AutomationBridge device={device} />
@@ -35,4 +37,15 @@ export async function renderApp(
     navigate: (name, params) => act(async () => navigate(name, params)),
     close: unmountAsync,
   };
+}
+
+/** Launches the app and opens Event detail. */
+export async function renderEventDetail(
+  server: DevApi,
+  eventId: string,
+  options: TestAppOptions,
+): Promise<RenderedApp> {
+  const app = await renderApp(server, options);
+  await app.navigate('EventDetail', { eventId });
+  return app;
 }

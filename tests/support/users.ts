@@ -52,3 +52,11 @@ export async function saveContacts(owner: TestUser, people: VerifiedTestUser[]):
   const contactHashes = people.map(({ phoneHash }) => phoneHash);
   await syncContacts({ client: owner.client, body: { contactHashes } });
 }
+
+/** The host Mina, and the verified viewer Junho who holds her number. */
+export async function createHostAndViewer(server: DevApi) {
+  const host = await createVerifiedUser(server, 'Mina');
+  const viewer = await createVerifiedUser(server, 'Junho');
+  await saveContacts(viewer, [host]);
+  return { host, viewer };
+}

@@ -1,11 +1,12 @@
 import type { DeviceState } from '@/dev/stand-ins/device-state';
 import { createAppServices } from '@/services/app-services';
 import { registerBackgroundSync } from '@/services/notifications/background-sync';
+import { setUpClock } from '@/tests/support/clock';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createTestServices } from '@/tests/support/test-services';
 import { createAnnouncement, createEvent, updateCurrentUser } from '@/types/generated';
 
-import { buildMeetingInput, createFixture, setUpClock } from './fixture';
+import { buildMeetingInput, createFixture } from './fixture';
 
 const server = setUpTestServer();
 const advanceMinutes = setUpClock(server);

@@ -19,21 +19,6 @@ export const DESCRIPTION = 'Bring your yearbook';
 
 export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
-/** Returns the function that advances the clocks of the server and the devices, and runs the jobs. */
-export function setUpClock(server: DevApi): (minuteCount: number) => Promise<void> {
-  const getSystemTime = Date.now;
-  let offsetMs = 0;
-  beforeAll(
-    () => void jest.spyOn(Date, 'now').mockImplementation(() => getSystemTime() + offsetMs),
-  );
-
-  return async (minuteCount) => {
-    offsetMs += minuteCount * 60_000;
-    await server.advanceClock(minuteCount * 60);
-    await server.runJobs();
-  };
-}
-
 export function buildMeetingInput(hoursUntilStart: number): EventInput {
   return buildEventInput({
     description: DESCRIPTION,

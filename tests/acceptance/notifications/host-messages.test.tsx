@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
-import { renderApp } from '@/tests/support/render-app';
+import { fillTextRow } from '@/tests/support/event-form';
+import {
+  changeDeviceState,
+  fillField,
+  pressButton,
+  selectMenuAction,
+} from '@/tests/support/interactions';
+import { renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createPhoneNumber, hashPhoneNumber } from '@/tests/support/users';
 import { listNotifications, recordRsvp, sendInvitations } from '@/types/generated';
@@ -22,14 +28,8 @@ async function openHostedEvent() {
   await recordRsvp({ ...request, body: { phoneHash, name: 'Grandma', answer: { status: 'yes' } } });
   await server.runJobs();
 
-  const app = await renderApp(server, { user: fixture.host });
-  await app.navigate('EventDetail', { eventId: fixture.event.id });
+  const app = await renderEventDetail(server, fixture.event.id, { user: fixture.host });
   return { ...fixture, ...app };
-}
-
-async function selectMenuAction(label: string) {
-  await pressButton('More');
-  await pressButton(label);
 }
 
 describe('the confirmation of a notice', () => {
@@ -47,8 +47,7 @@ describe('the confirmation of a notice', () => {
     await openHostedEvent();
     await pressButton('Edit');
 
-    await pressButton(/Place/);
-    await fillField('Place', 'Raon Hall');
+    await fillTextRow('Place', 'Raon Hall');
     await pressButton(/^Save/);
 
     expect(await screen.findByText('1 text message is sent')).toBeOnTheScreen();
@@ -67,6 +66,19 @@ describe('an announcement', () => {
     expect(await screen.findByText('Sent to 1 guest')).toBeOnTheScreen();
     const { data } = await listNotifications({ client: guest.client });
     expect(data.items).toMatchObject([{ message: 'Parking is on level B2' }]);
+  });
+
+  it('cannot be sent until the selected audience is counted', async () => {
+    const { services } = await openHostedEvent();
+    await selectMenuAction('Message guests');
+    await screen.findByText('Send to 2 guests');
+    services.apiClient.instance.interceptors.request.use((request) =>
+      request.url?.includes('/notice-preview') ? new Promise(jest.fn()) : request,
+    );
+
+    await pressButton('Going');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
   it('requires a message', async () => {
@@ -93,8 +105,7 @@ describe('an announcement', () => {
 
   it('starts from a thank-you draft once the event has ended', async () => {
     const { event, host } = await createFixture(server, buildMeetingInput(-24));
-    const { navigate } = await renderApp(server, { user: host });
-    await navigate('EventDetail', { eventId: event.id });
+    await renderEventDetail(server, event.id, { user: host });
 
     await selectMenuAction('Thank your guests');
 

@@ -1,12 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { DeviceState } from '@/dev/stand-ins/device-state';
+import { setUpClock } from '@/tests/support/clock';
 import { changeDeviceState, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { getUnreadCount } from '@/types/generated';
 
-import { createFixture, DESCRIPTION, setUpClock } from './fixture';
+import { createFixture, DESCRIPTION } from './fixture';
 
 const PROMPT_TITLE = 'Get a reminder before it starts';
 

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { setUpClock } from '@/tests/support/clock';
 import { pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 
-import { createFixture, DESCRIPTION, MEETING_URL, setUpClock } from './fixture';
+import { createFixture, DESCRIPTION, MEETING_URL } from './fixture';
 
 const UNAVAILABLE_MESSAGE = 'This event is no longer available';
 

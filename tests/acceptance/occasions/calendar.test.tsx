@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { addMonths, format, setDate } from 'date-fns';
 
+import { setUpClock } from '@/tests/support/clock';
 import { pickOption, saveEventForm, startNewEvent } from '@/tests/support/event-form';
 import { createTestEvent, listHostedEvents } from '@/tests/support/events';
+import { createEventWithViewer } from '@/tests/support/guests';
 import { fillField, pickDate, pressButton } from '@/tests/support/interactions';
-import { renderApp } from '@/tests/support/render-app';
+import { renderApp, renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
 import { getCalendarMonth } from '@/types/generated';
 
 const server = setUpTestServer();
+setUpClock(server);
 
 const getNextMonthDate = (day: number) => setDate(addMonths(Date.now(), 1), day);
 const getSeoulTime = (day: number, wallTime: string) =>
@@ -96,6 +99,17 @@ describe('event search', () => {
     expect(screen.queryByText('독서 모임')).not.toBeOnTheScreen();
   });
 
+  it('finds an event by the name that the viewer saved for its host', async () => {
+    const { host, viewer, event } = await createEventWithViewer(server);
+    const contacts = [{ name: '막내 이모', phoneNumbers: [host.phoneE164] }];
+    await renderApp(server, { user: viewer, deviceState: { contacts } });
+
+    await pressButton('Search');
+    await fillField('Title, place or host', '이모');
+
+    expect(await screen.findByText(event.title)).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
     await renderApp(server, { user: await createVerifiedUser(server) });
 
@@ -147,8 +161,7 @@ describe('Add to calendar', () => {
   it('opens the phone’s calendar form with the event', async () => {
     const user = await createVerifiedUser(server);
     const event = await createTestEvent(user, { place: 'Mapo' });
-    const { device, navigate } = await renderApp(server, { user });
-    await navigate('EventDetail', { eventId: event.id });
+    const { device } = await renderEventDetail(server, event.id, { user });
 
     await pressButton('Add to calendar');
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addDays, format } from 'date-fns';
 
+import { setUpClock } from '@/tests/support/clock';
 import { pickOption } from '@/tests/support/event-form';
 import { fillField, pickDate, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
@@ -8,6 +8,7 @@ import { setUpTestServer } from '@/tests/support/test-server';
 import { createPhoneNumber, TEST_PASSWORD } from '@/tests/support/users';
 
 const server = setUpTestServer();
+setUpClock(server);
 
 /** Performs interactions and counts the taps that they take on a phone. */
 function createTapCounter() {
@@ -65,7 +66,7 @@ it('takes at most 20 taps from a fresh install to a shared funeral notice', asyn
   await counter.pickValue(
     (rowLabel, wallTime) => pickDate(new RegExp(rowLabel), wallTime),
     'Departure',
-    format(addDays(Date.now(), 2), 'yyyy-MM-dd 06:30'),
+    '2080-05-03 06:30',
   );
   await counter.pressButton(/Burial site/);
   await counter.fillField('Burial site', 'Haneul Memorial Park');

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, differenceInCalendarDays, format } from 'date-fns';
+import { differenceInCalendarDays, format } from 'date-fns';
 
-import { pickOption, saveEventForm } from '@/tests/support/event-form';
+import { setUpClock } from '@/tests/support/clock';
+import { pickOption, saveEventForm, startNewEvent } from '@/tests/support/event-form';
 import { createTestEvent, listHostedEvents } from '@/tests/support/events';
 import { fillField, pickDate, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
@@ -9,6 +10,7 @@ import { setUpTestServer } from '@/tests/support/test-server';
 import { createVerifiedUser } from '@/tests/support/users';
 
 const server = setUpTestServer();
+setUpClock(server);
 
 async function startNewFuneral() {
   const host = await createVerifiedUser(server);
@@ -37,6 +39,40 @@ describe('the funeral form', () => {
     expect(differenceInCalendarDays(event!.endAt, event!.startAt)).toBe(2);
   });
 
+  it('sets no reminder, which would text the mourners a second time', async () => {
+    const host = await startNewFuneral();
+
+    await saveEventForm();
+
+    expect(await listHostedEvents(host)).toMatchObject([{ reminderOffsetsMin: [] }]);
+  });
+
+  it('keeps the wall time of the departure when the time zone changes', async () => {
+    const host = await startNewFuneral();
+    await pickDate(/^Departure/, '2080-05-03 06:30');
+
+    await pressButton('Category, dates and more');
+    await pickOption('Time zone', 'UTC');
+    await saveEventForm();
+
+    expect(await listHostedEvents(host)).toMatchObject([
+      { funeral: { departureAt: '2080-05-03T06:30:00Z' } },
+    ]);
+  });
+
+  it('restores the picked start when the category changes back', async () => {
+    const user = await createVerifiedUser(server);
+    await startNewEvent(server, { user });
+    await pickDate(/Starts/, '2080-06-15 18:00');
+    await pickOption('Category', 'Funeral');
+
+    await pressButton('Category, dates and more');
+    await pickOption('Category', 'Wedding');
+    await saveEventForm();
+
+    expect(await listHostedEvents(user)).toMatchObject([{ startAt: '2080-06-15T09:00:00Z' }]);
+  });
+
   it('shows the room, the departure and the burial site as undecided', async () => {
     await startNewFuneral();
 
@@ -47,7 +83,7 @@ describe('the funeral form', () => {
 
   it('ends the funeral on the day of a later departure', async () => {
     const host = await startNewFuneral();
-    const departureDate = format(addDays(Date.now(), 4), 'yyyy-MM-dd');
+    const departureDate = '2080-05-05';
 
     await pickDate(/^Departure/, `${departureDate} 06:30`);
     await saveEventForm();
