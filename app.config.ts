@@ -1,12 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 import {
+  AndroidConfig,
   type ConfigPlugin,
+  withAndroidColorsNight,
+  withAndroidStyles,
   withEntitlementsPlist,
   withGradleProperties,
 } from 'expo/config-plugins';
 
 const VERSION = '0.1.0';
 const BRAND_COLOR = '#5D0201';
+const DARK_THEME_PRIMARY_COLOR = '#F2B5AC';
 const ASYNC_STORAGE_SIZE_MB = 64;
 const APP_LINK_PATH_PREFIXES = ['/i/'];
 
@@ -27,13 +31,26 @@ const PERMISSION_TEXTS = {
   },
 };
 
+// Libraries declare these for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_CALENDAR',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_CALENDAR',
+  'android.permission.WRITE_CONTACTS',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
 const environment: Record<string, string | undefined> = process.env;
 const appId = environment.APP_ID ?? 'com.gibyeol.app';
 const apiBaseUrl = environment.API_BASE_URL?.replace(/\/+$/, '');
 const linkBaseUrl = environment.PUBLIC_BASE_URL ?? apiBaseUrl;
 // Both platforms verify app links over HTTPS only.
 const linkHosts = linkBaseUrl?.startsWith('https://') ? [new URL(linkBaseUrl).hostname] : [];
-const pickerTheme = { colorAccent: { light: BRAND_COLOR, dark: '#F2B5AC' } };
 
 const config: ExpoConfig = {
   name: 'Gibyeol',
@@ -44,6 +61,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
+  primaryColor: BRAND_COLOR,
   extra: { apiBaseUrl },
   locales: {
     en: { ios: { CFBundleDisplayName: 'Gibyeol', ...PERMISSION_TEXTS.en } },
@@ -71,13 +89,7 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_CALENDAR',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_CALENDAR',
-      'android.permission.WRITE_CONTACTS',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -107,18 +119,6 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#151010' },
       },
     ],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: pickerTheme,
-          timePicker: {
-            numbersSelectorColor: pickerTheme.colorAccent,
-            headerBackground: { light: BRAND_COLOR },
-          },
-        },
-      },
-    ],
   ],
 };
 
@@ -140,4 +140,25 @@ const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
     return entitlementsConfig;
   });
 
-export default withoutPushEntitlement(withLargerAsyncStorage(config));
+// Android's dialogs and text selection handles use the theme's accent, which defaults to teal.
+const withBrandAccentColor: ConfigPlugin = (baseConfig) => {
+  const { Colors, Styles } = AndroidConfig;
+  const configWithDarkColor = withAndroidColorsNight(baseConfig, (colorsConfig) => {
+    colorsConfig.modResults = Colors.assignColorValue(colorsConfig.modResults, {
+      name: 'colorPrimary',
+      value: DARK_THEME_PRIMARY_COLOR,
+    });
+    return colorsConfig;
+  });
+  return withAndroidStyles(configWithDarkColor, (stylesConfig) => {
+    stylesConfig.modResults = Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return stylesConfig;
+  });
+};
+
+export default withBrandAccentColor(withoutPushEntitlement(withLargerAsyncStorage(config)));
