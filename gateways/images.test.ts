@@ -1,9 +1,10 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { imagesGateway } from './images';
+import { createImagesGateway, pickImages } from './images';
 
 jest.mock('expo-image-picker', () => ({
+  getCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -26,11 +27,11 @@ function mockPickedImages(imageCount: number, size = { width: 800, height: 600 }
   return { resize: context.resize, saveAsync };
 }
 
-describe('imagesGateway', () => {
+describe('pickImages', () => {
   it('converts a picked image to JPEG', async () => {
     const { saveAsync } = mockPickedImages(1);
 
-    const files = await imagesGateway.pickImages(1);
+    const files = await pickImages(1);
 
     expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
     expect(files).toMatchObject([{ uri: 'file:///result.jpg', mimeType: 'image/jpeg' }]);
@@ -43,7 +44,7 @@ describe('imagesGateway', () => {
   ])('limits the longer side of %j to 2,048 px', async (size, expectedCalls) => {
     const { resize } = mockPickedImages(1, size);
 
-    await imagesGateway.pickImages(1);
+    await pickImages(1);
 
     expect(resize.mock.calls).toEqual(expectedCalls);
   });
@@ -51,21 +52,45 @@ describe('imagesGateway', () => {
   it('enforces the limit when the picker ignores it', async () => {
     mockPickedImages(5);
 
-    expect(await imagesGateway.pickImages(3)).toHaveLength(3);
+    expect(await pickImages(3)).toHaveLength(3);
   });
 
   it('returns no image when the user cancels', async () => {
     mockPickedImages(0);
 
-    expect(await imagesGateway.pickImages(3)).toEqual([]);
+    expect(await pickImages(3)).toEqual([]);
+  });
+});
+
+describe('the camera without permission', () => {
+  function mockDeniedCamera({ canAskAgain }: { canAskAgain: boolean }) {
+    const response = { status: 'denied', granted: false, canAskAgain } as never;
+    jest.mocked(ImagePicker.getCameraPermissionsAsync).mockResolvedValue(response);
+    jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue(response);
+  }
+
+  it('does not open', async () => {
+    mockDeniedCamera({ canAskAgain: false });
+
+    expect(await createImagesGateway().takePhoto()).toBeNull();
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
-  it('does not open the camera when the permission is denied', async () => {
-    jest
-      .mocked(ImagePicker.requestCameraPermissionsAsync)
-      .mockResolvedValue({ granted: false } as never);
+  it.each([
+    [true, 'undetermined'],
+    [false, 'denied'],
+  ])('maps canAskAgain %s to %s', async (canAskAgain, expected) => {
+    mockDeniedCamera({ canAskAgain });
 
-    expect(await imagesGateway.takePhoto()).toBeNull();
-    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+    expect(await createImagesGateway().getCameraPermission()).toBe(expected);
+  });
+
+  it('is denied after the user refuses the prompt', async () => {
+    mockDeniedCamera({ canAskAgain: true });
+    const images = createImagesGateway();
+
+    await images.takePhoto();
+
+    expect(await images.getCameraPermission()).toBe('denied');
   });
 });

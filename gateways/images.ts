@@ -6,27 +6,40 @@ import type { ImagesGateway, LocalFile } from '@/types/gateways';
 const MAX_DIMENSION_PX = 2048;
 const JPEG_QUALITY = 0.85;
 
-export const imagesGateway: ImagesGateway = {
-  getCameraPermission: async () => (await ImagePicker.getCameraPermissionsAsync()).status,
-  async takePhoto() {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    if (!granted) return null;
-    const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
-    return assets?.[0] ? convertToJpeg(assets[0]) : null;
-  },
-  async pickImages(limit) {
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: limit > 1,
-      selectionLimit: limit,
-      orderedSelection: true,
-    });
-    const files: LocalFile[] = [];
-    // Older Android pickers ignore `selectionLimit`. Converting serially bounds the memory use.
-    for (const asset of assets?.slice(0, limit) ?? []) files.push(await convertToJpeg(asset));
-    return files;
-  },
-};
+export function createImagesGateway(): ImagesGateway {
+  let wasCameraRefused = false;
+
+  return {
+    async getCameraPermission() {
+      const { status, granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+      // Android also reports `denied` once an "Only this time" grant has expired.
+      return !granted && canAskAgain && !wasCameraRefused ? 'undetermined' : status;
+    },
+
+    async takePhoto() {
+      const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+      wasCameraRefused = !granted;
+      if (!granted) return null;
+      const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+      return assets?.[0] ? convertToJpeg(assets[0]) : null;
+    },
+
+    pickImages,
+  };
+}
+
+export async function pickImages(limit: number): Promise<LocalFile[]> {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+  });
+  const files: LocalFile[] = [];
+  // Older Android pickers ignore `selectionLimit`. Converting serially bounds the memory use.
+  for (const asset of assets?.slice(0, limit) ?? []) files.push(await convertToJpeg(asset));
+  return files;
+}
 
 async function convertToJpeg({ uri }: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);

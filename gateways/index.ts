@@ -7,7 +7,7 @@ import { cryptoGateway } from './crypto';
 import { DatePicker } from './date-picker';
 import { createAppStateGateway, createNetworkGateway, localeGateway } from './device-state';
 import { filesGateway } from './files';
-import { imagesGateway } from './images';
+import { createImagesGateway } from './images';
 import { linksGateway } from './links';
 import { createPushGateway } from './push';
 import { keyValueStorageGateway, tokenStorageGateway } from './storage';
@@ -22,7 +22,7 @@ export function createDeviceGateways(): Gateways {
     crypto: cryptoGateway,
     DatePicker,
     files: filesGateway,
-    images: imagesGateway,
+    images: createImagesGateway(),
     links: linksGateway,
     locale: localeGateway,
     network: createNetworkGateway(appState),

@@ -1,6 +1,6 @@
 import { localeGateway } from '@/gateways/device-state';
 import { filesGateway } from '@/gateways/files';
-import { imagesGateway } from '@/gateways/images';
+import { pickImages } from '@/gateways/images';
 import { linksGateway } from '@/gateways/links';
 import { keyValueStorageGateway } from '@/gateways/storage';
 import type { FilesGateway, Gateways, SharedFile } from '@/types/gateways';
@@ -42,7 +42,7 @@ export function createBrowserGateways(device: StandInDevice): Gateways {
     ...device.gateways,
     DatePicker: BrowserDatePicker,
     files: browserFiles,
-    images: { ...images, pickImages: imagesGateway.pickImages },
+    images: { ...images, pickImages },
     links: {
       ...links,
       openUrl: openTab,
