@@ -1,5 +1,6 @@
-import { tz, type TZDate } from '@date-fns/tz';
+import { tz, tzOffset } from '@date-fns/tz';
 import {
+  addMinutes,
   differenceInCalendarDays,
   differenceInMinutes,
   format,
@@ -18,33 +19,48 @@ export type DateFormatter = ReturnType<typeof createDateFormatter>;
 
 type DatePatternName = 'shortDate' | 'date' | 'longDate' | 'dateTime' | 'month';
 
+const CALENDAR_DATE_LENGTH = 'yyyy-MM-dd'.length;
+
+function isCalendarDate(value: DateInput): boolean {
+  return typeof value === 'string' && value.length === CALENDAR_DATE_LENGTH;
+}
+
 /** Formats in the language of `i18n` and in `timeZone`. The current year is left out. */
 export function createDateFormatter(i18n: I18n, timeZone: string) {
   const t = i18n.getFixedT(null, 'dates');
   const locale = i18n.language === 'ko' ? ko : enUS;
   const inZone = tz(timeZone);
 
-  function toZonedDate(value: DateInput): TZDate {
-    return typeof value === 'string' ? parseISO(value, { in: inZone }) : inZone(value);
+  // A phone reads each offset through a slow polyfill, and `TZDate` arithmetic reads dozens.
+  // Comparing calendar dates takes one per value.
+  function formatCalendarDate(value: DateInput): string {
+    const date = new Date(value);
+    const offsetMin = isCalendarDate(value) ? 0 : tzOffset(timeZone, date);
+    return addMinutes(date, offsetMin).toISOString().slice(0, CALENDAR_DATE_LENGTH);
+  }
+
+  function toCalendarDay(value: DateInput): Date {
+    return parseISO(formatCalendarDate(value));
   }
 
   function formatPattern(value: DateInput, pattern: string): string {
-    return format(toZonedDate(value), pattern, { locale });
+    const date = isCalendarDate(value) ? toCalendarDay(value) : inZone(value);
+    return format(date, pattern, { locale });
   }
 
   function formatWithOptionalYear(value: DateInput, name: DatePatternName): string {
-    const isCurrentYear = isSameYear(toZonedDate(value), Date.now(), { in: inZone });
+    const isCurrentYear = isSameYear(toCalendarDay(value), toCalendarDay(Date.now()));
     return formatPattern(value, t(isCurrentYear ? `patterns.${name}` : `patterns.${name}WithYear`));
   }
 
   function countDaysFromToday(value: DateInput): number {
-    return differenceInCalendarDays(toZonedDate(value), Date.now(), { in: inZone });
+    return differenceInCalendarDays(toCalendarDay(value), toCalendarDay(Date.now()));
   }
 
   return {
     countDaysFromToday,
     /** 2027-01-23 */
-    formatCalendarDate: (value: DateInput) => formatPattern(value, 'yyyy-MM-dd'),
+    formatCalendarDate,
     /** 12:30 PM */
     formatTime: (value: DateInput) => formatPattern(value, t('patterns.time')),
     /** Jan 23 */
@@ -78,7 +94,7 @@ export function createDateFormatter(i18n: I18n, timeZone: string) {
 
     /** just now, or 5 minutes ago */
     formatTimeAgo: (value: DateInput) => {
-      const date = toZonedDate(value);
+      const date = new Date(value);
       return differenceInMinutes(Date.now(), date) < 1
         ? t('justNow')
         : formatDistanceStrict(date, Date.now(), { locale, addSuffix: true });
