@@ -35,7 +35,12 @@ export function CodeInput({ label, error, onChange, onFilled, ref }: CodeInputPr
         hideStick
         onTextChange={onChange}
         onFilled={onFilled}
-        textInputProps={{ 'aria-label': label, keyboardAppearance: colorScheme }}
+        textInputProps={{
+          'aria-label': label,
+          keyboardAppearance: colorScheme,
+          caretHidden: true,
+          style: styles.hiddenInput,
+        }}
         textProps={{ maxFontSizeMultiplier: 1.5 }}
         theme={{
           containerStyle: styles.cells,
@@ -58,6 +63,8 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
+  // TalkBack skips a view with the library's opacity of 0.
+  hiddenInput: { opacity: 0.02, color: 'transparent' },
   focusedCell: { borderWidth: 2 },
   digit: { fontFamily: fontFamilies.latin.bold, fontSize: 26, color: colors.text },
 }));

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, spacing } from '@/config/theme';
+import { useSystemBarInset } from '@/hooks/use-system-bar-inset';
 import { createStyles } from '@/hooks/use-theme';
 
 export interface ScreenProps {
@@ -55,9 +56,9 @@ export function Gutter({ style, ...viewProps }: ViewProps) {
 
 /** What the home bar needs beyond a footer's padding. In a tab, the tab bar already covers it. */
 export function useBottomInset(): number {
-  const insets = useSafeAreaInsets();
+  const systemBarInset = useSystemBarInset();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
-  return isInTab ? 0 : Math.max(insets.bottom - spacing.md, 0);
+  return isInTab ? 0 : systemBarInset;
 }
 
 const useStyles = createStyles((colors) => ({

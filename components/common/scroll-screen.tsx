@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -14,10 +14,8 @@ import {
 } from '@/components/common/screen';
 import { GUTTER, spacing } from '@/config/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useScrollToView } from '@/hooks/use-scroll-to-view';
 import { ScrollToViewContext } from '@/providers/form-scroll-context';
-
-/** Leaves room for the field and the label above an error message. */
-const ERROR_SCROLL_MARGIN = 160;
 
 interface ScrollScreenProps extends ScreenProps {
   onRefresh?: () => unknown;
@@ -27,17 +25,8 @@ interface ScrollScreenProps extends ScreenProps {
 export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScreenProps) {
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>();
   const [footerHeight, setFooterHeight] = useState(0);
-
-  const scrollToView = useCallback((view: View) => {
-    if (contentRef.current) {
-      view.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: Math.max(0, y - ERROR_SCROLL_MARGIN) }),
-      );
-    }
-  }, []);
 
   return (
     <ScreenBackground>

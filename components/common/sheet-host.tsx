@@ -1,21 +1,32 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { SheetStack } from '@/components/ui/sheet-stack';
 import { VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
 import { ConfirmContext, type ConfirmRequest } from '@/providers/confirm-context';
+import { useServices } from '@/providers/services-provider';
 import { ThemeContext } from '@/providers/theme-provider';
 
 /** Renders every open sheet above `children`, including the one that `useConfirm` requests. */
 export function SheetHost({ children }: PropsWithChildren) {
+  const { session } = useServices();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
 
   // A request that a newer one replaces counts as dismissed.
   useEffect(() => () => request?.resolve(false), [request]);
+
+  // The screen that asked closes with its session.
+  useEffect(
+    () =>
+      session.store.subscribe(({ status }, previousState) => {
+        if (status !== previousState.status) setRequest(null);
+      }),
+    [session],
+  );
 
   function resolveRequest(isConfirmed: boolean) {
     request?.resolve(isConfirmed);
@@ -24,14 +35,14 @@ export function SheetHost({ children }: PropsWithChildren) {
 
   return (
     <ConfirmContext value={setRequest}>
-      <BottomSheetModalProvider>
+      <SheetStack>
         {children}
         {request && (
           <ThemeContext key={request.title} value={request.theme}>
             <ConfirmSheet request={request} onAnswer={resolveRequest} />
           </ThemeContext>
         )}
-      </BottomSheetModalProvider>
+      </SheetStack>
     </ConfirmContext>
   );
 }

@@ -5,6 +5,7 @@ import { Pressable, type LabeledAction } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing, tones, type Tone } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 interface BannerProps {
   message: string;
@@ -21,6 +22,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>

@@ -1,6 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type Role } from 'react-native';
+import { View, type Role } from 'react-native';
+// On Android, a sheet's drag gesture cancels the scrolling of React Native's own `ScrollView`.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable, type LabeledAction } from '@/components/ui/pressable';

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useScrollToFirstError } from '@/hooks/use-scroll-to-first-error';
+import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 
 export function FieldError({ message }: { message: string }) {
   const errorRef = useScrollToFirstError();
+  useVoiceOverAnnouncement(message);
 
   return (
     <View ref={errorRef} accessible role="alert" aria-live="polite" style={styles.row}>

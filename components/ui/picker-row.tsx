@@ -62,5 +62,6 @@ export function PickerRow<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view with an opacity of 0.
+  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 });

@@ -1,22 +1,33 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
+import { SheetStackLayer } from '@/components/ui/sheet-stack';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { GUTTER, radius, spacing } from '@/config/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useConfirmDiscard } from '@/hooks/use-confirm';
+import { useSystemBarInset } from '@/hooks/use-system-bar-inset';
 import { createStyles, useTheme } from '@/hooks/use-theme';
-import { IsInSheetContext } from '@/providers/sheet-context';
+import { IsInSheetContext, SheetStackContext } from '@/providers/sheet-context';
 import { ThemeContext } from '@/providers/theme-provider';
 
 export interface SheetProps {
@@ -53,12 +64,17 @@ function PresentedSheet({
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const systemBarInset = useSystemBarInset();
+  const isTopSheet = useIsTopSheet();
   const modalRef = useRef<BottomSheetModal>(null);
   const requestClose = useCloseRequest(onClose, hasUnsavedChanges);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // Without `dismiss`, a tap on the backdrop reopens a closing sheet that has no owner any more.
+    return () => modal?.dismiss();
   }, []);
 
   const renderBackdrop = useCallback(
@@ -86,18 +102,19 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={requestClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <ThemeContext value={theme}>
           <IsInSheetContext value>
-            <View
+            <SheetStackLayer
+              isCovered={!isTopSheet}
               role="dialog"
               aria-label={title}
               onAccessibilityEscape={requestClose}
-              style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+              style={[styles.content, { paddingBottom: systemBarInset + spacing.lg }]}
             >
               <HStack gap="sm">
                 <Text role="heading" variant="heading" style={styles.title}>
@@ -115,10 +132,10 @@ function PresentedSheet({
                 )}
               </HStack>
               {children}
-            </View>
+            </SheetStackLayer>
           </IsInSheetContext>
         </ThemeContext>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
@@ -130,6 +147,25 @@ function SheetContainer({ children }: PropsWithChildren) {
       {children}
     </View>
   );
+}
+
+// Screen readers stop at the library's own background and handle, and name them in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+function useIsTopSheet(): boolean {
+  const sheetId = useId();
+  const { topSheetId, pushSheet } = use(SheetStackContext);
+
+  useEffect(() => pushSheet(sheetId), [pushSheet, sheetId]);
+  return topSheetId === sheetId;
 }
 
 /** Returns a stable function that closes the sheet, and binds Android's back button to it. */
@@ -156,11 +192,19 @@ function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): () =>
 
 const useStyles = createStyles((colors) => ({
   background: {
+    pointerEvents: 'none',
     borderRadius: radius.sheet,
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
-  handle: { width: 40, backgroundColor: colors.border },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
   content: { gap: spacing.md, paddingHorizontal: GUTTER },
   title: { flex: 1 },
   closeButton: { marginRight: -spacing.sm },

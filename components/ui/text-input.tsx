@@ -1,7 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 
 import { fontFamilies } from '@/config/fonts';
 import { MAX_SCALED_FONT_SIZE, typography, type TextVariant } from '@/config/theme';
@@ -19,7 +23,7 @@ export interface TextInputProps extends InputProps {
 
 /** An input with the app's font and colors and no frame. In a sheet it lifts the sheet. */
 export function TextInput({ variant = 'body', style, ...inputProps }: TextInputProps) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const isInSheet = use(IsInSheetContext);
   const Input = (isInSheet ? BottomSheetTextInput : NativeTextInput) as ComponentType<InputProps>;
@@ -33,7 +37,11 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
       placeholderTextColor={colors.textMuted}
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSize}
       cursorColor={colors.primary}
+      // iOS derives the cursor from this color. Android would paint it opaquely behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       keyboardAppearance={colorScheme}
+      // An iOS number pad shows its return key in a bar, with an English label by default.
+      inputAccessoryViewButtonLabel={inputProps.returnKeyType && t('actions.done')}
       style={[{ fontFamily, fontSize, color: colors.text, minWidth: 0, padding: 0 }, style]}
       {...inputProps}
     />

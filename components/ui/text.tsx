@@ -18,16 +18,21 @@ export function Text({
   color = 'text',
   weight = typography[variant].weight,
   align,
+  'aria-live': liveMode,
   style,
   children,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
-  const { fontSize, lineHeight } = typography[variant];
+  const { fontSize } = typography[variant];
+  // Fitting does not scale a line height, so a frame that is rounded below it gives a 4 pt font.
+  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : typography[variant].lineHeight;
   const fontFamily = fontFamilies.latin[weight];
 
   return (
     <NativeText
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={liveMode === 'off' ? 'none' : liveMode}
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / fontSize}
       style={[{ fontFamily, fontSize, lineHeight, color: colors[color], textAlign: align }, style]}

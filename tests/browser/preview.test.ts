@@ -49,6 +49,20 @@ describe('The development entry point in a browser', () => {
     );
   });
 
+  it('closes a sheet whose backdrop is tapped again during the closing animation', async () => {
+    const page = await browser.openPage();
+    await page.goto(`${preview.url}/?serverPort=${new URL(server.baseUrl).port}`);
+    await page.getByLabel('Development menu').click();
+    const sheet = page.getByRole('dialog');
+    // Hovering waits for the end of the opening animation.
+    await sheet.hover();
+
+    await page.mouse.dblclick(10, 4, { delay: 40 });
+
+    await sheet.waitFor({ state: 'detached' });
+    expect(await sheet.count()).toBe(0);
+  });
+
   it('shows a verification code in the SMS log', async () => {
     const page = await signInFromMenu('unverified');
     await page.getByLabel('Phone number').fill('010-5550-0201');

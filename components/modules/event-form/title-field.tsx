@@ -6,9 +6,7 @@ import { TextInput } from '@/components/ui/text-input';
 import { sizes, spacing } from '@/config/theme';
 import { useFormField } from '@/hooks/use-form-field';
 
-/** A longer title is set smaller, so that more of it stays visible. */
-const MAX_LARGE_TITLE_LENGTH = 20;
-
+/** The title wraps, but holds no line break: the return key closes the keyboard. */
 export function TitleField() {
   const { t } = useTranslation('eventForm', { keyPrefix: 'title' });
   const { value, error, setValue } = useFormField<string>('title');
@@ -18,11 +16,14 @@ export function TitleField() {
       <TextInput
         aria-label={t('label')}
         placeholder={t('placeholder')}
-        variant={value.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        variant="title"
+        multiline
+        scrollEnabled={false}
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={value}
-        onChangeText={setValue}
-        style={{ minHeight: sizes.tapTarget }}
+        onChangeText={(text) => setValue(text.replace(/[\r\n]+/g, ' '))}
+        style={{ minHeight: sizes.tapTarget, paddingVertical: spacing.xs }}
       />
       {!!error && <FieldError message={error} />}
     </VStack>
