@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
@@ -30,6 +34,25 @@ describe('Home', () => {
     expect(await screen.findByRole('button', { name: 'Past events' })).toBeOnTheScreen();
   });
 
+  it('needs one request for a page and none for its rows', async () => {
+    const user = await createVerifiedUser(server);
+    await Promise.all(Array.from({ length: 25 }, () => createTestEvent(user)));
+    const { services } = await renderApp(server, { user });
+    const urls = new Set<string>();
+    services.apiClient.instance.interceptors.request.use((request) => {
+      urls.add(request.url!);
+      return request;
+    });
+
+    await pressButton('Mine', 'tab');
+    const [firstTitle] = await screen.findAllByText('Reunion dinner');
+    await fireEventAsync(firstTitle!, 'endReached');
+    await screen.findByRole('button', { name: 'Past events' });
+
+    const pageAndRowUrls = [...urls].filter((url) => /cursor=|[\da-f-]{36}/.test(url));
+    expect(pageAndRowUrls).toEqual([expect.stringContaining('/events?tab=mine')]);
+  });
+
   it('leads from Mine to the events that have ended', async () => {
     const user = await createVerifiedUser(server);
     const event = await createTestEvent(user, { startAt: subDays(Date.now(), 3).toISOString() });
@@ -42,7 +65,7 @@ describe('Home', () => {
   });
 });
 
-describe('Home after an offline launch', () => {
+describe('Home after a launch without the server', () => {
   const deviceState = { isOnline: false };
 
   /** Loads a contact's event on Home, waits until it is stored, and closes the app. */
@@ -67,6 +90,21 @@ describe('Home after an offline launch', () => {
 
     expect(await screen.findByText(event.title)).toBeOnTheScreen();
     expect(screen.getByText(/^You’re offline\. Last updated/)).toBeOnTheScreen();
+  });
+
+  it('shows the cached list while the server has answered no request', async () => {
+    const { device, event } = await cacheFeed();
+    const unresponsiveServer = createServer().listen(0, '127.0.0.1');
+    await once(unresponsiveServer, 'listening');
+    const { port } = unresponsiveServer.address() as AddressInfo;
+
+    try {
+      await renderApp({ baseUrl: `http://127.0.0.1:${port}` }, { device });
+
+      expect(await screen.findByText(event.title)).toBeOnTheScreen();
+    } finally {
+      unresponsiveServer.close().closeAllConnections();
+    }
   });
 
   it('opens a listed event that was never opened online', async () => {
