@@ -50,7 +50,10 @@ module.exports = defineConfig(
       ),
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      curly: ['error', 'multi-line'],
       'no-console': 'error',
+      'no-duplicate-imports': 'error',
+      'sort-imports': ['error', { ignoreCase: true, ignoreDeclarationSort: true }],
       // The compiler checks these, and the plugin would parse every dependency again.
       'import/default': 'off',
       'import/export': 'off',

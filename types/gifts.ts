@@ -21,7 +21,7 @@ export interface GiftSave {
   rejection?: GiftRejection;
 }
 
-export interface GiftDeletion {
+interface GiftDeletion {
   kind: 'delete';
   gift: Pick<Gift, 'id'>;
   rejection?: undefined;

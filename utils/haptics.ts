@@ -1,9 +1,5 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 export function playSuccessHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Success);
-}
-
-export function playSelectionHaptic(): void {
-  void selectionAsync();
 }

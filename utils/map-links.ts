@@ -8,7 +8,7 @@ const searchUrlPrefixes = {
 /** A floor or a room and whatever follows it, which a map search would treat as part of the name. */
 const INDOOR_SUFFIX = /[\s,]+((지하\s?|B)?\d+\s?(층|호실)|\d+(st|nd|rd|th) floor).*$/i;
 
-export type MapApp = keyof typeof searchUrlPrefixes;
+type MapApp = keyof typeof searchUrlPrefixes;
 
 export const mapApps = Object.keys(searchUrlPrefixes) as MapApp[];
 

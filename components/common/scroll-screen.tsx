@@ -2,20 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
-  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
-import {
-  ScreenBackground,
-  ScreenFooter,
-  useBottomInset,
-  type ScreenProps,
-} from '@/components/common/screen';
 import { GUTTER, spacing } from '@/config/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useScrollToView } from '@/hooks/use-scroll-to-view';
 import { ScrollToViewContext } from '@/providers/form-scroll-context';
+
+import { ScreenBackground, ScreenFooter, type ScreenProps, useBottomInset } from './screen';
 
 interface ScrollScreenProps extends ScreenProps {
   onRefresh?: () => unknown;

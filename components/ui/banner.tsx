@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Pressable, type LabeledAction } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
-import { radius, sizes, spacing, tones, type Tone } from '@/config/theme';
+import { radius, sizes, spacing, type Tone, tones } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
+
+import { Icon, type IconName } from './icon';
+import { type LabeledAction, Pressable } from './pressable';
+import { Text } from './text';
 
 interface BannerProps {
   message: string;

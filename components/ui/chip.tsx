@@ -1,14 +1,15 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type Role } from 'react-native';
+import { type Role, View } from 'react-native';
 // On Android, a sheet's drag gesture cancels the scrolling of React Native's own `ScrollView`.
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { Icon } from '@/components/ui/icon';
-import { Pressable, type LabeledAction } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import { GUTTER, radius, sizes, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { type LabeledAction, Pressable } from './pressable';
+import { Text } from './text';
 
 interface ChipProps extends LabeledAction {
   isSelected?: boolean;

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { useScrollToFirstError } from '@/hooks/use-scroll-to-first-error';
 import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
+
+import { Icon } from './icon';
+import { Text } from './text';
 
 export function FieldError({ message }: { message: string }) {
   const errorRef = useScrollToFirstError();

@@ -20,7 +20,7 @@ type IconButtonVariant = keyof typeof iconColors;
 /** The variant of the buttons that do not set one. */
 export const IconButtonVariantContext = createContext<IconButtonVariant>('outline');
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress: PressHandler;

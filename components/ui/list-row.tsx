@@ -7,7 +7,7 @@ import { Icon } from './icon';
 import { Pressable, type PressHandler } from './pressable';
 import { Text } from './text';
 
-export interface ListRowProps extends Pick<
+interface ListRowProps extends Pick<
   AccessibilityProps,
   'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > {
@@ -28,7 +28,6 @@ export interface ListRowProps extends Pick<
   isCompact?: boolean;
   isDisabled?: boolean;
   onPress?: PressHandler;
-  onLongPress?: () => void;
 }
 
 export function ListRow({
@@ -43,7 +42,6 @@ export function ListRow({
   isCompact,
   isDisabled,
   onPress,
-  onLongPress,
   ...accessibilityProps
 }: ListRowProps) {
   const contentStyle = [styles.row, styles.content, !isCompact && styles.padded];
@@ -80,7 +78,6 @@ export function ListRow({
         <Pressable
           disabled={isDisabled}
           onPress={onPress}
-          onLongPress={onLongPress}
           style={contentStyle}
           {...accessibilityProps}
         >

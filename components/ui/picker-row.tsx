@@ -1,9 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { GroupRow, type GroupRowProps } from '@/components/ui/row-group';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useTheme } from '@/hooks/use-theme';
+
+import { GroupRow, type GroupRowProps } from './row-group';
 
 interface PickerRowProps<Value> extends Pick<GroupRowProps, 'label' | 'icon' | 'error'> {
   options: readonly { value: Value; label: string }[];
@@ -32,9 +33,7 @@ export function PickerRow<Value extends string | number>({
 
   function selectOption(index: number) {
     const option = options[index];
-    if (option) {
-      onChange(option.value);
-    }
+    if (option) onChange(option.value);
   }
 
   return (

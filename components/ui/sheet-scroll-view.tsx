@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, type PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { useScrollToView } from '@/hooks/use-scroll-to-view';

@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
+import { type PropsWithChildren, useCallback, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SheetStackContext } from '@/providers/sheet-context';

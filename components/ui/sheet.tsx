@@ -1,27 +1,22 @@
 import {
   BottomSheetBackdrop,
-  BottomSheetModal,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import {
+  type PropsWithChildren,
+  type ReactNode,
   use,
   useCallback,
   useEffect,
   useId,
   useRef,
-  type PropsWithChildren,
-  type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
-import { SheetStackLayer } from '@/components/ui/sheet-stack';
-import { HStack } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { GUTTER, radius, spacing } from '@/config/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useConfirmDiscard } from '@/hooks/use-confirm';
@@ -29,6 +24,12 @@ import { useSystemBarInset } from '@/hooks/use-system-bar-inset';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import { IsInSheetContext, SheetStackContext } from '@/providers/sheet-context';
 import { ThemeContext } from '@/providers/theme-provider';
+
+import { IconButton } from './icon-button';
+import { SheetScrollView } from './sheet-scroll-view';
+import { SheetStackLayer } from './sheet-stack';
+import { HStack } from './stack';
+import { Text } from './text';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -176,9 +177,7 @@ function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): () =>
 
   useEffect(() => {
     closeRef.current = async () => {
-      if (!hasUnsavedChanges || (await confirmDiscard())) {
-        onClose();
-      }
+      if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
     };
     // The modal calls onDismiss after it has unmounted, when the sheet may be open again.
     return () => {

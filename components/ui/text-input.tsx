@@ -1,14 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ComponentType, type Ref } from 'react';
+import { type ComponentType, type Ref, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Platform,
-  TextInput as NativeTextInput,
   type TextInputProps as NativeProps,
+  TextInput as NativeTextInput,
+  Platform,
 } from 'react-native';
 
 import { fontFamilies } from '@/config/fonts';
-import { MAX_SCALED_FONT_SIZE, typography, type TextVariant } from '@/config/theme';
+import { MAX_SCALED_FONT_SIZE, type TextVariant, typography } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { IsInSheetContext } from '@/providers/sheet-context';
 import { containsHangul } from '@/utils/hangul-runs';

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { fontFamilies, type FontWeight } from '@/config/fonts';
-import { MAX_SCALED_FONT_SIZE, typography, type ColorName, type TextVariant } from '@/config/theme';
+import { type ColorName, MAX_SCALED_FONT_SIZE, type TextVariant, typography } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { splitHangulRuns } from '@/utils/hangul-runs';
 

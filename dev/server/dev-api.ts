@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export interface SmsMessage {
+interface SmsMessage {
   phoneE164: string;
   body: string;
 }

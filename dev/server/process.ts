@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 
 import { environment, SERVER_DIRECTORY } from '@/dev/scripts/environment';
 
-export const SERVER_EXECUTABLE_PATH = path.join(SERVER_DIRECTORY, 'target/debug/examples/dev');
+const SERVER_EXECUTABLE_PATH = path.join(SERVER_DIRECTORY, 'target/debug/examples/dev');
 
 export interface ServerProcess {
   baseUrl: string;

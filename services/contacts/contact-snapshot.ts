@@ -16,7 +16,7 @@ export interface ContactSnapshot {
   syncedAt: string | null;
 }
 
-export const EMPTY_SNAPSHOT: ContactSnapshot = {
+const EMPTY_SNAPSHOT: ContactSnapshot = {
   deviceContacts: [],
   typedContacts: [],
   memberHashes: [],

@@ -19,7 +19,7 @@ interface Chunk<Item> {
   items: Item[];
 }
 
-export interface LedgerStorage {
+interface LedgerStorage {
   initialLedger: GiftLedger;
   /** Stores all of `ledger` or, if it rejects, none of it. Calls must not overlap. */
   writeLedger: (ledger: GiftLedger) => Promise<void>;

@@ -24,7 +24,7 @@ const MAX_STORED_ID_COUNT = 1000;
 /** Older messages of one sync are shown as a single summary. */
 const MAX_PRESENTED_COUNT = 5;
 
-export interface DeviceSyncDependencies extends CoreServices {
+interface DeviceSyncDependencies extends CoreServices {
   store: StoreApi<NotificationsState>;
   contactsStore: StoreApi<ContactsState>;
 }

@@ -2,7 +2,7 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import { launchChromium } from '@/dev/scripts/chromium';
 
-export interface TestBrowser {
+interface TestBrowser {
   /** Opens a phone-sized page with its own cookies and storage. It closes after the test. */
   openPage: (options?: BrowserContextOptions) => Promise<Page>;
 }

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface TestSmtpServer {
+interface TestSmtpServer {
   /** Returns the value for `SMTP_URL`. */
   getUrl: () => string;
   messages: { recipient?: string; text?: string }[];

@@ -11,7 +11,7 @@ export interface CalendarEntry {
 }
 
 /** `closed`: the user cancelled, or the platform (Android) does not report the outcome. */
-export type CalendarResult = 'saved' | 'closed' | 'denied';
+type CalendarResult = 'saved' | 'closed' | 'denied';
 
 export interface CalendarGateway {
   /** Opens the system's event form, prefilled with `entry`. */

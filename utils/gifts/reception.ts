@@ -16,7 +16,7 @@ export interface Envelope extends LedgerEntry {
   envelopeNumber: number;
 }
 
-export interface DeskSummary {
+interface DeskSummary {
   key: string;
   desk: ReceptionDesk;
   envelopeCount: number;

@@ -3,7 +3,7 @@ import type { DirectionTotals, GiftContent, YearFilter } from '@/types/gifts';
 
 export const GIFT_DIRECTIONS: readonly GiftDirection[] = ['received', 'given'];
 
-export interface CategoryTotal {
+interface CategoryTotal {
   category: Category;
   amountKRW: number;
 }

@@ -6,7 +6,7 @@ import type { Counterpart } from '@/utils/gifts/counterparts';
 import { CounterpartRow } from './counterpart-row';
 import { GiftRow } from './gift-row';
 
-export type LedgerItem = LedgerEntry | Counterpart;
+type LedgerItem = LedgerEntry | Counterpart;
 
 interface LedgerListProps extends Pick<
   ListProps<LedgerItem>,

@@ -40,7 +40,7 @@ export function ZoomablePhoto({ photo, label, width, height }: ZoomablePhotoProp
   }));
 
   return (
-    <GestureDetector gesture={pinchGesture} touchAction="pan-x">
+    <GestureDetector gesture={pinchGesture}>
       <View collapsable={false} style={{ width, height }}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image

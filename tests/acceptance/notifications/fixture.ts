@@ -17,8 +17,6 @@ import {
 export const MEETING_URL = 'https://meet.example.com/reunion';
 export const DESCRIPTION = 'Bring your yearbook';
 
-export type Fixture = Awaited<ReturnType<typeof createFixture>>;
-
 export function buildMeetingInput(hoursUntilStart: number): EventInput {
   return buildEventInput({
     description: DESCRIPTION,
