@@ -8,11 +8,11 @@ import {
   differenceInWeeks,
   endOfDay,
   isPast,
+  lightFormat,
   parseISO,
   startOfDay,
   startOfHour,
   startOfSecond,
-  transpose,
 } from 'date-fns';
 
 import type { EventTime } from './event-time-formatter';
@@ -70,7 +70,9 @@ export function transposeTimestamp(
   timeZone: string,
   newTimeZone: string,
 ): string {
-  return toTimestamp(transpose(new TZDate(timestamp, timeZone), tz(newTimeZone)));
+  // date-fns's `transpose` can mistake the function from `tz` for a constructor on Hermes.
+  const wallTime = lightFormat(new TZDate(timestamp, timeZone), 'yyyy-MM-dd HH:mm:ss');
+  return toTimestamp(parseISO(wallTime, { in: tz(newTimeZone) }));
 }
 
 /**
