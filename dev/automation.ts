@@ -4,7 +4,7 @@ import type { Session } from '@/types/generated';
 import type { StandInDevice } from './stand-ins/device';
 import type { DeviceState } from './stand-ins/device-state';
 
-/** Set before the preview loads by a script that drives it. It also hides the development menu. */
+/** How a script that drives the preview starts the app. */
 export interface AutomationOptions {
   apiBaseUrl: string;
   deviceState?: Partial<DeviceState>;
@@ -19,6 +19,9 @@ export interface AutomationHandle {
 }
 
 declare global {
-  var automationOptions: AutomationOptions | undefined;
-  var automation: AutomationHandle;
+  /** Set before the preview loads. The preview then waits for `mountApp`, and has no menu. */
+  var isAutomated: boolean | undefined;
+  /** Null unmounts the app, which must happen before the next one mounts. */
+  var mountApp: ((options: AutomationOptions | null) => void) | undefined;
+  var automation: AutomationHandle | undefined;
 }

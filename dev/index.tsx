@@ -7,17 +7,20 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRoot } from '@/app/app-root';
 import { registerBackgroundSync } from '@/services/notifications/background-sync';
 
-import { AutomationBridge } from './automation-bridge';
+import { AutomationRoot } from './automation-root';
 import { createDevApp } from './dev-app';
 import { DevMenu } from './menu/dev-menu';
 
-const { automationOptions } = globalThis;
-const app = createDevApp(automationOptions);
+if (globalThis.isAutomated) {
+  registerRootComponent(AutomationRoot);
+} else {
+  const app = createDevApp();
 
-registerBackgroundSync(app.services);
-void preventAutoHideAsync();
-registerRootComponent(() => (
-  <AppRoot services={app.services}>
-    {automationOptions ? <AutomationBridge device={app.device} /> : <DevMenu app={app} />}
-  </AppRoot>
-));
+  registerBackgroundSync(app.services);
+  void preventAutoHideAsync();
+  registerRootComponent(() => (
+    <AppRoot services={app.services}>
+      <DevMenu app={app} />
+    </AppRoot>
+  ));
+}

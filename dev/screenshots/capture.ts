@@ -6,7 +6,7 @@ import { createDemoContacts, DEMO_PASSWORD } from '@/dev/demo-data/people';
 import { createClient } from '@/dev/server/accounts';
 import { signIn } from '@/types/generated';
 
-import { createControls, interceptRequests } from './controls';
+import { createControls, interceptRequests, setClockOffset } from './controls';
 import type { Scenario } from './scenario';
 import type { Variant } from './variants';
 
@@ -17,7 +17,7 @@ export interface Capture {
   filePath: string;
 }
 
-/** Scenarios share a page, because its process keeps the compiled bundle between loads. */
+/** Scenarios share a page, so that it loads the bundle once. */
 export async function openPage(
   browser: Browser,
   variant: Variant,
@@ -33,6 +33,7 @@ export async function openPage(
   });
   page.setDefaultTimeout(20_000);
   page.setDefaultNavigationTimeout(60_000);
+  await page.addInitScript('globalThis.isAutomated = true');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
   return page;
@@ -56,27 +57,35 @@ export async function captureScenario(
 
     await (scenario.getPageUrl
       ? page.goto(await scenario.getPageUrl(demo))
-      : loadPreview(page, previewUrl, capture));
+      : startApp(page, previewUrl, capture));
     await (route ? controls.navigate(route) : waitUntilIdle());
     await scenario.act?.(controls).then(waitUntilIdle);
   } catch (error) {
     errors.push(String(error));
   }
   await page.screenshot({ path: filePath, timeout: 60_000 });
-  await resetPage(page, previewUrl);
+  if (!scenario.getPageUrl) await stopApp(page);
+  await resetPage(page);
   return errors;
 }
 
-async function loadPreview(page: Page, previewUrl: string, capture: Capture): Promise<void> {
-  const options = JSON.stringify(await createAutomationOptions(capture));
-  const initScript = await page.addInitScript(`globalThis.automationOptions = ${options}`);
-  await page.goto(previewUrl).finally(() => initScript.dispose());
-  await page.waitForFunction('globalThis.automation !== undefined');
+async function startApp(page: Page, previewUrl: string, capture: Capture): Promise<void> {
+  if (!page.url().startsWith(previewUrl)) {
+    await page.goto(previewUrl);
+    await page.waitForFunction(() => globalThis.mountApp !== undefined);
+  }
+  const options = await createAutomationOptions(capture);
+  await page.evaluate((automationOptions) => globalThis.mountApp?.(automationOptions), options);
+  await page.waitForFunction(() => globalThis.automation !== undefined);
 }
 
-async function resetPage(page: Page, previewUrl: string): Promise<void> {
-  // This stops the app. A document of the same origin keeps the page's process.
-  await page.goto(`${previewUrl}/metadata.json`);
+async function stopApp(page: Page): Promise<void> {
+  await page.evaluate(() => globalThis.mountApp?.(null));
+  await page.waitForFunction(() => globalThis.automation === undefined);
+  await setClockOffset(page, 0);
+}
+
+async function resetPage(page: Page): Promise<void> {
   for (const eventName of ['pageerror', 'request', 'requestfinished', 'requestfailed']) {
     page.removeAllListeners(eventName);
   }

@@ -47,6 +47,11 @@ export async function interceptRequests(
   };
 }
 
+/** Shifts `Date.now`. Unlike Playwright's clock, this leaves the timers of later scenarios alone. */
+export async function setClockOffset(page: Page, offsetMs: number): Promise<void> {
+  await page.evaluate(`void (Date.now = () => new Date().getTime() + ${offsetMs})`);
+}
+
 export function createControls(
   page: Page,
   demo: DemoContext,
@@ -73,11 +78,11 @@ export function createControls(
       await waitUntilIdle();
     },
     async navigate(route: { name: string; params?: object }) {
-      await page.evaluate(({ name, params }) => automation.navigate(name, params), route);
+      await page.evaluate(({ name, params }) => automation?.navigate(name, params), route);
       await waitUntilIdle();
     },
     async setDeviceState(changes) {
-      await page.evaluate((state) => automation.device.setState(state), changes);
+      await page.evaluate((state) => automation?.device.setState(state), changes);
       await waitUntilIdle();
     },
   };

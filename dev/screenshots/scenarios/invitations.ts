@@ -1,5 +1,6 @@
 import { getDemoTime } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import { setClockOffset } from '@/dev/screenshots/controls';
 import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
 import { createShareLink, type InvitationDraft } from '@/types/generated';
@@ -11,9 +12,7 @@ const appointment = { eventId: DEMO_EVENT_IDS.appointment };
 
 function openSendScreenAt(wallTime: string, eventId: string) {
   return async ({ page, navigate }: ScenarioControls) => {
-    const offsetMs = Date.parse(getDemoTime(0, wallTime)) - Date.now();
-    // page.clock would outlast this scenario.
-    await page.evaluate(`{ const { now } = Date; Date.now = () => now() + ${offsetMs}; null }`);
+    await setClockOffset(page, Date.parse(getDemoTime(0, wallTime)) - Date.now());
     await navigate({ name: 'InvitationSend', params: { eventId } });
   };
 }
@@ -37,7 +36,10 @@ export const scenarios: Scenario[] = [
     name: 'next-steps',
     route: {
       name: 'EventDetail',
-      params: { ...appointment, saveResult: { version: 1, reach: { memberCount: 0, recipients: [] } } },
+      params: {
+        ...appointment,
+        saveResult: { version: 1, reach: { memberCount: 0, recipients: [] } },
+      },
     },
   },
   { name: 'send', act: openBirthdaySendScreen },
