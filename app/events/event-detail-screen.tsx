@@ -50,16 +50,16 @@ export function EventDetailScreen({ route, navigation }: RootScreenProps<'EventD
             <ReachCard event={event} reach={saveResult.reach} onDismiss={dismissReach} />
           )}
           {event.isHost && <HostActions event={event} />}
+          {event.isHost && <AttendanceCard event={event} />}
           <FuneralFacts event={event} />
           <View>
             <TimeRow event={event} />
             <PlaceRow event={event} />
             <MeetingRow event={event} />
+            <EventDescription event={event} />
             <GuestbookRow event={event} />
             <EventGiftRows event={event} />
           </View>
-          {event.isHost && <AttendanceCard event={event} />}
-          <EventDescription event={event} />
           <OccasionSections event={event} />
         </EventDetailLayout>
       )}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
 import { EventRow } from '@/components/common/event-row';
@@ -9,7 +9,6 @@ import { Gutter, Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { useEventsByContactName } from '@/components/modules/calendar/use-events-by-contact-name';
 import { SearchField } from '@/components/ui/search-field';
-import { Text } from '@/components/ui/text';
 import { useEventSearchQuery } from '@/hooks/use-calendar';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { eventLimits } from '@/schema/event';
@@ -32,10 +31,23 @@ export function EventSearchScreen() {
           value={text}
           onChangeText={setText}
         />
-        {searchedText === '' && <Text color="textMuted">{t('promptMessage')}</Text>}
       </Gutter>
-      {searchedText !== '' && <SearchResults text={searchedText} />}
+      {searchedText === '' ? <SearchPrompt /> : <SearchResults text={searchedText} />}
     </Screen>
+  );
+}
+
+function SearchPrompt() {
+  const { t } = useTranslation('calendar', { keyPrefix: 'search' });
+
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        illustration={<IconIllustration icon="search-outline" />}
+        title={t('promptTitle')}
+        message={t('promptMessage')}
+      />
+    </ScrollView>
   );
 }
 

@@ -8,6 +8,7 @@ export const audience = {
   add_one: 'Add {{count, number}} person',
   add_other: 'Add {{count, number}} people',
   showSelected: 'Selected · {{selectedCount, number}}',
+  selectionHint: 'People you choose appear here.',
   addNumber: 'Add {{phoneNumber}}',
   addNumbers: 'Add {{numberCount, number}} numbers',
   typedNumberHint: 'It won’t be saved to your contacts.',

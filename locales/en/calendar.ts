@@ -16,6 +16,7 @@ export const calendar = {
   search: {
     title: 'Search',
     placeholder: 'Title, place or host',
+    promptTitle: 'When was that again?',
     promptMessage: 'Search your own events, your invitations and events from contacts.',
     emptyTitle: 'No events match “{{text}}”',
     emptyMessage: 'Check the spelling, or try fewer words.',

@@ -10,6 +10,7 @@ export const audience: Translation<typeof english> = {
   unknownPerson: '연락처에 없는 사람',
   add_other: '{{count, number}}명 추가',
   showSelected: '선택 · {{selectedCount, number}}',
+  selectionHint: '고른 사람이 여기에 모여요.',
   addNumber: '{{phoneNumber}} 추가',
   addNumbers: '번호 {{numberCount, number}}개 추가',
   typedNumberHint: '연락처에는 저장되지 않아요.',

@@ -30,7 +30,7 @@ export function ContactRow({ contact, list, isSelected, onPress }: ContactRowPro
     <ListRow
       role="checkbox"
       aria-checked={isSelected}
-      numberOfLines={1}
+      numberOfLines={2}
       leading={<Avatar name={contact.name} />}
       title={contact.name || phoneNumber || t('unknownPerson')}
       subtitle={contact.name && phoneNumber}

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, RemovableChip } from '@/components/ui/chip';
+import { VStack } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { sizes } from '@/config/theme';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 
 import type { AudienceSelection } from './use-audience-selection';
@@ -20,12 +23,19 @@ export function SelectedPeople({ selection, isFilterActive, onToggleFilter }: Se
   const resolveName = useContactNameResolver();
   const recentHashes = [...selection.hashes].slice(-MAX_CHIP_COUNT).reverse();
 
+  if (recentHashes.length === 0) {
+    // The hint is as tall as the chips, so that the first selection does not move the list.
+    return (
+      <VStack justify="center" style={{ minHeight: sizes.tapTarget }}>
+        <Text color="textMuted">{t('selectionHint')}</Text>
+      </VStack>
+    );
+  }
   return (
     <ChipRow>
       <Chip
         label={t('showSelected', { selectedCount: selection.hashes.size })}
         isSelected={isFilterActive}
-        isDisabled={selection.hashes.size === 0}
         onPress={onToggleFilter}
       />
       {recentHashes.map((hash) => (

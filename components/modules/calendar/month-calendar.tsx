@@ -7,6 +7,7 @@ import { List } from '@/components/common/list';
 import { QueryFallback, StaleDataBanner } from '@/components/common/query-state';
 import { ScreenBackground } from '@/components/common/screen';
 import { TabHeader } from '@/components/common/screen-header';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
@@ -16,6 +17,7 @@ import { Text } from '@/components/ui/text';
 import { sizes } from '@/config/theme';
 import { useCalendarMonth } from '@/hooks/use-calendar';
 import { useDateFormatter, useEventTimeFormatter, useToday } from '@/hooks/use-date-formatter';
+import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { MonthGrid } from './month-grid';
 import { SearchButton } from './search-button';
@@ -23,7 +25,8 @@ import { useDayLabel } from './use-day-label';
 
 /** Home as a month: the events of all three tabs, and those of the selected day as a list. */
 export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'common']);
+  const getErrorMessage = useErrorMessage();
   const { formatMonthWithYear } = useDateFormatter();
   const { formatTimes } = useEventTimeFormatter();
   const today = useToday();
@@ -47,6 +50,13 @@ export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
         header={
           <>
             <StaleDataBanner query={query} />
+            {query.isLoadingError && (
+              <Banner
+                icon="cloud-offline-outline"
+                message={getErrorMessage(query.error)}
+                action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+              />
+            )}
             <MonthGrid
               selectedDate={selectedDate}
               today={today}
@@ -60,7 +70,7 @@ export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
           selectedDay ? (
             <EmptyDay date={selectedDate} />
           ) : (
-            <QueryFallback query={query} skeleton={skeleton} />
+            !query.isLoadingError && <QueryFallback query={query} skeleton={skeleton} />
           )
         }
       />

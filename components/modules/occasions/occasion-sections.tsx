@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { SectionTitle } from '@/components/ui/section-title';
-import { VStack } from '@/components/ui/stack';
-import { spacing } from '@/config/theme';
+import { Section } from '@/components/ui/section';
 import { useRequireVerification } from '@/hooks/use-verification';
 import type { Event } from '@/types/generated';
 
@@ -46,14 +43,5 @@ export function OccasionSections({ event }: { event: Event }) {
         />
       )}
     </>
-  );
-}
-
-function Section({ title, children }: PropsWithChildren<{ title: string }>) {
-  return (
-    <VStack gap="sm" style={{ paddingTop: spacing.sm }}>
-      <SectionTitle>{title}</SectionTitle>
-      {children}
-    </VStack>
   );
 }
