@@ -7,7 +7,7 @@ const RECEPTION_LIST: &str = "결혼 축의금 접수부,,,,,\r
 ,,,,,\r
 순번,성명,소속,금액,식권,비고\r
 1,문지아,직장,\"100,000\",2,\r
-2,배도현,어머니\u{a0}지인,\"70,000원\",1.0,\r
+2,배도현,어머니 지인,\"70,000원\",1.0,\r
 ,,,,,\r
 3,문지아,고교,20만,1,화분\r
 4,서하준,,오만원,,\r
@@ -193,4 +193,11 @@ async fn preview_takes_no_direction_from_a_remark_between_records() {
     let csv = "이름,금액,비고\n문지아,50000\n,,감사 문자 보냄\n배도현,70000";
 
     assert_eq!(preview_items(csv, &["direction"]).await, json!([[null], [null]]));
+}
+
+#[actix_web::test]
+async fn preview_replaces_a_no_break_space_in_a_name() {
+    let csv = "Name,Amount\nJia\u{a0}Moon,50000";
+
+    assert_eq!(preview_items(csv, &["counterpartName"]).await, json!([["Jia Moon"]]));
 }
