@@ -24,7 +24,7 @@ export const audience = {
   },
   earlierEvent: {
     title: 'Use an earlier list',
-    subtitle: 'Add the people from another of your events',
+    subtitle: 'From another of your events',
     empty: 'You have no other events yet.',
     showMore: 'Show more',
     noPeople: 'That event has no list of people.',

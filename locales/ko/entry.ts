@@ -75,7 +75,7 @@ export const entry: Translation<typeof english> = {
       denied: '연락처 접근이 꺼져 있어요',
       syncing: '지인을 찾고 있어요',
     },
-    message: '지인이 공유한 일정을 찾으려면 연락처 접근 권한이 필요해요.',
+    message: '지인이 공유한 일정을 찾으려면\n연락처 접근 권한이 필요해요.',
     allow: '계속',
     sampleInitials: '한윤민준서',
     namesTitle: '이름은 휴대폰에만 남아요',

@@ -1,3 +1,5 @@
+import './preload-react-native';
+
 import { act, renderAsync } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';

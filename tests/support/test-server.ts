@@ -1,5 +1,12 @@
+import { Agent } from 'node:http';
+
+import axios from 'axios';
+
 import { createDevApi, type DevApi } from '@/dev/server/dev-api';
 import { type ServerProcess, spawnDisposableServer } from '@/dev/server/process';
+
+// A busy test process can miss that the server closed an idle connection, and then reuse it.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 type Variables = Record<string, string>;
 

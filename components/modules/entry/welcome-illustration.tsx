@@ -25,7 +25,7 @@ export function WelcomeIllustration() {
         <FadeInView style={styles.content}>
           <CoverFan
             categories={['meetup', 'wedding', 'birthday']}
-            cardWidth={Math.min(frame.width * 0.49, frame.height * 0.6)}
+            cardWidth={Math.min(frame.width * 0.46, frame.height * 0.6)}
           />
           {frame.height >= MIN_HEIGHT_FOR_INVITATION && (
             <Card style={styles.invitation}>
