@@ -43,10 +43,28 @@ const fixedColors = {
   chartAmber: '#E9B44C',
 };
 
-export const avatarColors = ['#F6CFC4', '#CFE0F5', '#E3D3F0', '#CFE8DA', '#F8E1A6'] as const;
+/** Fills of avatars and illustrations. */
+const accentColors = {
+  accent1: '#F6CFC4',
+  accent2: '#CFE0F5',
+  accent3: '#E3D3F0',
+  accent4: '#CFE8DA',
+  accent5: '#F8E1A6',
+};
+
+const funeralAccentColors = {
+  accent1: '#E4E2DF',
+  accent2: '#D5D8DC',
+  accent3: '#DDDBE0',
+  accent4: '#D8DDD9',
+  accent5: '#CFCFCD',
+  onAvatar: '#1B1C1E',
+  chartAmber: '#8E9095',
+};
 
 const lightColors = {
   ...fixedColors,
+  ...accentColors,
   background: '#FFFFFF',
   surface: '#F8F4F2',
   card: '#FFFFFF',
@@ -78,6 +96,7 @@ export interface Theme {
 
 const darkColors: ThemeColors = {
   ...fixedColors,
+  ...accentColors,
   background: '#151010',
   surface: '#211A19',
   card: '#211A19',
@@ -106,6 +125,7 @@ export const funeralThemes: Record<ColorScheme, Theme> = {
     colorScheme: 'light',
     colors: {
       ...lightColors,
+      ...funeralAccentColors,
       surface: '#F4F4F3',
       border: '#E2E2E1',
       text: '#1B1C1E',
@@ -114,6 +134,7 @@ export const funeralThemes: Record<ColorScheme, Theme> = {
       primaryTint: '#EBEBEA',
       success: '#45474C',
       successTint: '#EBEBEA',
+      chartNeutral: '#C8C9CB',
       onImageMuted: '#DEDFE1',
       imagePanel: 'rgba(12, 12, 14, 0.66)',
     },
@@ -122,6 +143,7 @@ export const funeralThemes: Record<ColorScheme, Theme> = {
     colorScheme: 'dark',
     colors: {
       ...darkColors,
+      ...funeralAccentColors,
       background: '#121314',
       surface: '#1E1F21',
       card: '#1E1F21',
@@ -133,6 +155,7 @@ export const funeralThemes: Record<ColorScheme, Theme> = {
       primaryTint: '#2B2C2F',
       success: '#C6C8CC',
       successTint: '#2B2C2F',
+      chartNeutral: '#595B60',
       onImageMuted: '#DEDFE1',
       imagePanel: 'rgba(12, 12, 14, 0.66)',
     },

@@ -12,11 +12,14 @@ import { ExportButton } from '@/components/modules/guests/export-button';
 import { GuestbookEntryCard } from '@/components/modules/guests/guestbook-entry-card';
 import { GuestbookEntryMenu } from '@/components/modules/guests/guestbook-entry-menu';
 import { Button } from '@/components/ui/button';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useExportGuestbookMutation, useGuestbookQuery } from '@/hooks/use-guestbook';
 import type { Event, GuestbookEntry } from '@/types/generated';
 import type { RootScreenProps } from '@/types/navigation';
 import { joinDetails } from '@/utils/text';
+
+const SKELETON_HEIGHTS = [104, 126, 112];
 
 export function GuestbookScreen({ route }: RootScreenProps<'Guestbook'>) {
   return (
@@ -67,6 +70,9 @@ function EventGuestbook({ event }: { event: Event }) {
           <GuestbookEntryCard entry={entry} onOpenMenu={() => openMenu(entry)} />
         )}
         header={<EventSummary event={event} />}
+        skeleton={SKELETON_HEIGHTS.map((height) => (
+          <Skeleton key={height} height={height} />
+        ))}
         emptyState={
           <EmptyState
             illustration={<IconIllustration icon="book-outline" />}

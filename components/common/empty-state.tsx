@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FadeInView } from '@/components/ui/fade-in-view';
 import { Icon, type IconName } from '@/components/ui/icon';
 import type { LabeledAction } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import { avatarColors, radius, shadows, spacing } from '@/config/theme';
+import { radius, shadows, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -48,18 +48,12 @@ export function IconIllustration({ icon }: { icon: IconName }) {
           <Icon name={icon} size={34} color="primary" />
         </View>
       </View>
-      <View style={[styles.dot, dotPositions.topRight]} />
-      <View style={[styles.dot, dotPositions.left]} />
-      <View style={[styles.dot, dotPositions.bottomRight]} />
+      <View style={[styles.dot, styles.topDot]} />
+      <View style={[styles.dot, styles.leftDot]} />
+      <View style={[styles.dot, styles.bottomDot]} />
     </View>
   );
 }
-
-const dotPositions = StyleSheet.create({
-  topRight: { top: 12, right: 16, width: 20, backgroundColor: avatarColors[4] },
-  left: { top: 92, left: -5, width: 14, backgroundColor: avatarColors[1] },
-  bottomRight: { bottom: 4, right: 38, width: 10, backgroundColor: avatarColors[0] },
-});
 
 const useStyles = createStyles((colors) => ({
   container: {
@@ -91,4 +85,7 @@ const useStyles = createStyles((colors) => ({
     transform: [{ rotate: '-6deg' }],
   },
   dot: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill },
+  topDot: { top: 12, right: 16, width: 20, backgroundColor: colors.accent5 },
+  leftDot: { top: 92, left: -5, width: 14, backgroundColor: colors.accent2 },
+  bottomDot: { bottom: 4, right: 38, width: 10, backgroundColor: colors.accent1 },
 }));

@@ -37,6 +37,7 @@ export function ReminderOffsetsRow({
   const [draftOffsetsMin, setDraftOffsetsMin] = useState<number[] | null>(null);
   const selectedOffsetsMin = draftOffsetsMin ?? offsetsMin;
   const isAtLimit = selectedOffsetsMin.length >= eventLimits.reminderCount;
+  const offsets = offsetsMin.map((offsetMin) => formatReminderOffset(i18n, offsetMin)).join(', ');
 
   function closeSheet() {
     if (draftOffsetsMin) onChange(draftOffsetsMin);
@@ -48,7 +49,7 @@ export function ReminderOffsetsRow({
     <GroupRow
       icon="alarm-outline"
       label={label}
-      value={offsetsMin.map((offsetMin) => formatReminderOffset(i18n, offsetMin)).join(', ')}
+      value={offsets && t('reminders.summary', { offsets })}
       placeholder={t('reminders.none')}
       hasChevron={hasChevron}
       onPress={sheet.open}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { avatarColors, type ColorName, radius, sizes, spacing } from '@/config/theme';
+import { type ColorName, radius, sizes, spacing } from '@/config/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { normalizeText } from '@/utils/text';
 
@@ -9,11 +9,12 @@ import { Text } from './text';
 
 export const MAX_STACKED_AVATARS = 4;
 const STACKED_AVATAR_SIZE = 26;
+const AVATAR_COLORS = ['accent1', 'accent2', 'accent3', 'accent4', 'accent5'] as const;
 
 /** The first letter of `name` on a color derived from it, or an icon when it has no letter. */
 export function Avatar({ name, size = sizes.tapTarget }: { name: string; size?: number }) {
   const initial = /\p{L}/u.exec(normalizeText(name))?.[0].toUpperCase();
-  const backgroundColor = selectColor(name);
+  const backgroundColor = useTheme().colors[selectColor(name)];
 
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
@@ -53,9 +54,9 @@ export function AvatarStack({ names, ringColor = 'surface' }: AvatarStackProps) 
   );
 }
 
-function selectColor(name: string): string | undefined {
+function selectColor(name: string): ColorName {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return avatarColors[checksum % avatarColors.length];
+  return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? 'accent1';
 }
 
 const styles = StyleSheet.create({

@@ -38,6 +38,7 @@ export const eventForm = {
   reminders: {
     label: 'Reminders',
     none: 'None',
+    summary: '{{offsets}}',
     instruction: 'How long before the start? Choose up to {{maxCount}}.',
     allDayNote: 'For an all-day event, reminders count back from 9:00 AM.',
     smsLabel: 'Remind by text',

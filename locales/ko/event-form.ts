@@ -41,7 +41,8 @@ export const eventForm: Translation<typeof english> = {
   reminders: {
     label: '미리 알림',
     none: '없음',
-    instruction: '시작하기 얼마 전에 알려 드릴까요? {{maxCount}}개까지 고를 수 있어요.',
+    summary: '{{offsets}} 전',
+    instruction: '시작하기 얼마 전에 알려 드릴까요? (최대 {{maxCount}}개)',
     allDayNote: '하루 종일 일정은 오전 9시를 기준으로 알려 드려요.',
     smsLabel: '문자로도 알리기',
     smsDescription: '앱이 없는 분께 문자로 한 번 알려 드려요.',

@@ -9,13 +9,17 @@ interface ChoiceButtonsProps<Value> extends Pick<ButtonProps, 'size'> {
   onChange: (value: NoInfer<Value>) => unknown;
 }
 
-/** A row of buttons, of which at most one is selected. That one is wider, to fit its icon. */
+/** A row of buttons, of which at most one is selected. */
 export function ChoiceButtons<Value>({
   options,
   value,
   onChange,
   size = 'medium',
 }: ChoiceButtonsProps<Value>) {
+  // Smaller buttons are part of a form, whose submit button is the primary one.
+  const selectedVariant = size === 'large' ? 'primary' : 'tinted';
+  const needsRoomForIcon = options.length > 2;
+
   return (
     <HStack gap="sm">
       {options.map((option) => {
@@ -25,11 +29,11 @@ export function ChoiceButtons<Value>({
             key={option.label}
             label={option.label}
             size={size}
-            variant={isSelected ? 'primary' : 'secondary'}
+            variant={isSelected ? selectedVariant : 'secondary'}
             icon={isSelected ? 'checkmark' : undefined}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            style={isSelected ? styles.selectedButton : styles.button}
+            style={isSelected && needsRoomForIcon ? styles.wideButton : styles.button}
           />
         );
       })}
@@ -39,5 +43,5 @@ export function ChoiceButtons<Value>({
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  selectedButton: { flex: 1.25 },
+  wideButton: { flex: 1.25 },
 });

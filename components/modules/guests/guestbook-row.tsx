@@ -22,7 +22,7 @@ export function GuestbookRow({ event }: { event: Event }) {
       subtitle={
         newestEntry
           ? t('quote', { message: newestEntry.message, name: newestEntry.name })
-          : t('prompt', { context })
+          : firstPage && t('prompt', { context })
       }
       numberOfLines={1}
       hasChevron

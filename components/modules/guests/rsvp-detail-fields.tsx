@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '@/components/ui/section-title';
 import { VStack } from '@/components/ui/stack';
 import { Stepper } from '@/components/ui/stepper';
+import { spacing } from '@/config/theme';
 import { useFormField } from '@/hooks/use-form-field';
 import { MAX_ADDITIONAL_GUESTS } from '@/schema/rsvp';
 import type { Category, WeddingSide } from '@/types/generated';
@@ -15,7 +16,7 @@ export function RsvpDetailFields({ category }: { category: Category }) {
   const guestCount = useFormField<number>('additionalGuestCount');
 
   return (
-    <>
+    <VStack gap="lg" style={{ paddingBottom: spacing.sm }}>
       {category === 'wedding' && <WeddingFields />}
       <Stepper
         label={t('additionalGuests')}
@@ -24,7 +25,7 @@ export function RsvpDetailFields({ category }: { category: Category }) {
         max={MAX_ADDITIONAL_GUESTS}
         onChange={guestCount.setValue}
       />
-    </>
+    </VStack>
   );
 }
 
