@@ -16,7 +16,7 @@ use gibyeol_server::config::Config;
 use gibyeol_server::http::build_openapi;
 use gibyeol_server::jobs::spawn_jobs;
 use gibyeol_server::logging::init_logging;
-use gibyeol_server::server::{create_app, serve_until_signal};
+use gibyeol_server::server::{KEEP_ALIVE_TIMEOUT, create_app, serve_until_signal};
 use gibyeol_server::state::AppState;
 use sqlx::Postgres;
 use sqlx::migrate::MigrateDatabase;
@@ -93,6 +93,7 @@ async fn run_server(
     })
     .workers(2)
     .shutdown_timeout(0)
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .disable_signals()
     .listen(listener)?
     .run();

@@ -13,7 +13,7 @@ use gibyeol_server::jobs::spawn_jobs;
 use gibyeol_server::logging::init_logging;
 use gibyeol_server::metrics::spawn_metrics_server;
 use gibyeol_server::operator::{OperatorCommand, run_operator_command};
-use gibyeol_server::server::{create_app, serve_until_signal};
+use gibyeol_server::server::{KEEP_ALIVE_TIMEOUT, create_app, serve_until_signal};
 use gibyeol_server::sms::SmtpSmsSender;
 use gibyeol_server::state::AppState;
 
@@ -53,6 +53,7 @@ async fn run_server(state: Data<AppState>) -> anyhow::Result<()> {
     tracing::info!("listening on http://{}", listener.local_addr()?);
     let app_state = state.clone();
     let server = HttpServer::new(move || create_app(app_state.clone()))
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .disable_signals()
         .listen(listener)?
         .run();

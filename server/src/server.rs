@@ -1,5 +1,7 @@
 //! Assembles the Actix application and stops it without interrupting work.
 
+use std::time::Duration;
+
 use actix_web::body::MessageBody;
 use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
 use actix_web::middleware::{Next, from_fn};
@@ -15,6 +17,9 @@ use crate::live::flush_updates;
 use crate::routes::configure_routes;
 use crate::state::AppState;
 use crate::web::render_page_errors;
+
+/// Longer than the idle timeout of common proxies, which would otherwise reuse a closing connection.
+pub const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 
 pub fn create_app(
     state: Data<AppState>,

@@ -5,7 +5,7 @@ use actix_web::HttpServer;
 use actix_web::web::Data;
 use gibyeol_server::config::Config;
 use gibyeol_server::jobs::run_due_jobs;
-use gibyeol_server::server::create_app;
+use gibyeol_server::server::{KEEP_ALIVE_TIMEOUT, create_app};
 use gibyeol_server::state::AppState;
 use tempfile::TempDir;
 
@@ -55,6 +55,7 @@ fn spawn_server_thread(state: Data<AppState>, listener: TcpListener) {
         let shutdown = state.shutdown.clone().cancelled_owned();
         let server = HttpServer::new(move || create_app(state.clone()))
             .workers(1)
+            .keep_alive(KEEP_ALIVE_TIMEOUT)
             .shutdown_signal(shutdown)
             .shutdown_timeout(0);
         actix_web::rt::System::new().block_on(async { server.listen(listener)?.run().await })
