@@ -3,7 +3,6 @@ use gibyeol_server::values::EventId;
 use serde_json::json;
 
 use super::fixture::start_second_session;
-use super::socket::*;
 use crate::support::*;
 
 async fn open_user_socket() -> (TestServer, TestUser, TestSocket) {

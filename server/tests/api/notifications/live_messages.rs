@@ -2,7 +2,6 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::fixture::*;
-use super::socket::TestSocket;
 use crate::support::*;
 
 /// Returns the messages that `user` receives because of `action`.

@@ -10,4 +10,3 @@ mod notices;
 mod push_invitations;
 mod reminder_delivery;
 mod reminder_rows;
-mod socket;

@@ -17,8 +17,12 @@ pub fn create_jpeg(width: u32, height: u32) -> Vec<u8> {
     encode_image(DynamicImage::new_rgb8(width, height), ImageFormat::Jpeg)
 }
 
+pub fn build_upload_form(bytes: Vec<u8>) -> Form {
+    Form::new().part("file", Part::bytes(bytes).file_name("upload"))
+}
+
 pub async fn upload_image_file(user: &TestUser, bytes: Vec<u8>) -> TestResponse {
-    let form = Form::new().part("file", Part::bytes(bytes).file_name("photo.jpg"));
+    let form = build_upload_form(bytes);
     send_request(user.client.build_request(Method::POST, "/images").multipart(form)).await
 }
 

@@ -10,6 +10,7 @@ pub const PASSWORD: &str = "correct horse";
 /// Has the length of a code, and never equals one.
 pub const WRONG_CODE: &str = "00000x";
 
+#[derive(Clone)]
 pub struct TestUser {
     pub id: String,
     pub client: ApiClient,

@@ -1,25 +1,24 @@
-use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::Operation;
-use crate::support::*;
+use super::*;
 
 /// Holds a valid value for every required query parameter of the API.
-const QUERY: &str =
+pub const VALID_QUERY: &str =
     "tab=mine&text=a&year=2030&month=5&day=18&calendar=lunar&startDate=2030-05-18&timeZone=UTC";
 
 /// A client per role, and one record of each kind that a path can name.
-pub struct Fixture {
-    clients: [ApiClient; 5],
+pub struct OperationFixture {
+    /// Anonymous, unverified, stranger, viewer and host.
+    pub clients: [ApiClient; 5],
     host_name: String,
     recipients: Value,
     /// Pairs of a part of a path template and its replacement.
     path_replacements: Vec<(&'static str, String)>,
 }
 
-impl Fixture {
+impl OperationFixture {
     pub async fn create(server: &TestServer, name_suffix: &str) -> Self {
         let host_name = format!("host-{name_suffix}");
         let host = create_verified_user(server, &host_name).await;
@@ -56,23 +55,29 @@ impl Fixture {
     }
 
     fn build_request(&self, client: &ApiClient, operation: &Operation) -> RequestBuilder {
+        let path = format!("{}?{VALID_QUERY}", self.build_path(operation));
+        let request = client.build_request(operation.method.clone(), &path);
+        match build_upload_file(operation) {
+            Some(bytes) => request.multipart(build_upload_form(bytes)),
+            None if operation.method == Method::GET => request,
+            None => request.json(&self.build_body(&operation.id)),
+        }
+    }
+
+    pub fn build_path(&self, operation: &Operation) -> String {
         let mut path = operation.path_template.clone();
         for (template_part, replacement) in &self.path_replacements {
             path = path.replace(template_part, replacement);
         }
-        let request = client.build_request(operation.method.clone(), &format!("{path}?{QUERY}"));
-        let build_form = |bytes| Form::new().part("file", Part::bytes(bytes).file_name("upload"));
-        match operation.id.as_str() {
-            "upload_image" => request.multipart(build_form(create_jpeg(8, 8))),
-            "preview_gift_import" => {
-                request.multipart(build_form("Name,Amount\nMinji,50000".into()))
-            }
-            _ if operation.method == Method::GET => request,
-            operation_id => request.json(&self.build_body(operation_id)),
-        }
+        path
     }
 
-    fn build_body(&self, operation_id: &str) -> Value {
+    pub fn list_record_ids(&self) -> Vec<Uuid> {
+        let segments = self.path_replacements.iter().flat_map(|(_, path)| path.split('/'));
+        segments.filter_map(|segment| segment.parse().ok()).collect()
+    }
+
+    pub fn build_body(&self, operation_id: &str) -> Value {
         let phone_e164 = generate_phone_number();
         match operation_id {
             "sign_up" => {
@@ -102,6 +107,19 @@ impl Fixture {
             "retry_invitations" | "send_invitations_as_text" => json!({ "invitationIds": [] }),
             _ => json!({}),
         }
+    }
+}
+
+pub fn invalidates_fixture(operation: &Operation) -> bool {
+    let operation_ids = ["sign_out", "sync_contacts", "create_block", "cancel_event"];
+    operation.method == Method::DELETE || operation_ids.contains(&operation.id.as_str())
+}
+
+pub fn build_upload_file(operation: &Operation) -> Option<Vec<u8>> {
+    match operation.id.as_str() {
+        "upload_image" => Some(create_jpeg(8, 8)),
+        "preview_gift_import" => Some("Name,Amount\nMinji,50000".into()),
+        _ => None,
     }
 }
 

@@ -9,7 +9,7 @@ use tokio::net::TcpStream;
 use tokio_tungstenite::tungstenite::Message;
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 
-use crate::support::{ApiClient, TestServer, TestUser};
+use super::{ApiClient, TestServer, TestUser};
 
 /// Only a failing test waits this long.
 const RECEIVE_TIMEOUT: Duration = Duration::from_secs(60);
