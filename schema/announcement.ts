@@ -29,5 +29,6 @@ export function createAnnouncementDraft(i18n: I18n, event: Event): AnnouncementV
 }
 
 export function getAnnouncementTitle(i18n: I18n, event: Event): string {
-  return i18n.t(isPast(event.endAt) ? 'announcements:thanksTitle' : 'announcements:title');
+  if (isPast(event.endAt)) return i18n.t('announcements:thanksTitle');
+  return i18n.t('announcements:title', { context: event.category });
 }

@@ -40,13 +40,15 @@ export function GiftStatsScreen({ route, navigation }: RootScreenProps<'GiftStat
       }
       onRefresh={gifts.sync}
     >
-      <ChipRow>
-        <ChoiceChips
-          options={years.map((value) => ({ value, label: formatYear(value) }))}
-          value={year}
-          onChange={(value) => navigation.setParams({ year: value })}
-        />
-      </ChipRow>
+      {entries.length > 0 && (
+        <ChipRow>
+          <ChoiceChips
+            options={years.map((value) => ({ value, label: formatYear(value) }))}
+            value={year}
+            onChange={(value) => navigation.setParams({ year: value })}
+          />
+        </ChipRow>
+      )}
       {hasRecords ? (
         <YearStatistics year={year} yearEntries={yearEntries} />
       ) : (

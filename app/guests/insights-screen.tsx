@@ -38,10 +38,11 @@ function EventInsights({ event }: { event: Event }) {
   // A search hides the summary, so that the results are above the keyboard.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
+  const title = t('title', { context: event.category });
 
   if (!query.data) {
     return (
-      <ScrollScreen header={<ScreenHeader title={t('title')} />}>
+      <ScrollScreen header={<ScreenHeader title={title} />}>
         <QueryFallback query={query} skeleton={<InsightsSkeleton />} />
       </ScrollScreen>
     );
@@ -49,7 +50,7 @@ function EventInsights({ event }: { event: Event }) {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('title')}>
+        <ScreenHeader title={title}>
           <IconButton
             icon={isSearching ? 'close' : 'search-outline'}
             accessibilityLabel={t(isSearching ? 'common:actions.close' : 'common:actions.search')}

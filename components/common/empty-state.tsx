@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FadeInView } from '@/components/ui/fade-in-view';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import type { LabeledAction } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { radius, shadows, spacing } from '@/config/theme';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles } from '@/hooks/use-theme';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -41,6 +43,7 @@ export function EmptyState({ illustration, title, message, action, children }: E
 export function IconIllustration({ icon }: { icon: IconName }) {
   const styles = useStyles();
 
+  if (useIsCompactWindow()) return <IconTile icon={icon} size={64} />;
   return (
     <View style={styles.orbit}>
       <View style={styles.halo}>

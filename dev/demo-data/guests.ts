@@ -19,7 +19,14 @@ interface DemoVisit {
 }
 
 const VISITS_BY_EVENT_ID: Record<string, DemoVisit[]> = {
-  [DEMO_EVENT_IDS.firstBirthday]: [{ member: 'jiwoo', answer: { status: 'yes' } }],
+  [DEMO_EVENT_IDS.firstBirthday]: [
+    { member: 'jiwoo', answer: { status: 'yes' } },
+    {
+      member: 'yuna',
+      answer: { status: 'yes' },
+      message: ['하늘아, 첫 생일 축하해!', 'Happy first birthday, Haneul!'],
+    },
+  ],
   [DEMO_EVENT_IDS.reunion]: [
     { member: 'jiwoo', answer: { status: 'maybe' } },
     {
@@ -62,6 +69,23 @@ const VISITS_BY_EVENT_ID: Record<string, DemoVisit[]> = {
       member: 'junho',
       answer: { status: 'yes' },
       message: ['삼가 고인의 명복을 빕니다.', 'My deepest condolences.'],
+    },
+    { member: 'minji', answer: { status: 'maybe' } },
+    {
+      member: 'han',
+      answer: { status: 'no' },
+      message: [
+        '찾아뵙지 못해 죄송합니다. 멀리서나마 깊은 위로를 전합니다.',
+        'I’m sorry I can’t be there. You and your family are in my thoughts.',
+      ],
+    },
+  ],
+  [DEMO_EVENT_IDS.housewarming]: [
+    { member: 'junho', answer: { status: 'yes' } },
+    {
+      member: 'seoyeon',
+      answer: { status: 'yes', additionalGuestCount: 1 },
+      message: ['집이 너무 아늑하더라. 또 불러 줘!', 'Such a cozy home. Have us again soon!'],
     },
   ],
   [DEMO_EVENT_IDS.seventiethBirthday]: [

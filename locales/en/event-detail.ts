@@ -21,11 +21,16 @@ export const eventDetail = {
   menu: {
     duplicate: 'Duplicate',
     keepEvent: 'Keep event',
+    keepEvent_funeral: 'Keep notice',
     cancel: {
       label: 'Cancel event',
       title: 'Cancel this event?',
       message:
         'It stays visible, marked as cancelled. Replies close and reminders stop. This can’t be undone.',
+      label_funeral: 'Withdraw notice',
+      title_funeral: 'Withdraw this notice?',
+      message_funeral:
+        'It stays visible, marked as withdrawn. Replies close and reminders stop. This can’t be undone.',
     },
     delete: {
       label: 'Delete event',
@@ -33,6 +38,11 @@ export const eventDetail = {
       message:
         'It disappears for everyone, with its replies and guestbook. Your gift records stay. This can’t be undone.',
       done: 'Event deleted',
+      label_funeral: 'Delete notice',
+      title_funeral: 'Delete this notice?',
+      message_funeral:
+        'It disappears for everyone, with its replies and condolences. Your gift records stay. This can’t be undone.',
+      done_funeral: 'Notice deleted',
     },
   },
   reach: {

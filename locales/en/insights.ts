@@ -1,5 +1,6 @@
 export const insights = {
   title: 'Insights',
+  title_funeral: 'Insights',
   exportCsv: 'Export as CSV',
   fileName: 'attendees.csv',
   views: 'Views',
@@ -35,11 +36,14 @@ export const insights = {
   empty: {
     title: 'No replies yet',
     message: 'Invite people or share the event, and their replies appear here.',
+    title_funeral: 'No replies yet',
+    message_funeral: 'Once you send the notice, replies appear here.',
   },
   noMatch: { title: 'Nobody here', message: 'Try another name or filter.' },
   record: {
     title: 'Record a reply',
     message: 'Heard back by phone or in person? Note it here.',
+    message_funeral: 'Note a visit that you heard about by phone or in person.',
     name: 'Name',
     call: 'Call',
   },

@@ -1,4 +1,6 @@
 export const rsvp = {
+  question: 'Can you make it?',
+  question_funeral: 'Will you visit?',
   status: {
     yes: 'Yes',
     yes_funeral: 'Yes',

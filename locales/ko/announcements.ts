@@ -3,12 +3,15 @@ import type { Translation } from '@/locales/translation';
 
 export const announcements: Translation<typeof english> = {
   title: '공지 보내기',
+  title_funeral: '안내 말씀 보내기',
   thanksTitle: '감사 인사 보내기',
   audienceTitle: '받는 분',
   audiences: { everyone: '전체', going: '참석', no_reply: '미응답' },
   messageLabel: '메시지',
   placeholder: '주차 안내, 준비물, 바뀐 내용 등',
+  placeholder_funeral: '조문 시간, 주차 안내 등',
   linkHint: '링크는 문자에 포함되지 않아요.',
+  linkHint_funeral: '링크는 문자에 포함되지 않습니다.',
   required: '메시지를 입력해 주세요.',
   thanksDraft: '함께해 주셔서 고맙습니다. 덕분에 뜻깊은 시간이었어요.',
   thanksDraft_wedding:

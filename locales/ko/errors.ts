@@ -40,6 +40,6 @@ export const errors: Translation<typeof english> = {
     sms_limit_reached: '문자는 하루에 500건까지 보낼 수 있어요.',
     internal_error: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
     sms_send_failed: '문자를 보내지 못했어요. 다시 시도해 주세요.',
-    service_unavailable: '지금은 기별에 연결할 수 없어요. 잠시 뒤 다시 시도해 주세요.',
+    service_unavailable: '연결이 원활하지 않아요. 다시 시도해 주세요.',
   },
 };

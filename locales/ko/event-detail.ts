@@ -24,10 +24,15 @@ export const eventDetail: Translation<typeof english> = {
   menu: {
     duplicate: '복사해서 새로 만들기',
     keepEvent: '그대로 두기',
+    keepEvent_funeral: '그대로 두기',
     cancel: {
       label: '일정 취소',
       title: '일정을 취소할까요?',
       message: '취소된 일정으로 표시되고, 참석 응답과 미리 알림이 중단돼요. 되돌릴 수 없어요.',
+      label_funeral: '부고 취소',
+      title_funeral: '부고를 취소하시겠습니까?',
+      message_funeral:
+        '취소된 부고로 표시되며, 조문 응답과 미리 알림이 중단됩니다. 되돌릴 수 없습니다.',
     },
     delete: {
       label: '일정 삭제',
@@ -35,6 +40,11 @@ export const eventDetail: Translation<typeof english> = {
       message:
         '참석 응답과 방명록도 함께 사라지고 되돌릴 수 없어요. 경조사비 기록은 그대로 남아요.',
       done: '일정을 삭제했어요',
+      label_funeral: '부고 삭제',
+      title_funeral: '부고를 삭제하시겠습니까?',
+      message_funeral:
+        '조문 응답과 조의 글도 함께 삭제되며 되돌릴 수 없습니다. 조의금 기록은 그대로 남습니다.',
+      done_funeral: '부고를 삭제했습니다',
     },
   },
   reach: {

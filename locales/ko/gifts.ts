@@ -46,13 +46,13 @@ export const gifts: Translation<typeof english> = {
     views: { all: '전체', received: '받은 돈', given: '보낸 돈', people: '사람별' },
     peopleTitle_other: '전체 기간 · {{count, number}}명',
     emptyTitle: '아직 기록이 없어요',
-    emptyMessage: '첫 기록을 추가하거나 집에서 쓰던 엑셀 장부를 가져와 보세요.',
+    emptyMessage: '첫 기록을 추가하거나\n집에서 쓰던 엑셀 장부를 가져와 보세요.',
     emptyFilterMessage: '기록을 추가하거나 다른 연도, 다른 구분을 골라 보세요.',
   },
   search: {
     placeholder: '이름, 소속, 메모',
     promptTitle: '그분이 얼마 하셨더라?',
-    promptMessage: '모든 연도에서 한 번에 찾아요. ㄱㅁㅅ처럼 초성만 입력해도 돼요.',
+    promptMessage: '모든 연도에서 한 번에 찾아요.\nㄱㅁㅅ처럼 초성만 입력해도 돼요.',
     people: '사람',
     records: '기록',
     emptyTitle: '검색 결과가 없어요',
@@ -78,7 +78,11 @@ export const gifts: Translation<typeof english> = {
     thisDevice: '이 휴대폰',
     otherDevice: '다른 기기',
     keep: { conflict: '이 휴대폰 내용으로 저장', not_found: '기록 남겨 두기', invalid: '수정하기' },
-    discard: { conflict: '다른 기기의 내용 유지', not_found: '여기서도 삭제', invalid: '변경 취소' },
+    discard: {
+      conflict: '다른 기기의 내용 유지',
+      not_found: '여기서도 삭제',
+      invalid: '변경 취소',
+    },
   },
   form: {
     addTitle: '기록 추가',
@@ -87,7 +91,7 @@ export const gifts: Translation<typeof english> = {
     currencySuffix: '원',
     moreDetails: '일정, 메모 등 더 적기',
     noEvent: '없음',
-    eventTitlePlaceholder: '하나 결혼식',
+    eventTitlePlaceholder: '예: 하나 결혼식',
     businessDescription: '거래처나 직원 경조사',
     history: '주고받은 기록',
     saved: '기록했어요',
@@ -150,7 +154,7 @@ export const gifts: Translation<typeof english> = {
     highest: '최고 {{amount}}',
     showAmounts: '금액 보기',
     hideAmounts: '금액 접기',
-    emptyMessage: '이 연도에 기록을 추가하면 통계를 볼 수 있어요.',
+    emptyMessage: '기록을 추가하면 통계를 볼 수 있어요.',
     download: '{{year}}년 내역 내려받기',
   },
   summary: {
@@ -175,7 +179,8 @@ export const gifts: Translation<typeof english> = {
     introMessage:
       '이름과 금액 칸이 있는 XLSX나 CSV 파일이면 돼요. 저장하기 전에 먼저 확인할 수 있어요.',
     sampleNames: { first: '김민수', second: '미나 이모', third: '박준호' },
-    limits: '5MB, 20,000행까지 가져올 수 있어요. 제목이나 합계 행이 있어도, 시트가 여러 개여도 괜찮아요.',
+    limits:
+      '5MB, 20,000행까지 가져올 수 있어요. 제목이나 합계 행이 있어도, 시트가 여러 개여도 괜찮아요.',
     chooseFile: '파일 선택',
     chooseAnotherFile: '다른 파일 선택',
     readable: '읽은 기록',

@@ -3,6 +3,7 @@ import type { Translation } from '@/locales/translation';
 
 export const insights: Translation<typeof english> = {
   title: '참석 현황',
+  title_funeral: '조문 현황',
   exportCsv: 'CSV로 내보내기',
   fileName: '참석 명단.csv',
   views: '조회',
@@ -11,7 +12,8 @@ export const insights: Translation<typeof english> = {
   headcount: '참석 인원',
   headcount_funeral: '조문 인원',
   meals: '식사',
-  uniqueViewers_other: '열어 본 사람 {{count}}명 (앱 {{appViewerCount}}명, 웹 {{webViewerCount}}명)',
+  uniqueViewers_other:
+    '열어 본 사람 {{count}}명 (앱 {{appViewerCount}}명, 웹 {{webViewerCount}}명)',
   replies_other: '응답',
   attendance: {
     going: '{{headcount}}명 참석',
@@ -32,11 +34,14 @@ export const insights: Translation<typeof english> = {
   empty: {
     title: '아직 응답이 없어요',
     message: '초대하거나 일정을 공유하면 응답이 여기에 모여요.',
+    title_funeral: '아직 응답이 없습니다',
+    message_funeral: '부고를 보내시면 조문 여부가 여기에 표시됩니다.',
   },
   noMatch: { title: '해당하는 분이 없어요', message: '다른 이름이나 조건으로 찾아보세요.' },
   record: {
     title: '응답 기록',
-    message: '전화나 만나서 들은 참석 여부를 기록해 두세요.',
+    message: '전화로 듣거나 직접 들은 참석 여부를 기록해 두세요.',
+    message_funeral: '전화로 듣거나 직접 들은 조문 여부를 기록할 수 있습니다.',
     name: '이름',
     call: '전화 걸기',
   },

@@ -13,8 +13,8 @@ export const invitations: Translation<typeof english> = {
   empty: {
     title: '아직 초대한 사람이 없어요',
     title_funeral: '아직 부고를 보내지 않았습니다',
-    message: '연락처에서 골라 보세요. 앱이 없는 분도 받을 수 있어요.',
-    message_funeral: '알릴 분을 선택해 주십시오. 앱이 없는 분께도 전달됩니다.',
+    message: '연락처에서 골라 보세요.\n앱이 없는 분도 받을 수 있어요.',
+    message_funeral: '알릴 분을 선택해 주십시오.\n앱이 없는 분께도 전달됩니다.',
   },
   send: {
     title: '초대장 보내기',
@@ -31,9 +31,9 @@ export const invitations: Translation<typeof english> = {
     smsNote_funeral: '오늘 {{remainingCount, number}}건을 더 보낼 수 있습니다.',
     smsReminder: '시작 전 알림 문자 1회',
     smsReminderNote: '일정 수정의 ‘미리 알림’에서 변경 가능',
-    overQuota_other: '오늘 문자 한도 초과 · {{count, number}}명은 내일 전송 가능',
+    overQuota_other: '오늘 문자 한도 초과\n{{count, number}}명은 내일 전송 가능',
     missingNumbers_other:
-      '{{count, number}}명의 번호가 이 휴대폰에 없어요. 문자를 보내려면 번호를 다시 추가해 주세요.',
+      '{{count, number}}명의 번호가 이 휴대폰에 없어요. 번호를 다시 추가해 주세요.',
     nightNote: '지금은 {{time}}, 주무시는 분이 있을 수 있어요.',
     nightNote_funeral: '지금은 {{time}}입니다.',
     inMorning: '오전 8시에 보내기',
@@ -47,15 +47,15 @@ export const invitations: Translation<typeof english> = {
     addMessage: '인사말 넣기',
     message: '인사말',
     messageHint: '선택 사항 · 링크를 열면 보이는 글',
-    relationHint: '선택 사항 · 누구의 소식인지 문자에 함께 표시',
+    relationHint: '선택 사항 · ‘장남’, ‘부친’처럼 문자에 함께 표시',
   },
   relations: {
     wedding: {
-      question: '결혼하는 분',
+      question: '결혼하는 분의 호칭',
       options: '장남,장녀,차남,차녀,아들,딸,동생',
     },
     funeral: {
-      question: '돌아가신 분',
+      question: '고인의 호칭',
       options: '부친,모친,장인,장모,시부,시모,조부,조모,배우자',
     },
     other: '직접 입력',
@@ -67,7 +67,7 @@ export const invitations: Translation<typeof english> = {
       failed: '실패 {{count, number}}',
       unsent: '보내기 전 {{count, number}}',
     },
-    delayed_other: '하루 한도 초과 · 문자 {{count, number}}건은 {{time}}부터 전송 예정',
+    delayed_other: '오늘 문자 한도 초과\n{{count, number}}건은 {{time}}부터 전송 예정',
     retryable: '문자 {{count, number}}건 전송 실패',
     retryAll: '모두 재전송',
     unknownPerson: '연락처에 없는 사람',

@@ -2,6 +2,8 @@ import type { rsvp as english } from '@/locales/en/rsvp';
 import type { Translation } from '@/locales/translation';
 
 export const rsvp: Translation<typeof english> = {
+  question: '참석하실 수 있나요?',
+  question_funeral: '조문하실 예정이십니까?',
   status: {
     yes: '참석',
     yes_funeral: '조문',

@@ -21,13 +21,14 @@ export const safety: Translation<typeof english> = {
     title: '차단한 사람',
     since: '{{date}} 차단',
     emptyTitle: '차단한 사람이 없어요',
-    emptyMessage: '일정이나 초대장, 방명록 글의 메뉴에서 차단할 수 있어요.',
+    emptyMessage: '일정이나 초대장, 방명록 글의 메뉴에서\n차단할 수 있어요.',
   },
   report: {
     eventAction: '일정 신고',
     entryAction: '방명록 글 신고',
     title: '어떤 문제가 있나요?',
-    message: '신고 내용은 기별 운영자만 확인해요. {{name, honorific}}에게는 신고한 사람을 알리지 않아요.',
+    message:
+      '신고 내용은 기별 운영자만 확인해요. {{name, honorific}}에게는 신고한 사람을 알리지 않아요.',
     reasons: {
       fraud: '사기 또는 사칭',
       spam: '스팸 또는 광고',

@@ -5,6 +5,7 @@ import { NoticePreview } from '@/components/modules/notifications/notice-preview
 import { useConfirm } from '@/hooks/use-confirm';
 import { useCancelEventMutation, useDeleteEventMutation } from '@/hooks/use-events';
 import { useToast } from '@/hooks/use-toast';
+import type { Event } from '@/types/generated';
 
 /** Cancels or deletes an event after confirmation. A failure appears as a toast. */
 export function useEventCommands() {
@@ -15,31 +16,34 @@ export function useEventCommands() {
   const cancelMutation = useCancelEventMutation();
   const deleteMutation = useDeleteEventMutation();
 
-  function confirmCommand(command: 'cancel' | 'delete', eventId: string): Promise<boolean> {
+  function confirmCommand(command: 'cancel' | 'delete', event: Event): Promise<boolean> {
+    const context = event.category;
     return confirm({
-      title: t(`${command}.title`),
-      message: t(`${command}.message`),
-      details: <NoticePreview eventId={eventId} />,
-      confirmLabel: t(`${command}.label`),
-      cancelLabel: t('keepEvent'),
+      title: t(`${command}.title`, { context }),
+      message: t(`${command}.message`, { context }),
+      details: <NoticePreview eventId={event.id} />,
+      confirmLabel: t(`${command}.label`, { context }),
+      cancelLabel: t('keepEvent', { context }),
       isDestructive: true,
     });
   }
 
-  async function cancelEvent(eventId: string) {
-    if (await confirmCommand('cancel', eventId)) {
-      cancelMutation.mutate(eventId, { onError: showErrorToast });
+  async function cancelEvent(event: Event) {
+    if (await confirmCommand('cancel', event)) {
+      cancelMutation.mutate(event.id, { onError: showErrorToast });
     }
   }
 
-  async function deleteEvent(eventId: string) {
-    if (await confirmCommand('delete', eventId)) {
-      await deleteMutation.mutateAsync(eventId).then(closeEventScreens, showErrorToast);
+  async function deleteEvent(event: Event) {
+    if (await confirmCommand('delete', event)) {
+      await deleteMutation
+        .mutateAsync(event.id)
+        .then(() => closeEventScreens(event), showErrorToast);
     }
   }
 
-  function closeEventScreens() {
-    showToast(t('delete.done'));
+  function closeEventScreens(event: Event) {
+    showToast(t('delete.done', { context: event.category }));
     if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
   }
 

@@ -24,14 +24,14 @@ export function useHostMenuActions(event: Event): { actions: SheetAction[]; isPe
   };
   const cancelAction: SheetAction = {
     icon: 'close-circle-outline',
-    label: t('cancel.label'),
-    onPress: () => cancelEvent(event.id),
+    label: t('cancel.label', { context: event.category }),
+    onPress: () => cancelEvent(event),
   };
   const deleteAction: SheetAction = {
     icon: 'trash-outline',
-    label: t('delete.label'),
+    label: t('delete.label', { context: event.category }),
     isDestructive: true,
-    onPress: () => deleteEvent(event.id),
+    onPress: () => deleteEvent(event),
   };
 
   return {

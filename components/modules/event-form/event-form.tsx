@@ -77,9 +77,9 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
             {editedEvent && (
               <Button
                 variant="dangerText"
-                label={t('eventDetail:menu.delete.label')}
+                label={t('eventDetail:menu.delete.label', { context: editedEvent.category })}
                 isLoading={isDeleting}
-                onPress={() => deleteEvent(editedEvent.id)}
+                onPress={() => deleteEvent(editedEvent)}
               />
             )}
           </ScrollScreen>

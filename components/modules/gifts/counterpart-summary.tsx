@@ -38,7 +38,7 @@ export function CounterpartSummary({
         </VStack>
       </VStack>
       <Card>
-        <HStack justify="space-between" wrap>
+        <HStack gap="md" justify="space-between" wrap>
           {GIFT_DIRECTIONS.map((direction) => (
             <VStack key={direction} align={direction === 'given' ? 'flex-end' : undefined}>
               <Text variant="small" color="textMuted">

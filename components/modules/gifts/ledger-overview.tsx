@@ -75,13 +75,15 @@ export function LedgerOverview({ selectedYear, onSelectYear }: LedgerOverviewPro
                 editor.openNewGift({ direction: view === 'received' ? 'received' : 'given' })
               }
             />
-            <ChipRow>
-              <ChoiceChips
-                options={VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }))}
-                value={view}
-                onChange={setView}
-              />
-            </ChipRow>
+            {entries.length > 0 && (
+              <ChipRow>
+                <ChoiceChips
+                  options={VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }))}
+                  value={view}
+                  onChange={setView}
+                />
+              </ChipRow>
+            )}
           </>
         }
         emptyState={

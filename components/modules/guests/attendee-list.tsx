@@ -60,24 +60,26 @@ export function AttendeeList({
         header={
           <>
             {header}
-            <ChipRow>
-              <ChoiceChips<StatusFilter>
-                options={[
-                  { value: 'all', label: t('filters.all') },
-                  ...statusOptions,
-                  { value: 'noReply', label: t('filters.noReply') },
-                ]}
-                value={filter}
-                onChange={setFilter}
-              />
-            </ChipRow>
+            {attendees.length > 0 && (
+              <ChipRow>
+                <ChoiceChips<StatusFilter>
+                  options={[
+                    { value: 'all', label: t('filters.all') },
+                    ...statusOptions,
+                    { value: 'noReply', label: t('filters.noReply') },
+                  ]}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </ChipRow>
+            )}
           </>
         }
         emptyState={
           <EmptyState
             illustration={<IconIllustration icon="people-outline" />}
-            title={t(`${emptyStateKey}.title`)}
-            message={t(`${emptyStateKey}.message`)}
+            title={t(`${emptyStateKey}.title`, { context: event.category })}
+            message={t(`${emptyStateKey}.message`, { context: event.category })}
           />
         }
         onRefresh={onRefresh}

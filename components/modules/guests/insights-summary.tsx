@@ -15,6 +15,7 @@ interface InsightsSummaryProps {
 export function InsightsSummary({ category, insights }: InsightsSummaryProps) {
   const { t } = useTranslation(['insights', 'rsvp']);
   const { headcounts, appViewerCount, webViewerCount } = insights;
+  const hasAttendees = insights.attendees.length > 0;
 
   return (
     <>
@@ -29,8 +30,8 @@ export function InsightsSummary({ category, insights }: InsightsSummaryProps) {
       <Text variant="small" color="textMuted">
         {t('uniqueViewers', { count: insights.uniqueViewerCount, appViewerCount, webViewerCount })}
       </Text>
-      <RepliesCard category={category} counts={insights.rsvpCounts} />
-      {category === 'wedding' && (
+      {hasAttendees && <RepliesCard category={category} counts={insights.rsvpCounts} />}
+      {hasAttendees && category === 'wedding' && (
         <HStack gap="sm">
           <StatTile label={t('rsvp:side.groom')} value={String(headcounts.groomSide)} />
           <StatTile label={t('rsvp:side.bride')} value={String(headcounts.brideSide)} />

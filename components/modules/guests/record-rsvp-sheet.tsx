@@ -59,7 +59,7 @@ export function RecordRsvpSheet({ event, attendee, onClose }: RecordRsvpSheetPro
     >
       {({ values, setFieldValue }) => (
         <>
-          <Text color="textMuted">{t('record.message')}</Text>
+          <Text color="textMuted">{t('record.message', { context: event.category })}</Text>
           {!attendee && <FormTextField name="name" label={t('record.name')} returnKeyType="done" />}
           {!!attendee?.phoneE164 && <CallRow phoneE164={attendee.phoneE164} />}
           <ChoiceButtons

@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,6 +21,7 @@ import { useRsvpDetailsFormatter, useRsvpStatusOptions } from './use-rsvp-labels
 
 /** The footer of Event detail for a viewer. One tap saves the answer. */
 export function RsvpBar({ event }: { event: Event }) {
+  const { t } = useTranslation('rsvp');
   const statusOptions = useRsvpStatusOptions(event.category);
   const { data: rsvp } = useOwnRsvpQuery(event.id);
   const saveRsvp = useSaveRsvpMutation(event.id);
@@ -45,6 +47,11 @@ export function RsvpBar({ event }: { event: Event }) {
     <>
       <Divider />
       <ScreenFooter>
+        {!savedStatus && !isPast(event.endAt) && (
+          <Text variant="label" color="textMuted">
+            {t('question', { context: event.category })}
+          </Text>
+        )}
         {rsvp && rsvp.status !== 'no' && <DetailsLine rsvp={rsvp} onEdit={detailsSheet.open} />}
         <ChoiceButtons
           size="large"

@@ -78,8 +78,8 @@ function AnnouncementFields({ event }: { event: Event }) {
       <FormTextField
         name="message"
         label={t('messageLabel')}
-        placeholder={t('placeholder')}
-        hint={t('linkHint')}
+        placeholder={t('placeholder', { context: event.category })}
+        hint={t('linkHint', { context: event.category })}
         characterLimit={MAX_ANNOUNCEMENT_LENGTH}
         multiline
       />

@@ -58,7 +58,7 @@ export function NotificationRow({
       subtitle={body}
       aria-label={[...(isRead ? [] : [t('unread')]), title, body].join(', ')}
       leading={<NotificationThumbnail notification={notification} />}
-      trailing={<View style={[styles.dot, isRead && styles.hidden]} />}
+      trailing={!isRead && <View style={styles.dot} />}
       action={
         kind === 'invitation' &&
         !!eventId && (
@@ -112,7 +112,6 @@ function NotificationThumbnail({ notification: { kind, event } }: { notification
 const useStyles = createStyles((colors) => ({
   card: { marginVertical: spacing.sm },
   dot: { width: 9, height: 9, borderRadius: radius.pill, backgroundColor: colors.primary },
-  hidden: { opacity: 0 },
   mark: {
     position: 'absolute',
     right: -5,
