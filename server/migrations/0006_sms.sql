@@ -25,6 +25,7 @@ CREATE TABLE sms_messages (
 CREATE INDEX ON sms_messages (send_at, id);
 CREATE INDEX ON sms_messages (host_id);
 CREATE INDEX ON sms_messages (invitation_id);
+CREATE INDEX ON sms_messages (recipient_hash);
 CREATE INDEX ON sms_messages (notification_id) WHERE notification_id IS NOT NULL;
 
 -- One row per message handed to the gateway in the last 24 hours. The SMS limits count these.

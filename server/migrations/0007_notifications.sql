@@ -7,14 +7,16 @@ CREATE TYPE announcement_audience AS ENUM ('everyone', 'going', 'no_reply');
 
 -- The people who were invited by a message or have answered: members (user_id) and invitees without
 -- an account (recipient_hash). A member who was invited under two numbers has two rows.
-CREATE VIEW participants (event_id, user_id, recipient_hash, invitation_id, rsvp_status) AS
-SELECT g.event_id, g.user_id, NULL::bytea, NULL::uuid, r.status
+CREATE VIEW participants (
+    event_id, user_id, recipient_hash, invitation_id, invited_at, rsvp_status
+) AS
+SELECT g.event_id, g.user_id, NULL::bytea, NULL::uuid, NULL::timestamptz, r.status
 FROM guests g
 JOIN rsvps r ON r.guest_id = g.id
 WHERE g.user_id IS NOT NULL
 
 UNION ALL
-SELECT i.event_id, entry.user_id, NULL::bytea, i.id, (
+SELECT i.event_id, entry.user_id, NULL::bytea, i.id, i.send_at, (
     SELECT r.status FROM guests g JOIN rsvps r ON r.guest_id = g.id
     WHERE g.event_id = i.event_id AND g.user_id = entry.user_id
 )
@@ -24,7 +26,7 @@ JOIN audience_entries entry
 WHERE entry.user_id IS NOT NULL
 
 UNION ALL
-SELECT i.event_id, NULL::uuid, i.recipient_hash, i.id, (
+SELECT i.event_id, NULL::uuid, i.recipient_hash, i.id, i.send_at, (
     SELECT r.status FROM guests g JOIN rsvps r ON r.guest_id = g.id
     WHERE g.event_id = i.event_id AND g.recipient_hash = i.recipient_hash
 )
@@ -33,14 +35,15 @@ JOIN audience_entries entry
     ON (entry.event_id, entry.list, entry.phone_hash) = (i.event_id, 'invite', i.recipient_hash)
 WHERE entry.bound_at IS NULL;
 
--- The only definition of who is reminded and when, past times included.
+-- The only definition of who is reminded and when, past times included. A row can repeat.
 CREATE VIEW expected_reminders (event_id, user_id, recipient_hash, offset_min, fire_at) AS
-SELECT person.event_id, person.user_id, person.recipient_hash, offset_min,
-    coalesce(e.reminder_base_at, e.start_at) - make_interval(mins => offset_min)
+SELECT person.event_id, person.user_id, person.recipient_hash, offset_min, fire_at
 FROM (
-    SELECT id AS event_id, host_id AS user_id, NULL::bytea AS recipient_hash FROM events
+    SELECT id AS event_id, host_id AS user_id, NULL::bytea AS recipient_hash,
+        NULL::timestamptz AS invited_at
+    FROM events
     UNION
-    SELECT event_id, user_id, recipient_hash FROM participants
+    SELECT event_id, user_id, recipient_hash, invited_at FROM participants
     WHERE rsvp_status IS DISTINCT FROM 'no'
 ) person
 -- OFFSET 0 keeps this an index lookup. The planner overestimates person and would scan all events.
@@ -51,7 +54,11 @@ CROSS JOIN LATERAL (
     OFFSET 0
 ) e
 CROSS JOIN unnest(e.reminder_offsets_min) offset_min
+CROSS JOIN LATERAL (
+    SELECT coalesce(e.reminder_base_at, e.start_at) - make_interval(mins => offset_min)
+) AS computed (fire_at)
 WHERE e.status = 'active'
+    AND (person.invited_at IS NULL OR person.invited_at <= fire_at)
     AND CASE
         WHEN person.user_id IS NULL THEN e.sms_reminder_enabled
         ELSE EXISTS (
@@ -79,6 +86,15 @@ CREATE TABLE reminders (
 CREATE INDEX ON reminders (user_id, fire_at) WHERE user_id IS NOT NULL;
 CREATE INDEX ON reminders (recipient_hash, event_id) WHERE recipient_hash IS NOT NULL;
 CREATE INDEX ON reminders (delivered, fire_at);
+
+-- The reminders that match their event. A contact sync that races an edit or a cancellation can
+-- store one for the event's previous version.
+CREATE VIEW current_reminders AS
+SELECT r.*
+FROM reminders r
+JOIN events e ON e.id = r.event_id
+WHERE e.status = 'active'
+    AND r.fire_at + make_interval(mins => r.offset_min) = coalesce(e.reminder_base_at, e.start_at);
 
 -- A row copies the event's summary, so it outlives the event and reveals no later edit to a user
 -- who has lost access.

@@ -95,6 +95,7 @@ pub async fn add_invitees(
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     lock_event(connection, event_id).await?;
+    renew_orphaned_invitees(&mut *connection, event_id, phone_hashes, now).await?;
     let stored = get_audience(&mut *connection, event_id).await?;
     let mut audience = stored.clone();
     audience.invite_list.extend(phone_hashes);
@@ -109,6 +110,30 @@ pub async fn add_invitees(
         now,
     )
     .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Inviting a number again after its account was deleted equals removing the entry and adding it.
+/// An entry that stayed bound to the deleted account would get no notice and no reminder.
+async fn renew_orphaned_invitees(
+    db: impl PgExecutor<'_>,
+    event_id: EventId,
+    phone_hashes: &[PhoneHash],
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE audience_entries entry
+         SET (user_id, bound_at) = (
+             SELECT id, $3::timestamptz FROM users WHERE phone_hash = entry.phone_hash
+         )
+         WHERE event_id = $1 AND list = 'invite' AND phone_hash = ANY($2)
+           AND user_id IS NULL AND bound_at IS NOT NULL",
+        event_id.0,
+        phone_hashes as &[PhoneHash],
+        now,
+    )
+    .execute(db)
     .await?;
     Ok(())
 }

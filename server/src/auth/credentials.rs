@@ -31,16 +31,7 @@ pub async fn check_password(
         None => state.password_hasher.hash_password(password).await.map(|_| false)?,
     };
 
-    // A match must pass the quota too. Otherwise a locked username would still confirm a guess.
-    let mut transaction = state.pool.begin().await?;
-    WRONG_PASSWORD_QUOTA
-        .consume(&mut transaction, username.as_bytes(), 1, state.clock.now())
-        .await?;
-    if is_match {
-        transaction.rollback().await?;
-    } else {
-        transaction.commit().await?;
-    }
+    WRONG_PASSWORD_QUOTA.limit_guess(state, username.as_bytes(), is_match).await?;
     Ok(is_match)
 }
 

@@ -2,7 +2,6 @@ use std::collections::HashSet;
 
 use actix_web::post;
 use actix_web::web::{Data, Json};
-use chrono::TimeDelta;
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -11,24 +10,18 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use super::queries::{
     ContactChanges, apply_contact_changes, filter_member_hashes, list_contact_hashes,
 };
+use super::quota::NEW_HASH_QUOTA;
 use crate::audience::bind_audience_entries;
 use crate::auth::CurrentUser;
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::{ApiError, ApiResult};
 use crate::guests::bind_guests;
 use crate::http::{ValidJson, limit_entry_count};
-use crate::limits::{Quota, Window, lock_subject};
+use crate::limits::lock_subject;
 use crate::state::AppState;
 use crate::users::refresh_feed_and_reminders;
 use crate::values::PhoneHash;
 
 const MAX_CONTACT_COUNT: usize = 10_000;
-
-/// Bounds how many numbers one account can test for membership.
-const NEW_CONTACT_QUOTA: Quota = Quota {
-    name: "new contact hashes",
-    error_code: ErrorCode::ContactLimitReached,
-    windows: &[Window { max_amount: 20_000, duration: TimeDelta::days(10) }],
-};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(sync_contacts);
@@ -73,7 +66,7 @@ async fn sync_contacts(
     let changes = compute_changes(&stored_hashes, &request)?;
     if !changes.added_hashes.is_empty() {
         let added_count = changes.added_hashes.len() as i64;
-        NEW_CONTACT_QUOTA.consume(&mut transaction, subject, added_count, now).await?;
+        NEW_HASH_QUOTA.consume(&mut transaction, subject, added_count, now).await?;
     }
     apply_contact_changes(&mut *transaction, user.id, &changes, now).await?;
     if let Some(phone_hash) = user.phone_hash {

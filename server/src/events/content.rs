@@ -97,16 +97,6 @@ pub async fn find_event_content(
     select_event_contents!("WHERE e.id = $2", None::<Uuid>, event_id.0).fetch_optional(db).await
 }
 
-/// Loads events without an access check, in no particular order.
-pub async fn list_event_contents(
-    db: impl PgExecutor<'_>,
-    event_ids: &[EventId],
-) -> sqlx::Result<Vec<EventContent>> {
-    select_event_contents!("WHERE e.id = ANY($2)", None::<Uuid>, event_ids as &[EventId])
-        .fetch_all(db)
-        .await
-}
-
 /// Loads an event with the RSVP and invitation state of a viewer whose access is already checked.
 pub async fn get_viewer_content(
     db: impl PgExecutor<'_>,

@@ -58,6 +58,12 @@ pub struct EventInput {
     pub recurrence: Option<RecurrenceInput>,
 }
 
+impl EventInput {
+    pub fn list_phone_hashes(&self) -> Vec<PhoneHash> {
+        self.share_list.iter().chain(&self.invite_list).flatten().copied().collect()
+    }
+}
+
 fn limit_optional_list<T>(max_count: usize) -> impl FnOnce(&Option<Vec<T>>, &()) -> garde::Result {
     move |entries, ()| limit_entry_count(max_count)(entries.as_deref().unwrap_or_default(), &())
 }

@@ -13,7 +13,7 @@ mod time_format;
 
 pub use access::{HostedEvent, VisibleEvent, find_visible_event};
 pub(crate) use content::select_event_contents;
-pub use content::{EventContent, find_event_content, get_viewer_content, list_event_contents};
+pub use content::{EventContent, find_event_content, get_viewer_content};
 pub use draft::EventDraft;
 pub use models::{Event, EventStatus, Visibility};
 pub use queries::{FIRST_VERSION, lock_event, save_event_version};

@@ -9,6 +9,7 @@ use super::queries::get_host_statistics;
 use super::{Event, FIRST_VERSION, HostedEvent, Visibility, VisibleEvent, get_viewer_content};
 use crate::audience::{Reach, count_reached_members, get_audience, list_share_results};
 use crate::auth::CurrentUser;
+use crate::contacts::consume_new_hash_quota;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::ValidJson;
 use crate::state::AppState;
@@ -35,6 +36,7 @@ async fn create_event(
     host: CurrentUser,
     ValidJson(input): ValidJson<EventInput>,
 ) -> ApiResult<HttpResponse> {
+    consume_new_hash_quota(&state, host.id, &input.list_phone_hashes()).await?;
     let event_id = input.id.unwrap_or_else(EventId::generate);
     if !commands::create_event(&state, &host, event_id, &input).await? {
         // A retry after a lost response can carry corrections. It never replaces a later edit.
@@ -68,6 +70,7 @@ async fn update_event(
     ValidJson(input): ValidJson<EventInput>,
 ) -> ApiResult<Json<SavedEvent>> {
     let version = input.version.ok_or_else(|| ApiError::invalid_field("version", "is required"))?;
+    consume_new_hash_quota(&state, event.host_id, &input.list_phone_hashes()).await?;
     match commands::edit_event(&state, &event.viewer, event.id, version, &input).await? {
         EditOutcome::Saved => Ok(Json(load_saved_event(&state, event.id, &event.viewer).await?)),
         EditOutcome::VersionConflict { stored_version } => {

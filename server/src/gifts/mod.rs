@@ -11,7 +11,6 @@ mod writes;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use models::{GiftDirection, GiftMethod, GiftRecord};
-pub use queries::list_all_gift_records;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

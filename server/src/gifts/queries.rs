@@ -39,19 +39,6 @@ pub async fn list_gift_page(
     .await
 }
 
-pub async fn list_all_gift_records(
-    db: impl PgExecutor<'_>,
-    owner_id: UserId,
-) -> sqlx::Result<Vec<GiftRecord>> {
-    sqlx::query_as!(
-        GiftRecord,
-        "SELECT * FROM gift_records WHERE owner_id = $1 ORDER BY date, id",
-        owner_id.0,
-    )
-    .fetch_all(db)
-    .await
-}
-
 pub async fn list_year_records(
     db: impl PgExecutor<'_>,
     owner_id: UserId,

@@ -7,6 +7,6 @@ mod queries;
 mod routes;
 
 pub use entries::{create_entry, delete_own_entry};
-pub use models::{GuestbookEntry, GuestbookMessage, NewGuestbookEntry};
-pub use queries::{count_entries, find_author_id, list_entries};
+pub use models::{GuestbookEntry, NewGuestbookEntry};
+pub use queries::{find_author_id, list_entries};
 pub use routes::configure_routes;

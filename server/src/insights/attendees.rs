@@ -5,7 +5,8 @@ use crate::values::{EventId, UserId};
 
 /// Lists those who answered, latest first, then the invitees who have not.
 ///
-/// The answer of someone who is blocked, in either direction, reads as no reply.
+/// The answer of someone whom the host blocked reads as no reply. That of someone who blocked the
+/// host stays, because a guest has no other way to remove an answer and its loss would reveal that.
 pub async fn list_attendees(
     db: impl PgExecutor<'_>,
     event_id: EventId,
@@ -32,7 +33,7 @@ pub async fn list_attendees(
                JOIN rsvps r ON r.guest_id = g.id
                WHERE g.event_id = $1
                  AND NOT EXISTS (
-                     SELECT FROM blocked_pairs b WHERE b.user_id = $2 AND b.other_user_id = g.user_id
+                     SELECT FROM blocks b WHERE b.blocker_id = $2 AND b.blocked_id = g.user_id
                  )
            )
            SELECT a.guest_id AS "guest_id?: _",

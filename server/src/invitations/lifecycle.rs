@@ -54,14 +54,22 @@ pub async fn mark_opened_by_member(
     Ok(())
 }
 
-/// Deletes the invitations that have not arrived, with their queued texts.
+/// Deletes the invitations that have not arrived, with their queued texts. One whose text is leased
+/// stays, because that text cannot be recalled and its link must work.
 pub async fn delete_unsent_invitations(
     db: impl PgExecutor<'_>,
     event_id: EventId,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM invitations WHERE event_id = $1 AND sent_at IS NULL", event_id.0)
-        .execute(db)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM invitations i
+         WHERE event_id = $1 AND sent_at IS NULL AND NOT EXISTS (
+             SELECT FROM sms_messages m
+             WHERE m.invitation_id = i.id AND m.lease_expires_at IS NOT NULL
+         )",
+        event_id.0,
+    )
+    .execute(db)
+    .await?;
     Ok(())
 }
 

@@ -9,7 +9,7 @@ mod routes;
 mod sending;
 mod texts;
 
-pub use cards::{CardRecord, get_card};
+pub use cards::get_card;
 pub use lifecycle::{
     delete_unsent_invitations, erase_expired_phone_numbers, mark_opened, mark_opened_by_member,
 };
@@ -18,4 +18,6 @@ pub use links::{
 };
 pub use models::{FailureReason, InvitationChannel, InvitationState};
 pub use routes::configure_routes;
-pub use texts::{SmsOutcome, convert_to_sms, record_sms_outcome, rewrite_queued_texts};
+pub use texts::{
+    SmsOutcome, convert_to_sms, lock_queued_texts, record_sms_outcome, rewrite_queued_texts,
+};

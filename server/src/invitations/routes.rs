@@ -10,7 +10,9 @@ use super::models::{
     SendInvitationsRequest,
 };
 use super::queries::{InvitationRecord, list_invitation_records, list_pending_invitees};
-use super::sending::{create_invitations, retry_texts, send_as_texts};
+use super::sending::{
+    create_invitations, release_scheduled_invitations, retry_texts, send_as_texts,
+};
 use super::{build_link_url, rewrite_queued_texts};
 use crate::error::{ApiError, ApiResult};
 use crate::events::{HostedEvent, find_event_content, lock_event};
@@ -27,7 +29,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(send_invitations)
         .service(list_invitations)
         .service(retry_invitations)
-        .service(send_invitations_as_text);
+        .service(send_invitations_as_text)
+        .service(send_scheduled_invitations);
 }
 
 /// Returns the card, the exact SMS text and the invitees who have no invitation yet.
@@ -146,6 +149,22 @@ async fn send_invitations_as_text(
 ) -> ApiResult<HttpResponse> {
     event.viewer.require_verification()?;
     send_as_texts(&state, &event, &selection.invitation_ids).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Sends the scheduled invitations at once.
+#[utoipa::path(
+    tag = "invitations",
+    params(("id" = EventId, Path)),
+    responses((status = NO_CONTENT))
+)]
+#[post("/events/{id}/invitations/send-now")]
+async fn send_scheduled_invitations(
+    state: Data<AppState>,
+    event: HostedEvent,
+) -> ApiResult<HttpResponse> {
+    event.viewer.require_verification()?;
+    release_scheduled_invitations(&state, &event).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

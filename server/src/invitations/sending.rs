@@ -13,6 +13,7 @@ use super::models::{
 use super::queries::{list_invitation_records, list_pending_invitees};
 use super::texts::{enqueue_invitation_texts, reset_for_retry, switch_to_sms_channel};
 use crate::audience::add_invitees;
+use crate::contacts::consume_new_hash_quota;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::events::{HostedEvent, find_visible_event, lock_event};
 use crate::live::LiveUpdate;
@@ -42,6 +43,7 @@ pub async fn create_invitations(
     let send_at = resolve_send_time(request, now)?;
     check_phone_hashes(&request.recipients, &state.config.phone_hash_salt)?;
     let hashes: Vec<_> = request.recipients.iter().map(|recipient| recipient.phone_hash).collect();
+    consume_new_hash_quota(state, event.host_id, &hashes).await?;
 
     let mut transaction = begin_sending(state, event).await?;
     add_invitees(&mut transaction, event.id, &hashes, now).await?;
@@ -98,6 +100,33 @@ pub async fn send_as_texts(
         .collect();
     let sms_ids = switch_to_sms_channel(&mut transaction, &push_ids).await?;
     commit_texts(transaction, state, event, &sms_ids).await
+}
+
+/// Makes the event's scheduled invitations due. The SMS limits have counted them since scheduling.
+pub async fn release_scheduled_invitations(state: &AppState, event: &HostedEvent) -> ApiResult<()> {
+    let now = state.clock.now();
+    let mut transaction = begin_sending(state, event).await?;
+    sqlx::query!(
+        "WITH released AS (
+             UPDATE invitations
+             SET send_at = $2,
+                 next_attempt_at = CASE WHEN next_attempt_at IS NOT NULL THEN $2::timestamptz END
+             WHERE event_id = $1 AND send_at > $2
+             RETURNING id
+         )
+         UPDATE sms_messages SET send_at = $2
+         WHERE kind = 'invitation' AND invitation_id IN (SELECT id FROM released)",
+        event.id.0,
+        now,
+    )
+    .execute(&mut *transaction)
+    .await?;
+    let user_ids = sync_reminders(&mut transaction, ReminderScope::Event(event.id), now).await?;
+    transaction.commit().await?;
+
+    state.live.publish(LiveUpdate::Invitations { event_id: event.id, host_id: event.host_id });
+    state.live.publish_feeds(user_ids);
+    Ok(())
 }
 
 /// Locks the event and checks it again, so that no invitation follows its cancellation.

@@ -49,17 +49,25 @@ pub async fn rewrite_queued_texts(
     state: &AppState,
     event_id: EventId,
 ) -> ApiResult<()> {
-    // The lock keeps the worker from deleting a row that would then be inserted again.
-    let invitation_ids = sqlx::query_scalar!(
+    let invitation_ids = lock_queued_texts(connection, event_id).await?;
+    enqueue_invitation_texts(connection, state, &invitation_ids).await?;
+    Ok(())
+}
+
+/// Returns the invitations that have a text in the SMS queue. Until the transaction ends, no worker
+/// can lease or delete those texts.
+pub async fn lock_queued_texts(
+    connection: &mut PgConnection,
+    event_id: EventId,
+) -> sqlx::Result<Vec<InvitationId>> {
+    sqlx::query_scalar!(
         r#"SELECT invitation_id AS "invitation_id!" FROM sms_messages
            WHERE event_id = $1 AND kind = 'invitation'
            FOR UPDATE"#,
         event_id.0,
     )
-    .fetch_all(&mut *connection)
-    .await?;
-    enqueue_invitation_texts(connection, state, &invitation_ids).await?;
-    Ok(())
+    .fetch_all(connection)
+    .await
 }
 
 pub async fn record_sms_outcome(

@@ -50,6 +50,24 @@ impl Quota<'_> {
         Ok(UsageId(id))
     }
 
+    /// Counts a guess against `subject` unless it is correct. Past the limit a correct guess fails
+    /// too, so that the refusal reveals nothing.
+    pub async fn limit_guess(
+        &self,
+        state: &AppState,
+        subject: &[u8],
+        is_correct: bool,
+    ) -> ApiResult<()> {
+        let mut transaction = state.pool.begin().await?;
+        self.consume(&mut transaction, subject, 1, state.clock.now()).await?;
+        if is_correct {
+            transaction.rollback().await?;
+        } else {
+            transaction.commit().await?;
+        }
+        Ok(())
+    }
+
     async fn check_windows(
         &self,
         transaction: &mut PgConnection,

@@ -4,8 +4,9 @@ use sqlx::PgConnection;
 use super::{AnnouncementAudience, HostMessage, list_recipients, notify_members, text_non_members};
 use crate::error::ApiResult;
 use crate::events::EventDraft;
+use crate::invitations::lock_queued_texts;
 use crate::notifications::NotificationKind;
-use crate::sms::SmsTopic;
+use crate::sms::{SmsTopic, delete_queued_reminders};
 use crate::state::AppState;
 use crate::values::{EventId, UserId};
 
@@ -27,6 +28,11 @@ impl NoticeKind {
             (false, true) => Some(Self::PlaceChanged),
             (false, false) => None,
         }
+    }
+
+    /// A deletion removes every invitation, and a cancellation the unsent ones.
+    fn revokes_link(self, is_invitation_sent: bool) -> bool {
+        self == Self::Deleted || (self == Self::Cancelled && !is_invitation_sent)
     }
 }
 
@@ -66,11 +72,14 @@ pub async fn send_notice(
         NoticeKind::Cancelled => (NotificationKind::Cancelled, None, SmsTopic::Cancellation),
         NoticeKind::Deleted => (NotificationKind::Deleted, None, SmsTopic::Cancellation),
     };
+    delete_queued_reminders(&mut *connection, event_id).await?;
+    lock_queued_texts(connection, event_id).await?;
     let mut recipients =
         list_recipients(&mut *connection, state, event_id, AnnouncementAudience::Everyone).await?;
-    if notice_kind == NoticeKind::Deleted {
-        // The links stop working with the event.
-        recipients.iter_mut().for_each(|recipient| recipient.invitation_token = None);
+    for recipient in &mut recipients {
+        if notice_kind.revokes_link(recipient.is_invitation_sent) {
+            recipient.invitation_token = None;
+        }
     }
     let message = HostMessage {
         event_id,

@@ -21,6 +21,8 @@ pub struct Recipient {
     /// The number that may be texted: at once for a non-member, and as the fallback for a member.
     pub phone_number: Option<PhoneNumber>,
     pub invitation_token: Option<String>,
+    /// Whether the invitation has arrived, or a worker is sending its text.
+    pub is_invitation_sent: bool,
     /// The hash by which the host invited the guest.
     pub recipient_hash: Option<PhoneHash>,
     pub name: Option<String>,
@@ -35,7 +37,11 @@ impl Recipient {
 /// Returns those in `audience` who were sent an invitation or answered yes or maybe.
 ///
 /// A member whose invitation is still undelivered gets the message beside it in the inbox, but no
-/// text. A host who is unverified or suspended reaches nobody.
+/// text. A non-member whose invitation failed is listed as unreachable, because the host may have
+/// sent them the link. A host who is unverified or suspended reaches nobody.
+///
+/// A member who blocked the host is included, so that no count reveals the block. The views `inbox`
+/// and `sms_suppressions` keep the message from them.
 pub async fn list_recipients(
     db: impl PgExecutor<'_>,
     state: &AppState,
@@ -62,7 +68,7 @@ pub async fn list_recipients(
            )
            SELECT u.id AS "user_id?", u.phone_e164, i.recipient_phone_e164, i.token AS "token?",
                coalesce(i.recipient_hash, p.recipient_hash) AS "recipient_hash: PhoneHash",
-               coalesce(u.display_name, p.name) AS name,
+               coalesce(u.display_name, p.name) AS name, is_invitation_sent AS "is_invitation_sent!",
                host.verified_at IS NOT NULL AND host.suspended_at IS NULL AS "can_host_send!",
                is_informed AND u.sms_fallback_enabled IS NOT FALSE AND NOT EXISTS (
                    SELECT FROM sms_suppressions s
@@ -75,19 +81,26 @@ pub async fn list_recipients(
            LEFT JOIN users u ON u.id = p.user_id
            LEFT JOIN invitations i ON i.id = p.invitation_id
            CROSS JOIN LATERAL (
-               SELECT (p.rsvp_status <> 'no' OR i.sent_at IS NOT NULL) IS TRUE
+               SELECT i.sent_at IS NOT NULL OR EXISTS (
+                   SELECT FROM sms_messages m
+                   WHERE m.invitation_id = i.id AND m.lease_expires_at IS NOT NULL
+               )
+           ) AS delivery (is_invitation_sent)
+           CROSS JOIN LATERAL (
+               SELECT is_invitation_sent OR (p.rsvp_status <> 'no') IS TRUE
            ) AS computed (is_informed)
-           WHERE (is_informed OR (u.id IS NOT NULL AND i.send_at <= $3))
+           WHERE (is_informed OR i.state = 'failed' OR (u.id IS NOT NULL AND i.send_at <= $3))
                AND CASE $2::announcement_audience
                    WHEN 'everyone' THEN true
                    WHEN 'going' THEN p.rsvp_status = 'yes'
                    WHEN 'no_reply' THEN p.rsvp_status IS NULL
                END
                AND (u.id IS NULL OR (u.id <> host.id AND EXISTS (
-                   SELECT FROM event_access a
+                   SELECT FROM visibility_matches a
                    WHERE a.event_id = e.id AND a.host_id = e.host_id AND a.viewer_id = u.id
                    OFFSET 0
                )))
+             AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = host.id AND blocked_id = u.id)
            ORDER BY name"#,
         event_id.0,
         audience as AnnouncementAudience,
@@ -106,6 +119,7 @@ pub async fn list_recipients(
                 row.can_host_send && row.accepts_sms && allowed_countries.allows_number(number)
             }),
             invitation_token: row.token,
+            is_invitation_sent: row.is_invitation_sent,
             recipient_hash: row.recipient_hash,
             name: row.name,
         }

@@ -50,7 +50,8 @@ pub async fn record_reads(
     Ok(())
 }
 
-/// Withdraws the fallback texts, marks the push invitations as sent, and commits.
+/// Withdraws the fallback texts, marks the invitations as sent by push, and commits. The SMS worker
+/// discards the queued text of an invitation that is sent.
 async fn complete_deliveries(
     state: &AppState,
     mut transaction: PgTransaction<'_>,
@@ -59,10 +60,10 @@ async fn complete_deliveries(
     let events = sqlx::query!(
         "WITH withdrawn AS (DELETE FROM sms_messages WHERE notification_id = ANY ($1))
          UPDATE invitations i
-         SET state = 'sent', failure_reason = NULL, sent_at = $2, next_attempt_at = NULL
+         SET channel = 'push', state = 'sent', failure_reason = NULL, sent_at = $2,
+             next_attempt_at = NULL
          FROM events e
-         WHERE i.id = ANY ($1) AND i.channel = 'push' AND i.state IN ('queued', 'failed')
-             AND e.id = i.event_id
+         WHERE i.id = ANY ($1) AND i.sent_at IS NULL AND e.id = i.event_id
          RETURNING e.id, e.host_id",
         notification_ids as &[NotificationId],
         state.clock.now(),

@@ -93,7 +93,8 @@ async fn claim_due_reminders(
                            AND r.fire_at + make_interval(mins => r.offset_min)
                                = due.fire_at + make_interval(mins => due.offset_min)
                    )
-               END AS "is_deliverable!"
+               END AND EXISTS (SELECT FROM current_reminders WHERE id = due.id)
+                   AS "is_deliverable!"
            FROM due
            JOIN events e ON e.id = due.event_id
            LEFT JOIN invitations i ON i.event_id = e.id AND i.recipient_hash = due.recipient_hash

@@ -55,6 +55,7 @@ async fn list_reminders(
            FROM reminders r
            JOIN events e ON e.id = r.event_id
            WHERE r.user_id = $1 AND NOT r.delivered
+               AND EXISTS (SELECT FROM current_reminders WHERE id = r.id)
                AND (r.fire_at, r.id) > (coalesce($2, timestamptz '-infinity'), $3)
                AND EXISTS (
                    SELECT FROM event_access a

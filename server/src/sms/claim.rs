@@ -90,7 +90,7 @@ async fn lock_due_messages(
                      WHERE e.id = m.event_id AND (e.status = 'active' OR m.kind = 'announcement')
                  ) THEN 'expired'
                  WHEN m.kind = 'invitation' AND EXISTS (
-                     SELECT FROM invitations i WHERE i.id = m.invitation_id AND i.state = 'opened'
+                     SELECT FROM invitations WHERE id = m.invitation_id AND sent_at IS NOT NULL
                  ) THEN 'expired'
                  WHEN EXISTS (
                      SELECT FROM users host

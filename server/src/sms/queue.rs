@@ -109,7 +109,8 @@ pub async fn enqueue_sms_messages(
          ON CONFLICT (event_id, kind, replacement_key) DO UPDATE
          SET body = excluded.body, invitation_id = excluded.invitation_id,
              notification_id = excluded.notification_id, is_retry = excluded.is_retry,
-             expires_at = excluded.expires_at",
+             expires_at = excluded.expires_at, recipient_hash = excluded.recipient_hash,
+             recipient_phone_e164 = excluded.recipient_phone_e164",
         SmsKind::from(batch.topic),
         event.host_id.0,
         event.id.0,

@@ -6,6 +6,7 @@ use sqlx::{PgConnection, PgExecutor};
 use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::notifications::SMS_FALLBACK_DELAY;
 use crate::state::AppState;
 use crate::values::UserId;
 
@@ -70,11 +71,14 @@ pub(super) async fn get_host_usage(
                (
                    SELECT count(*) FROM sms_messages
                    WHERE host_id = $1 AND lease_expires_at IS NULL
-                       AND (notification_id IS NULL OR send_at <= $3)
+                       AND NOT EXISTS (
+                         SELECT FROM notifications n
+                         WHERE n.id = notification_id AND n.created_at > $3
+                     )
                ) AS "queued_count!""#,
         host_id.0,
         now - LIMIT_WINDOW,
-        now,
+        now - SMS_FALLBACK_DELAY,
     )
     .fetch_one(db)
     .await

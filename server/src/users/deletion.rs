@@ -21,8 +21,9 @@ pub async fn delete_account(state: &AppState, user_id: UserId) -> ApiResult<()> 
     let Some(user) = user else { return Ok(()) };
 
     let viewer_ids = list_host_viewer_ids(&mut *transaction, user_id, state.clock.now()).await?;
-    delete_messages(&mut transaction, user_id).await?;
+    // The notices come first, because they also go to the recipients of leased invitation texts.
     send_account_deletion_notices(&mut transaction, state, user_id).await?;
+    delete_messages(&mut transaction, user_id).await?;
     delete_user_feed_entries(&mut *transaction, user_id).await?;
     delete_usage(&mut *transaction, user_id.0.as_bytes()).await?;
     delete_usage(&mut *transaction, user.username.as_bytes()).await?;

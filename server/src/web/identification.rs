@@ -50,21 +50,12 @@ pub async fn identify_submitter(
     Ok(Some(Submitter { role: Role::WebGuest, identity }))
 }
 
-/// Past the quota the right number fails too, so that the refusal reveals nothing.
 pub async fn matches_recipient(
     state: &AppState,
     invitation: &LinkedInvitation,
     phone_number: &PhoneNumber,
 ) -> ApiResult<bool> {
-    let mut transaction = state.pool.begin().await?;
-    let subject = invitation.id.0.as_bytes();
-    PHONE_MISMATCH_QUOTA.consume(&mut transaction, subject, 1, state.clock.now()).await?;
-
     let is_match = invitation.is_recipient(phone_number.to_hash(&state.config.phone_hash_salt));
-    if is_match {
-        transaction.rollback().await?;
-    } else {
-        transaction.commit().await?;
-    }
+    PHONE_MISMATCH_QUOTA.limit_guess(state, invitation.id.0.as_bytes(), is_match).await?;
     Ok(is_match)
 }

@@ -16,8 +16,8 @@
 <tr><td>Notifications</td><td>90 days</td></tr>
 <tr><td>Sign-ins, each with a random ID for the app’s installation</td><td>Until you sign out, or 2 years without use</td></tr>
 <tr><td>A hashed verification code and its number</td><td>10 minutes, then deleted within an hour</td></tr>
-<tr><td>Counts of codes, wrong passwords, texts and reports</td><td>1 day</td></tr>
-<tr><td>Counts of newly synced contacts</td><td>10 days</td></tr>
+<tr><td>Counts of codes, wrong passwords, texts, photo uploads and reports</td><td>1 day</td></tr>
+<tr><td>Counts of new numbers in your contacts and guest lists</td><td>10 days</td></tr>
 <tr><td>Reports, with a copy of the reported text</td><td>1 year</td></tr>
 </table>
 <p>Your IP address is held in memory for a few minutes to limit abuse. Gibyeol doesn’t store or log it.</p>
@@ -27,7 +27,7 @@
 <tr><th scope="col">Information</th><th scope="col">Kept</th></tr>
 <tr><td>Your number, from the host, for texts about the event</td><td>30 days after the event ends</td></tr>
 <tr><td>A text waiting to be sent</td><td>Until it is sent, or 30 days after it was due</td></tr>
-<tr><td>The name, number, reply and guestbook entries you enter</td><td>Until the host deletes them or the event</td></tr>
+<tr><td>The name, number, reply and guestbook entries you enter</td><td>Until the event is deleted. The host can delete your reply and entries sooner.</td></tr>
 <tr><td>Your request to stop texts, with your hashed number</td><td>For as long as the request stands</td></tr>
 <tr><td>Two cookies that let your browser change its own reply</td><td>400 days</td></tr>
 </table>
@@ -37,7 +37,7 @@
 <ul>
 <li>An event is seen by the people its host chooses, and by anyone who has its link. They see the host’s name and can confirm the host’s number.</li>
 <li>The host sees your reply. Everyone who sees the event sees its guestbook.</li>
-<li>Verified members who have your number can see that you use Gibyeol.</li>
+<li>Verified members who have your number can see that you use Gibyeol, and see your name if they add you to an invite list.</li>
 <li>No other user sees your username, your contacts or your gift ledger.</li>
 <li>Our text message provider receives each text and the number it goes to.</li>
 </ul>

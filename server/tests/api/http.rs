@@ -5,21 +5,21 @@ use serde_json::{Value, json};
 
 use crate::support::{PASSWORD, send_request, spawn_test_server};
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_health_returns_200() {
     let server = spawn_test_server().await;
 
     assert_eq!(server.anonymous.get("/health").await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn unknown_route_returns_the_error_body() {
     let server = spawn_test_server().await;
 
     server.anonymous.get("/unknown").await.assert_error(404, "not_found");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn malformed_json_returns_400() {
     let server = spawn_test_server().await;
     let request = server.anonymous.build_request(Method::POST, "/auth/sign-in");
@@ -29,7 +29,7 @@ async fn malformed_json_returns_400() {
     response.assert_error(400, "malformed_request");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn missing_field_returns_422_with_its_name() {
     let server = spawn_test_server().await;
 
@@ -39,7 +39,7 @@ async fn missing_field_returns_422_with_its_name() {
     response.assert_invalid_field("displayName");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn nul_character_returns_a_message_that_names_it() {
     let server = spawn_test_server().await;
 
@@ -49,7 +49,7 @@ async fn nul_character_returns_a_message_that_names_it() {
     assert_eq!(response.json["message"], "username: contains a NUL character");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn json_body_over_1_mib_returns_413() {
     let server = spawn_test_server().await;
 

@@ -17,7 +17,7 @@ async fn get_status_through_proxy(server: &TestServer, forwarded_for: &str) -> u
     send_request(request.header("x-forwarded-for", forwarded_for)).await.status
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn anonymous_request_past_the_limit_returns_429_with_retry_after() {
     let (server, _) = spawn_server_at_limit().await;
 
@@ -27,7 +27,7 @@ async fn anonymous_request_past_the_limit_returns_429_with_retry_after() {
     assert!(response.headers.contains_key(RETRY_AFTER));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn signed_in_request_is_exempt() {
     let (_server, user) = spawn_server_at_limit().await;
     let event = create_event(&user, json!({ "visibility": "private" })).await;
@@ -35,28 +35,28 @@ async fn signed_in_request_is_exempt() {
     assert_eq!(user.client.get(&build_event_path(&event, "")).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn made_up_token_is_not_exempt() {
     let (server, _) = spawn_server_at_limit().await;
 
     assert_eq!(server.anonymous.with_token("made.up.token").get("/me").await.status, 429);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn valid_token_does_not_exempt_an_anonymous_route() {
     let (_server, user) = spawn_server_at_limit().await;
 
     assert_eq!(user.client.post("/auth/sign-in", json!({})).await.status, 429);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn valid_token_does_not_exempt_a_page() {
     let (_server, user) = spawn_server_at_limit().await;
 
     assert_eq!(user.client.get("/i/unknown").await.status, 429);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn each_client_behind_the_proxy_has_its_own_limit() {
     let (server, _) = spawn_server_at_limit().await;
     get_status_through_proxy(&server, "198.51.100.1").await;
@@ -64,7 +64,7 @@ async fn each_client_behind_the_proxy_has_its_own_limit() {
     assert_eq!(get_status_through_proxy(&server, "198.51.100.2").await, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn client_cannot_choose_its_address_with_a_header() {
     let (server, _) = spawn_server_at_limit().await;
     get_status_through_proxy(&server, "203.0.113.1, 198.51.100.1").await;

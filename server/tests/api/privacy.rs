@@ -1,13 +1,13 @@
 use crate::support::{spawn_test_server, spawn_test_server_with};
 
-#[actix_web::test]
+#[tokio::test]
 async fn page_is_korean_by_default() {
     let server = spawn_test_server().await;
 
     assert!(server.anonymous.get("/privacy").await.text.contains("<h1>개인정보 처리방침</h1>"));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn lang_parameter_selects_english() {
     let server = spawn_test_server().await;
 
@@ -16,7 +16,7 @@ async fn lang_parameter_selects_english() {
     );
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn both_languages_list_the_same_number_of_retention_periods() {
     let server = spawn_test_server().await;
 
@@ -26,7 +26,7 @@ async fn both_languages_list_the_same_number_of_retention_periods() {
     assert_eq!(korean_page.matches("<tr>").count(), english_page.matches("<tr>").count());
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn page_shows_the_configured_contact() {
     let server = spawn_test_server_with(&[("PRIVACY_CONTACT", "privacy@example.com")]).await;
 

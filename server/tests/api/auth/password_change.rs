@@ -1,7 +1,7 @@
 use super::{NEW_PASSWORD, change_password, exhaust_password_attempts};
 use crate::support::*;
 
-#[actix_web::test]
+#[tokio::test]
 async fn change_replaces_the_password() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -12,7 +12,7 @@ async fn change_replaces_the_password() {
     assert_eq!(sign_in(&server, "minji", NEW_PASSWORD).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn change_revokes_only_the_other_sessions() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -25,7 +25,7 @@ async fn change_revokes_only_the_other_sessions() {
     assert_eq!(user.client.get("/me").await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn change_returns_403_when_current_password_is_wrong() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -33,7 +33,7 @@ async fn change_returns_403_when_current_password_is_wrong() {
     change_password(&user, "wrong password").await.assert_error(403, "wrong_password");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn change_shares_the_sign_in_lockout() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;

@@ -24,7 +24,7 @@ async fn confirm_reset(
     server.anonymous.post("/auth/password-reset/confirm", body).await
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn reset_replaces_the_password_of_a_locked_username() {
     let server = spawn_test_server().await;
     let user = create_verified_user(&server, "minji").await;
@@ -36,7 +36,7 @@ async fn reset_replaces_the_password_of_a_locked_username() {
     assert_eq!(sign_in(&server, "minji", NEW_PASSWORD).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn reset_replaces_every_session_with_a_new_one() {
     let server = spawn_test_server().await;
     let user = create_verified_user(&server, "minji").await;
@@ -49,7 +49,7 @@ async fn reset_replaces_every_session_with_a_new_one() {
     assert_eq!(user.client.get("/me").await.status, 401);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn reset_code_works_once() {
     let server = spawn_test_server().await;
     let user = create_verified_user(&server, "minji").await;
@@ -59,7 +59,7 @@ async fn reset_code_works_once() {
     confirm_reset(&server, "minji", &user.phone_e164, &code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn wrong_username_counts_as_a_wrong_code() {
     let server = spawn_test_server().await;
     let user = create_verified_user(&server, "minji").await;
@@ -75,7 +75,7 @@ async fn wrong_username_counts_as_a_wrong_code() {
     response.assert_error(429, "phone_number_locked");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn verification_code_does_not_reset_a_password() {
     let server = spawn_test_server().await;
     let user = create_verified_user(&server, "minji").await;
@@ -85,7 +85,7 @@ async fn verification_code_does_not_reset_a_password() {
     confirm_reset(&server, "minji", &user.phone_e164, &code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn reset_code_stops_working_when_the_account_changes_its_number() {
     let server = spawn_test_server().await;
     let mut user = create_verified_user(&server, "minji").await;
@@ -105,7 +105,7 @@ async fn collect_reset_responses(server: &TestServer, phone_e164: &str) -> Vec<(
     responses.into_iter().map(|response| (response.status, response.text)).collect()
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn responses_do_not_reveal_whether_the_number_has_an_account() {
     let server = spawn_test_server().await;
     let user = create_verified_user(&server, "minji").await;
@@ -116,7 +116,7 @@ async fn responses_do_not_reveal_whether_the_number_has_an_account() {
     assert_eq!(member_responses, non_member_responses);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn number_without_an_account_gets_an_explanation_by_text() {
     let server = spawn_test_server().await;
     let phone_e164 = generate_phone_number();

@@ -13,7 +13,7 @@ async fn recover_account(server: &TestServer, recovery_code: &str) -> TestRespon
     server.anonymous.post("/auth/password-reset/recover", body).await
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn recovery_code_resets_the_password_of_an_account_without_a_number() {
     let server = spawn_test_server().await;
     let recovery_code = create_recovery_code(&create_user(&server, "minji").await).await;
@@ -23,7 +23,7 @@ async fn recovery_code_resets_the_password_of_an_account_without_a_number() {
     assert_eq!(sign_in(&server, "minji", NEW_PASSWORD).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn recovery_code_works_once() {
     let server = spawn_test_server().await;
     let recovery_code = create_recovery_code(&create_user(&server, "minji").await).await;
@@ -32,7 +32,7 @@ async fn recovery_code_works_once() {
     recover_account(&server, &recovery_code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn new_recovery_code_revokes_the_previous_one() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -43,7 +43,7 @@ async fn new_recovery_code_revokes_the_previous_one() {
     recover_account(&server, &previous_code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn password_change_revokes_the_recovery_code() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -54,7 +54,7 @@ async fn password_change_revokes_the_recovery_code() {
     recover_account(&server, &recovery_code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_returns_403_when_password_is_wrong() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;

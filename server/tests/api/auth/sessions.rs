@@ -3,7 +3,7 @@ use serde_json::json;
 
 use crate::support::{create_user, spawn_test_server};
 
-#[actix_web::test]
+#[tokio::test]
 async fn sign_out_revokes_the_token() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -13,7 +13,7 @@ async fn sign_out_revokes_the_token() {
     user.client.get("/me").await.assert_error(401, "unauthorized");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn session_expires_after_two_years_without_use() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -23,7 +23,7 @@ async fn session_expires_after_two_years_without_use() {
     user.client.get("/me").await.assert_error(401, "unauthorized");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn request_renews_the_session() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -35,7 +35,7 @@ async fn request_renews_the_session() {
     assert_eq!(user.client.get("/me").await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn job_deletes_an_expired_session() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;

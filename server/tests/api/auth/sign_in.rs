@@ -4,7 +4,7 @@ use futures_util::future::join_all;
 use super::exhaust_password_attempts;
 use crate::support::*;
 
-#[actix_web::test]
+#[tokio::test]
 async fn sign_in_ignores_case_and_surrounding_spaces_in_username() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -14,7 +14,7 @@ async fn sign_in_ignores_case_and_surrounding_spaces_in_username() {
     assert_eq!(response.json["user"]["id"], user.id);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn wrong_password_and_unknown_username_get_the_same_401() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;
@@ -25,7 +25,7 @@ async fn wrong_password_and_unknown_username_get_the_same_401() {
     assert_eq!(sign_in(&server, "unknown", "wrong password").await.text, response.text);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn ten_wrong_passwords_lock_the_username_in_every_letter_case() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;
@@ -36,7 +36,7 @@ async fn ten_wrong_passwords_lock_the_username_in_every_letter_case() {
     response.assert_rate_limited("sign_in_locked", TimeDelta::minutes(15));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn unknown_username_locks_like_a_known_one() {
     let server = spawn_test_server().await;
 
@@ -45,7 +45,7 @@ async fn unknown_username_locks_like_a_known_one() {
     sign_in(&server, "unknown", PASSWORD).await.assert_error(429, "sign_in_locked");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn lockout_ends_after_15_minutes() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;
@@ -56,7 +56,7 @@ async fn lockout_ends_after_15_minutes() {
     assert_eq!(sign_in(&server, "minji", PASSWORD).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn lockout_holds_after_a_restart() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;
@@ -67,7 +67,7 @@ async fn lockout_holds_after_a_restart() {
     sign_in(&restarted_server, "minji", PASSWORD).await.assert_error(429, "sign_in_locked");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn concurrent_requests_get_exactly_10_guesses() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;
@@ -77,7 +77,7 @@ async fn concurrent_requests_get_exactly_10_guesses() {
     assert_eq!((count_status(&responses, 401), count_status(&responses, 429)), (10, 4));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn successful_sign_ins_do_not_count() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;

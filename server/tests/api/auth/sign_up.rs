@@ -2,7 +2,7 @@ use serde_json::json;
 
 use crate::support::{PASSWORD, create_user, spawn_test_server};
 
-#[actix_web::test]
+#[tokio::test]
 async fn sign_up_creates_an_unverified_user() {
     let server = spawn_test_server().await;
 
@@ -11,7 +11,7 @@ async fn sign_up_creates_an_unverified_user() {
     assert_eq!(user.client.get("/me").await.json["verified"], false);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn sign_up_returns_409_when_username_differs_only_in_case() {
     let server = spawn_test_server().await;
     create_user(&server, "minji").await;
@@ -22,7 +22,7 @@ async fn sign_up_returns_409_when_username_differs_only_in_case() {
     response.assert_error(409, "username_taken");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn sign_up_returns_422_when_password_has_7_characters() {
     let server = spawn_test_server().await;
 

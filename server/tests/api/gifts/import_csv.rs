@@ -26,7 +26,7 @@ async fn preview_errors(csv: &str) -> Value {
     select_fields(&preview["rowErrors"], &["rowNumber", "reason", "value"])
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_reads_a_reception_list_in_every_encoding() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -62,7 +62,7 @@ async fn preview_reads_a_reception_list_in_every_encoding() {
     assert_eq!(server.count_rows("gift_records").await, 0);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_leaves_absent_fields_null_and_suggests_the_category_of_the_title() {
     let field_names = ["direction", "date", "category", "method", "suggestedCategory"];
 
@@ -71,7 +71,7 @@ async fn preview_leaves_absent_fields_null_and_suggests_the_category_of_the_titl
     assert_eq!(items[0], json!([null, null, null, null, "wedding"]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_reads_mixed_languages_with_every_delimiter() {
     let csv = "Method;Category;AMOUNT;Direction;Name;Date
 Cash;Wedding;₩100,000;given;문지아;2024. 5. 18.
@@ -89,7 +89,7 @@ Cash;Wedding;₩100,000;given;문지아;2024. 5. 18.
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_reports_each_unreadable_row_with_its_reason() {
     let csv = "이름,날짜,방향,금액
 문지아,,,미정
@@ -114,21 +114,21 @@ async fn preview_reports_each_unreadable_row_with_its_reason() {
     assert_eq!(preview_errors(csv).await, expected);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_numbers_rows_as_a_spreadsheet_does() {
     let csv = "\r\n이름,금액,메모\r\n문지아,50000,\"두\r\n줄\"\r\n\r\n배도현,미정\r\n";
 
     assert_eq!(preview_errors(csv).await, json!([[5, "invalid_amount", "미정"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_reports_an_unclosed_quote_that_spans_later_rows() {
     let csv = "이름,금액,메모\n문지아,50000,\"화분\n배도현,70000,\n";
 
     assert_eq!(preview_errors(csv).await, json!([[2, "unclosed_quote", "문지아"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_applies_date_order_to_an_ambiguous_date() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -139,14 +139,14 @@ async fn preview_applies_date_order_to_an_ambiguous_date() {
     assert_eq!(preview["items"][0]["date"], "2024-05-18");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_moves_unrecognized_columns_into_the_note() {
     let csv = "이름,금액,답례,비고,구분\n문지아,50000,완료,화분,신부측";
 
     assert_eq!(preview_items(csv, &["note"]).await, json!([["답례: 완료 · 화분 · 구분: 신부측"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_marks_small_amounts_without_a_unit() {
     let csv = "이름,금액\n문지아,10\n배도현,50000";
 
@@ -155,7 +155,7 @@ async fn preview_marks_small_amounts_without_a_unit() {
     assert_eq!(items, json!([[10, true], [50_000, false]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_applies_a_unit_from_above_or_below_the_header() {
     for csv in [",(단위: 천원)\n이름,금액\n문지아,50", "이름,금액\n,(만원)\n문지아,5"]
     {
@@ -163,7 +163,7 @@ async fn preview_applies_a_unit_from_above_or_below_the_header() {
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_takes_the_direction_from_every_layout() {
     for csv in [
         "이름,받은 금액,보낸 금액\n문지아,50000,0\n배도현,-,70000",
@@ -181,14 +181,14 @@ async fn preview_takes_the_direction_from_every_layout() {
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_resolves_ditto_marks() {
     let csv = "이름,금액,소속\n문지아,50000,직장\n배도현,50000,〃\n서하준,50000,〃";
 
     assert_eq!(preview_items(csv, &["affiliation"]).await, json!([["직장"], ["직장"], ["직장"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_takes_no_direction_from_a_remark_between_records() {
     let csv = "이름,금액,비고\n문지아,50000\n,,감사 문자 보냄\n배도현,70000";
 

@@ -3,7 +3,7 @@ use serde_json::json;
 use super::workbook::{HIDDEN_SHEET_NAME, build_sheet_data, build_workbook};
 use super::{preview_file, select_fields};
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_reads_a_sheet_per_direction_with_a_unit_in_the_header() {
     let header = "일자|행사|성명|관계|금액(만원)";
     let received = [
@@ -30,7 +30,7 @@ async fn preview_reads_a_sheet_per_direction_with_a_unit_in_the_header() {
     assert_eq!(preview["rowErrors"], json!([]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_names_a_sheet_without_a_header() {
     let sheets =
         [("메모", build_sheet_data(&["답례품 주문"])), ("명단", build_sheet_data(&["이름|금액"]))];
@@ -40,7 +40,7 @@ async fn preview_names_a_sheet_without_a_header() {
     assert_eq!(preview["skippedSheetNames"], json!(["메모"]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_copies_a_merged_date_to_the_rows_that_it_covers() {
     let data = build_sheet_data(&[
         "날짜|이름|금액",
@@ -56,7 +56,7 @@ async fn preview_copies_a_merged_date_to_the_rows_that_it_covers() {
     assert_eq!(select_fields(&preview["items"], &["date"]), expected);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_counts_a_merged_amount_once() {
     let data = build_sheet_data(&["이름|금액", "문지아|200000", "배도현"]);
     let sheet = data + r#"<mergeCells><mergeCell ref="B2:B3"/></mergeCells>"#;
@@ -67,7 +67,7 @@ async fn preview_counts_a_merged_amount_once() {
     assert_eq!(errors, json!([["명단", 3, "missing_amount"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_reads_a_sheet_with_a_cell_in_the_last_row_and_column() {
     let last_row = r#"<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>"#;
     let sheet = build_sheet_data(&["이름|금액", "문지아|50000"]).replace("</sheetData>", last_row);
@@ -77,7 +77,7 @@ async fn preview_reads_a_sheet_with_a_cell_in_the_last_row_and_column() {
     assert_eq!(select_fields(&preview["items"], &["counterpartName"]), json!([["문지아"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_skips_and_names_a_hidden_sheet() {
     let data = build_sheet_data(&["이름|금액", "문지아|50000"]);
     let workbook = build_workbook(&[("명단", data.clone()), (HIDDEN_SHEET_NAME, data)]);

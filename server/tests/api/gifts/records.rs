@@ -6,7 +6,7 @@ use crate::support::{
     build_event_path, create_event, create_user, merge_objects, spawn_test_server,
 };
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_twice_stores_one_record_at_version_1() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -19,7 +19,7 @@ async fn create_gift_twice_stores_one_record_at_version_1() {
     assert_eq!(select_fields(&page["items"], &["id", "version"]), json!([[gift["id"], 1]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_returns_422_for_an_amount_outside_the_range_or_with_a_fraction() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -32,7 +32,7 @@ async fn create_gift_returns_422_for_an_amount_outside_the_range_or_with_a_fract
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_returns_422_for_a_received_business_expense() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -42,7 +42,7 @@ async fn create_gift_returns_422_for_a_received_business_expense() {
     owner.client.post("/gifts", gift).await.assert_invalid_field("isBusinessExpense");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_drops_the_link_to_a_missing_event() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -52,7 +52,7 @@ async fn create_gift_drops_the_link_to_a_missing_event() {
     assert_eq!(gift["eventId"], json!(null));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_drops_the_link_to_an_invisible_event() {
     let server = spawn_test_server().await;
     let host = create_user(&server, "junho").await;
@@ -64,7 +64,7 @@ async fn create_gift_drops_the_link_to_an_invisible_event() {
     assert_eq!(gift["eventId"], json!(null));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn delete_event_keeps_its_gift_records() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -78,7 +78,7 @@ async fn delete_event_keeps_its_gift_records() {
     assert_eq!(owner.client.get(&build_gift_path(&gift)).await.json, expected);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn update_gift_returns_409_for_a_stale_version_with_different_content() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -90,7 +90,7 @@ async fn update_gift_returns_409_for_a_stale_version_with_different_content() {
     response.assert_error(409, "version_conflict");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn update_gift_twice_raises_the_version_once() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -102,7 +102,7 @@ async fn update_gift_twice_raises_the_version_once() {
     assert_eq!(response.expect_success()["version"], 2);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn concurrent_updates_of_one_version_succeed_once() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -114,7 +114,7 @@ async fn concurrent_updates_of_one_version_succeed_once() {
     assert_eq!(responses.iter().filter(|response| response.status == 200).count(), 1);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn delete_gift_twice_succeeds() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -124,7 +124,7 @@ async fn delete_gift_twice_succeeds() {
     assert_eq!(owner.client.delete(&path).await.status, 204);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_returns_404_for_a_deleted_id() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -137,7 +137,7 @@ async fn create_gift_returns_404_for_a_deleted_id() {
     assert_eq!(server.count_rows("gift_records").await, 0);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn every_route_returns_404_for_the_id_of_another_user() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -152,7 +152,7 @@ async fn every_route_returns_404_for_the_id_of_another_user() {
     assert_eq!(owner.client.get(&path).await.json, gift);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_gift_with_the_id_of_another_user_leaves_that_record_unchanged() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -164,7 +164,7 @@ async fn create_gift_with_the_id_of_another_user_leaves_that_record_unchanged() 
     assert_eq!(owner.client.get(&build_gift_path(&gift)).await.json, gift);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn list_gifts_filters_by_year_and_direction() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -177,7 +177,7 @@ async fn list_gifts_filters_by_year_and_direction() {
     assert_eq!(page["items"], json!([expected]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn list_gifts_continues_with_older_dates_after_the_cursor() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;

@@ -17,7 +17,7 @@ const CSV_FIELD_NAMES: [&str; 11] = [
     "note",
 ];
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_gift_summary_sums_one_year_by_direction_and_category() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -39,7 +39,7 @@ async fn get_gift_summary_sums_one_year_by_direction_and_category() {
     );
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_gift_summary_sums_past_2_to_the_31() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -51,7 +51,7 @@ async fn get_gift_summary_sums_past_2_to_the_31() {
     assert_eq!(summary["totals"]["received"], 5_000_000_000_i64);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_gift_summary_with_business_only_contains_no_family_record() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -72,7 +72,7 @@ async fn export_gift_summary_with_business_only_contains_no_family_record() {
     assert_eq!(csv.replace('"', "").lines().skip(2).collect::<Vec<_>>(), expected_rows);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_gift_summary_escapes_a_formula() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -83,7 +83,7 @@ async fn export_gift_summary_escapes_a_formula() {
     assert!(csv.contains(r#","'=1+1","#), "{csv}");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_gift_summary_imports_back_unchanged_in_both_languages() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;

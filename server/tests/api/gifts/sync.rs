@@ -15,7 +15,7 @@ fn build_gifts(count: usize) -> Vec<Value> {
     (0..count).map(|_| build_gift(json!({}))).collect()
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn apply_gift_batch_saves_the_records_beside_a_conflict() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -28,7 +28,7 @@ async fn apply_gift_batch_saves_the_records_beside_a_conflict() {
     assert_eq!(outcomes, json!([["conflict"], ["saved"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn apply_gift_batch_saves_nothing_when_one_record_is_invalid() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -39,7 +39,7 @@ async fn apply_gift_batch_saves_nothing_when_one_record_is_invalid() {
     assert_eq!(server.count_rows("gift_records").await, 0);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn apply_gift_batch_returns_422_for_a_repeated_id() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -47,7 +47,7 @@ async fn apply_gift_batch_returns_422_for_a_repeated_id() {
     save_batch(&owner, vec![build_gift(json!({})); 2]).await.assert_invalid_field("records");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn apply_gift_batch_returns_422_for_501_records() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -55,7 +55,7 @@ async fn apply_gift_batch_returns_422_for_501_records() {
     save_batch(&owner, build_gifts(501)).await.assert_invalid_field("records");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn apply_gift_batch_refuses_a_creation_that_arrives_after_its_deletion() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -67,7 +67,7 @@ async fn apply_gift_batch_refuses_a_creation_that_arrives_after_its_deletion() {
     assert_eq!(response.json["results"], json!([{ "outcome": "not_found" }]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn list_gift_changes_returns_only_later_edits_and_deletions() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -82,7 +82,7 @@ async fn list_gift_changes_returns_only_later_edits_and_deletions() {
     assert_eq!(changes["deletedIds"], json!([initial["records"][1]["id"]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn list_gift_changes_ends_a_page_with_a_whole_revision() {
     let server = spawn_test_server().await;
     let owner = create_user(&server, "minji").await;
@@ -99,7 +99,7 @@ async fn list_gift_changes_ends_a_page_with_a_whole_revision() {
     assert_eq!(actual, [(600, true), (7, false)]);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn list_gift_changes_omits_the_records_of_other_users() {
     let server = spawn_test_server().await;
     create_gift(&create_user(&server, "junho").await, json!({})).await;

@@ -1,13 +1,11 @@
 //! An invitee who used the web invitation and verifies their number afterward.
 
-use reqwest::Method;
-use serde_json::json;
-
-use super::{Fixture, create_fixture};
+use super::Fixture;
 use crate::support::{
     TestUser, create_user, get_event, invite_by_sms, send_request, sync_contacts,
     verify_phone_number,
 };
+use reqwest::Method;
 
 /// Returns an unverified user whose number has viewed, answered yes and signed on the web.
 async fn create_web_invitee(fixture: &Fixture) -> TestUser {
@@ -28,9 +26,9 @@ async fn create_web_invitee(fixture: &Fixture) -> TestUser {
     invitee
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn verification_moves_the_web_rsvp_to_the_account() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     let invitee = create_web_invitee(&fixture).await;
 
     verify_phone_number(&fixture.server, &invitee).await;
@@ -38,9 +36,9 @@ async fn verification_moves_the_web_rsvp_to_the_account() {
     assert_eq!(get_event(&invitee, &fixture.event).await.json["rsvpStatus"], "yes");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn verification_moves_the_web_guestbook_entry_to_the_account() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     let invitee = create_web_invitee(&fixture).await;
 
     verify_phone_number(&fixture.server, &invitee).await;
@@ -49,9 +47,9 @@ async fn verification_moves_the_web_guestbook_entry_to_the_account() {
     assert_eq!(page["items"][0]["isOwn"], true);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn verification_merges_the_web_view_with_the_app_view() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     let invitee = create_web_invitee(&fixture).await;
     sync_contacts(&invitee, &[&fixture.host]).await;
     fixture.report_view(&invitee).await;

@@ -2,7 +2,7 @@ use chrono::{DateTime, Utc};
 use chrono_tz::Asia::Seoul;
 use serde_json::{Value, json};
 
-use super::{Fixture, create_fixture};
+use super::Fixture;
 use crate::support::{TestResponse, TestUser};
 
 async fn delete_entry(fixture: &Fixture, user: &TestUser, entry: &Value) -> TestResponse {
@@ -14,11 +14,11 @@ async fn export_guestbook(fixture: &Fixture) -> String {
     fixture.host.client.get(&fixture.build_path("/guestbook.csv")).await.text
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn list_entries_continues_with_older_entries_after_the_cursor() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     for message in ["first", "second", "third"] {
-        fixture.sign_guestbook(&fixture.viewer, message).await.expect_success();
+        fixture.post_entry(&fixture.member, message).await.expect_success();
     }
     let path = fixture.build_path("/guestbook?limit=2");
     let first_page = fixture.host.client.get(&path).await.expect_success();
@@ -29,48 +29,48 @@ async fn list_entries_continues_with_older_entries_after_the_cursor() {
     assert_eq!(second_page.json["items"][0]["message"], "first");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_entry_accepts_300_characters() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
-    let response = fixture.sign_guestbook(&fixture.viewer, &"🎉".repeat(300)).await;
+    let response = fixture.post_entry(&fixture.member, &"🎉".repeat(300)).await;
 
     assert_eq!(response.status, 201);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn create_entry_returns_422_when_message_has_301_characters() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
-    let response = fixture.sign_guestbook(&fixture.viewer, &"축".repeat(301)).await;
+    let response = fixture.post_entry(&fixture.member, &"축".repeat(301)).await;
 
     response.assert_invalid_field("message");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn delete_entry_lets_the_author_delete() {
-    let fixture = create_fixture(json!({})).await;
-    let entry = fixture.sign_guestbook(&fixture.viewer, "축하해요").await.expect_success();
+    let fixture = Fixture::create().await;
+    let entry = fixture.post_entry(&fixture.member, "축하해요").await.expect_success();
 
-    delete_entry(&fixture, &fixture.viewer, &entry).await.expect_success();
+    delete_entry(&fixture, &fixture.member, &entry).await.expect_success();
 
     assert_eq!(fixture.server.count_rows("guestbook_entries").await, 0);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn delete_entry_lets_the_host_delete_any_entry() {
-    let fixture = create_fixture(json!({})).await;
-    let entry = fixture.sign_guestbook(&fixture.viewer, "축하해요").await.expect_success();
+    let fixture = Fixture::create().await;
+    let entry = fixture.post_entry(&fixture.member, "축하해요").await.expect_success();
 
     delete_entry(&fixture, &fixture.host, &entry).await.expect_success();
 
     assert_eq!(fixture.server.count_rows("guestbook_entries").await, 0);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn delete_entry_returns_403_for_another_viewer() {
-    let fixture = create_fixture(json!({})).await;
-    let entry = fixture.sign_guestbook(&fixture.viewer, "축하해요").await.expect_success();
+    let fixture = Fixture::create().await;
+    let entry = fixture.post_entry(&fixture.member, "축하해요").await.expect_success();
     let other_viewer = fixture.add_viewer("other").await;
 
     let response = delete_entry(&fixture, &other_viewer, &entry).await;
@@ -78,27 +78,27 @@ async fn delete_entry_returns_403_for_another_viewer() {
     response.assert_error(403, "forbidden");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_guestbook_starts_with_a_byte_order_mark() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
     assert!(export_guestbook(&fixture).await.starts_with("\u{feff}\"이름\","));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_guestbook_keeps_a_formula_with_a_line_break_as_one_text_cell() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
-    fixture.sign_guestbook(&fixture.viewer, "=1+1\n<b>\"hi\"</b>").await.expect_success();
+    fixture.post_entry(&fixture.member, "=1+1\n<b>\"hi\"</b>").await.expect_success();
 
     assert!(export_guestbook(&fixture).await.contains(",\"'=1+1\n<b>\"\"hi\"\"</b>\","));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_guestbook_writes_times_in_the_event_time_zone() {
-    let fixture = create_fixture(json!({ "timeZone": "Asia/Seoul" })).await;
+    let fixture = Fixture::create_with(json!({ "timeZone": "Asia/Seoul" })).await;
 
-    let entry = fixture.sign_guestbook(&fixture.viewer, "축하해요").await.expect_success();
+    let entry = fixture.post_entry(&fixture.member, "축하해요").await.expect_success();
 
     let created_at: DateTime<Utc> = serde_json::from_value(entry["createdAt"].clone()).unwrap();
     let expected_time = created_at.with_timezone(&Seoul).format("%F %R").to_string();

@@ -1,11 +1,11 @@
 use serde_json::json;
 
-use super::{Fixture, create_fixture};
+use super::Fixture;
 use crate::support::{sync_contacts, update_event};
 
 /// A party of 3 for the bride with a meal, 1 for the groom without, and a Maybe.
 async fn create_wedding_with_answers() -> Fixture {
-    let fixture = create_fixture(json!({ "category": "wedding" })).await;
+    let fixture = Fixture::create_with(json!({ "category": "wedding" })).await;
     let answers = [
         json!({ "status": "yes", "additionalGuestCount": 2, "side": "bride", "hasMeal": true }),
         json!({ "status": "yes", "side": "groom", "hasMeal": false }),
@@ -19,11 +19,11 @@ async fn create_wedding_with_answers() -> Fixture {
 }
 
 async fn invite_viewer(fixture: &Fixture) {
-    let changes = json!({ "inviteList": [fixture.viewer.phone_hash] });
+    let changes = json!({ "inviteList": [fixture.member.phone_hash] });
     update_event(&fixture.host, &fixture.event, changes).await.expect_success();
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_insights_totals_the_confirmed_people_by_side_and_meal() {
     let fixture = create_wedding_with_answers().await;
 
@@ -33,7 +33,7 @@ async fn get_insights_totals_the_confirmed_people_by_side_and_meal() {
     assert_eq!(insights["headcounts"], expected);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_insights_ends_with_the_wedding_totals() {
     let fixture = create_wedding_with_answers().await;
 
@@ -42,41 +42,41 @@ async fn export_insights_ends_with_the_wedding_totals() {
     assert!(csv.ends_with("\"신랑측\",1\r\n\"신부측\",3\r\n\"식사\",3\r\n"), "{csv}");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_insights_counts_a_silent_invitee_as_no_reply() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
     invite_viewer(&fixture).await;
 
     assert_eq!(fixture.get_insights().await["noReplyCount"], 1);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_insights_lists_an_invitee_who_answered_once() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     invite_viewer(&fixture).await;
 
-    fixture.put_rsvp(&fixture.viewer, json!({ "status": "yes" })).await.expect_success();
+    fixture.put_rsvp(&fixture.member, json!({ "status": "yes" })).await.expect_success();
 
     assert_eq!(fixture.get_insights().await["attendees"].as_array().unwrap().len(), 1);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_insights_omits_a_phone_hash_that_the_host_does_not_hold() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
-    fixture.put_rsvp(&fixture.viewer, json!({ "status": "yes" })).await.expect_success();
+    fixture.put_rsvp(&fixture.member, json!({ "status": "yes" })).await.expect_success();
 
-    assert!(!fixture.get_insights().await.to_string().contains(&fixture.viewer.phone_hash));
+    assert!(!fixture.get_insights().await.to_string().contains(&fixture.member.phone_hash));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn get_insights_returns_the_phone_hash_of_a_contact_of_the_host() {
-    let fixture = create_fixture(json!({})).await;
-    sync_contacts(&fixture.host, &[&fixture.viewer]).await;
+    let fixture = Fixture::create().await;
+    sync_contacts(&fixture.host, &[&fixture.member]).await;
 
-    fixture.put_rsvp(&fixture.viewer, json!({ "status": "yes" })).await.expect_success();
+    fixture.put_rsvp(&fixture.member, json!({ "status": "yes" })).await.expect_success();
 
     let insights = fixture.get_insights().await;
-    assert_eq!(insights["attendees"][0]["phoneHash"], fixture.viewer.phone_hash);
+    assert_eq!(insights["attendees"][0]["phoneHash"], fixture.member.phone_hash);
 }

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{Fixture, create_fixture};
+use super::Fixture;
 use crate::support::{TestResponse, build_event_path, create_event};
 
 const INVITEE_HASH: &str = "abababababababababababababababababababababababababababababababab";
@@ -11,9 +11,9 @@ async fn record_yes(fixture: &Fixture, event: &Value, mut guest: Value) -> TestR
     fixture.host.client.post(&build_event_path(event, "/rsvps"), guest).await
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn record_rsvp_answers_for_an_invitee() {
-    let fixture = create_fixture(json!({ "inviteList": [INVITEE_HASH] })).await;
+    let fixture = Fixture::create_with(json!({ "inviteList": [INVITEE_HASH] })).await;
 
     let guest = json!({ "phoneHash": INVITEE_HASH });
     record_yes(&fixture, &fixture.event, guest).await.expect_success();
@@ -22,19 +22,19 @@ async fn record_rsvp_answers_for_an_invitee() {
     assert_eq!((&insights["rsvpCounts"]["yes"], &insights["noReplyCount"]), (&json!(1), &json!(0)));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn record_rsvp_returns_422_when_phone_hash_is_not_invited() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
 
-    let guest = json!({ "phoneHash": fixture.viewer.phone_hash });
+    let guest = json!({ "phoneHash": fixture.member.phone_hash });
     let response = record_yes(&fixture, &fixture.event, guest).await;
 
     response.assert_invalid_field("phoneHash");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn record_rsvp_adds_an_unlisted_person_once_when_repeated() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     let guest = json!({ "guestId": Uuid::new_v4(), "name": "큰아버지" });
 
     record_yes(&fixture, &fixture.event, guest.clone()).await.expect_success();
@@ -43,9 +43,9 @@ async fn record_rsvp_adds_an_unlisted_person_once_when_repeated() {
     assert_eq!(fixture.get_insights().await["rsvpCounts"]["yes"], 1);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn record_rsvp_returns_404_when_guest_belongs_to_another_event() {
-    let fixture = create_fixture(json!({})).await;
+    let fixture = Fixture::create().await;
     let guest = json!({ "guestId": Uuid::new_v4(), "name": "큰아버지" });
     record_yes(&fixture, &fixture.event, guest.clone()).await.expect_success();
     let other_event = create_event(&fixture.host, json!({})).await;
@@ -55,9 +55,9 @@ async fn record_rsvp_returns_404_when_guest_belongs_to_another_event() {
     response.assert_error(404, "not_found");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn remove_rsvp_returns_an_invitee_to_no_reply() {
-    let fixture = create_fixture(json!({ "inviteList": [INVITEE_HASH] })).await;
+    let fixture = Fixture::create_with(json!({ "inviteList": [INVITEE_HASH] })).await;
     let guest = json!({ "phoneHash": INVITEE_HASH });
     record_yes(&fixture, &fixture.event, guest).await.expect_success();
     let insights = fixture.get_insights().await;

@@ -95,10 +95,6 @@ impl Fixture {
         self.server.run_jobs().await;
     }
 
-    pub async fn execute_sql(&self, sql: &'static str) {
-        sqlx::query(sql).execute(&self.server.state.pool).await.unwrap();
-    }
-
     pub async fn block_host(&self, blocker: &TestUser) {
         blocker.client.post(&self.build_path("/blocks"), json!({})).await.expect_success();
     }

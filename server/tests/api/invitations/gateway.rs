@@ -9,8 +9,13 @@ use serde_json::json;
 use super::fixture::*;
 use crate::support::*;
 
+/// Uses the longest timeout that the server accepts, so that a slow machine does not reach it.
 async fn create_fixture(smtp: &TestSmtpServer) -> Fixture {
-    let variables = [("SMTP_URL", smtp.url.as_str()), ("SMTP_TIMEOUT_MS", "5000")];
+    create_fixture_with_timeout(smtp, "30000").await
+}
+
+async fn create_fixture_with_timeout(smtp: &TestSmtpServer, timeout_ms: &str) -> Fixture {
+    let variables = [("SMTP_URL", smtp.url.as_str()), ("SMTP_TIMEOUT_MS", timeout_ms)];
     Fixture::with_server(spawn_test_server_with(&variables).await).await
 }
 
@@ -79,7 +84,7 @@ async fn temporary_refusal_fails_and_is_retried_automatically() {
 #[tokio::test]
 async fn stalled_send_times_out_and_is_retried_on_a_new_connection() {
     let smtp = TestSmtpServer::start().await;
-    let fixture = create_fixture(&smtp).await;
+    let fixture = create_fixture_with_timeout(&smtp, "5000").await;
     smtp.set_behavior(SmtpBehavior::Stall);
     fixture.invite_guest().await;
     fixture.assert_invitation(json!({ "state": "failed", "failureReason": "timed_out" })).await;

@@ -78,7 +78,7 @@ async fn suspension_stops_every_link_of_the_host() {
     let invitation_path = create_invitation_link(&fixture).await;
     let share_path = create_share_link(&fixture.host, fixture.get_event_id()).await;
 
-    fixture.execute_sql("UPDATE users SET suspended_at = now()").await;
+    fixture.server.execute_sql("UPDATE users SET suspended_at = now()").await;
 
     assert!(!is_link_working(&fixture, &invitation_path).await);
     assert!(!is_link_working(&fixture, &share_path).await);

@@ -37,7 +37,10 @@ async fn concurrent_workers_send_each_message_once() {
 async fn message_leased_by_a_dead_worker_is_sent_when_the_lease_expires() {
     let fixture = Fixture::new().await;
     fixture.invite_numbers(&[GUEST_NUMBER]).await.expect_success();
-    fixture.execute_sql("UPDATE sms_messages SET lease_expires_at = send_at + '1 hour'").await;
+    fixture
+        .server
+        .execute_sql("UPDATE sms_messages SET lease_expires_at = send_at + '1 hour'")
+        .await;
 
     fixture.server.run_jobs().await;
     fixture.assert_invitation(json!({ "state": "queued" })).await;
@@ -83,7 +86,7 @@ async fn suspension_after_queueing_stops_the_text() {
     let fixture = Fixture::new().await;
     fixture.invite_numbers(&[GUEST_NUMBER]).await.expect_success();
 
-    fixture.execute_sql("UPDATE users SET suspended_at = now()").await;
+    fixture.server.execute_sql("UPDATE users SET suspended_at = now()").await;
     fixture.server.run_jobs().await;
 
     assert_eq!(fixture.count_sent_texts().await, 0);
@@ -131,7 +134,7 @@ async fn only_a_notice_outlives_its_event_and_host() {
     fixture.enqueue_text(SmsTopic::Reminder, &[GUEST_NUMBER]).await;
     fixture.enqueue_text(SmsTopic::Cancellation, &[GUEST_NUMBER]).await;
 
-    fixture.execute_sql("DELETE FROM users").await;
+    fixture.server.execute_sql("DELETE FROM users").await;
     fixture.server.run_jobs().await;
 
     let texts = fixture.list_guest_texts().await;

@@ -151,6 +151,23 @@ async fn scheduled_invitation_waits_for_send_at() {
 }
 
 #[tokio::test]
+async fn send_now_delivers_scheduled_invitations_on_both_channels() {
+    let fixture = Fixture::new().await;
+    let member = create_verified_user(&fixture.server, "member").await;
+    let recipients = build_recipients(&fixture.server, &[GUEST_NUMBER, &member.phone_e164]);
+    let send_at = fixture.server.state.clock.now() + TimeDelta::hours(5);
+    let body = json!({ "recipients": recipients, "sendAt": send_at });
+    fixture.post_invitations(body).await.expect_success();
+
+    let path = fixture.build_path("/invitations/send-now");
+    fixture.host.client.post(&path, json!({})).await.expect_success();
+    fixture.server.run_jobs().await;
+
+    assert_eq!(fixture.list_guest_texts().await.len(), 1);
+    assert_eq!(fixture.server.count_rows("notifications").await, 1);
+}
+
+#[tokio::test]
 async fn send_at_more_than_a_day_ahead_is_rejected() {
     let fixture = Fixture::new().await;
 

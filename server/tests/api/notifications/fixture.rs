@@ -6,45 +6,14 @@ use serde_json::{Value, json};
 use crate::support::*;
 
 pub const NO_ITEMS: [&str; 0] = [];
+pub const CHANGE_LABEL: &str = "[일정 변경]";
+pub const CANCELLATION_LABEL: &str = "[일정 취소]";
 
-/// A host's public event, and a member who sees it.
-pub struct Fixture {
-    pub server: TestServer,
-    pub host: TestUser,
-    pub member: TestUser,
-    pub event: Value,
-}
+pub type Fixture = EventFixture;
 
 impl Fixture {
-    pub async fn create() -> Self {
-        Self::create_with(json!({})).await
-    }
-
-    pub async fn create_with(event_overrides: Value) -> Self {
-        let server = spawn_test_server().await;
-        let host = create_verified_user(&server, "host").await;
-        let member = create_verified_user(&server, "member").await;
-        sync_contacts(&member, &[&host]).await;
-        let event = create_event(&host, event_overrides).await;
-        Self { server, host, member, event }
-    }
-
-    pub fn get_event_id(&self) -> &str {
-        self.event["id"].as_str().unwrap()
-    }
-
     pub fn get_start_time(&self) -> DateTime<Utc> {
         parse_time(&self.event["startAt"])
-    }
-
-    pub fn build_path(&self, suffix: &str) -> String {
-        build_event_path(&self.event, suffix)
-    }
-
-    pub async fn add_viewer(&self, name: &str) -> TestUser {
-        let viewer = create_verified_user(&self.server, name).await;
-        sync_contacts(&viewer, &[&self.host]).await;
-        viewer
     }
 
     pub async fn save_rsvp(&self, user: &TestUser, status: &str) {

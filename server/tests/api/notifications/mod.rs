@@ -1,4 +1,5 @@
 mod announcements;
+mod blocked_hosts;
 mod devices;
 mod fixture;
 mod host_activity;
@@ -6,6 +7,7 @@ mod inbox;
 mod live_connection;
 mod live_messages;
 mod notice_preview;
+mod notice_recipients;
 mod notices;
 mod push_invitations;
 mod reminder_delivery;

@@ -5,8 +5,7 @@ use super::fixture::*;
 use crate::support::*;
 
 async fn get_preview(fixture: &Fixture, query: &str) -> Value {
-    let path = fixture.build_path(&format!("/notice-preview{query}"));
-    fixture.host.client.get(&path).await.expect_success()
+    fixture.get_as_host(&format!("/notice-preview{query}")).await
 }
 
 #[tokio::test]
@@ -62,4 +61,15 @@ async fn host_who_lost_their_number_reaches_nobody() {
 
     let expected = json!([{ "name": "member", "recipientHash": fixture.member.phone_hash }]);
     assert_eq!(get_preview(&fixture, "").await["unreachableGuests"], expected);
+}
+
+#[tokio::test]
+async fn invitee_whom_the_host_had_to_text_is_listed_as_unreachable() {
+    let fixture = Fixture::create().await;
+    let landline = "+8223456789";
+
+    send_invitations(&fixture.server, &fixture.host, fixture.get_event_id(), &[landline]).await;
+
+    let guest = &get_preview(&fixture, "").await["unreachableGuests"][0];
+    assert_eq!(guest["recipientHash"], hash_phone_number(&fixture.server, landline));
 }

@@ -4,9 +4,6 @@ use serde_json::{Value, json};
 use super::fixture::*;
 use crate::support::*;
 
-const CHANGE_LABEL: &str = "[일정 변경]";
-const CANCELLATION_LABEL: &str = "[일정 취소]";
-
 async fn create_fixture_with_rsvp() -> Fixture {
     let fixture = Fixture::create_with(json!({ "reminderOffsetsMin": [] })).await;
     fixture.save_rsvp(&fixture.member, "yes").await;
@@ -199,4 +196,51 @@ async fn member_who_deleted_their_account_is_not_texted() {
     fixture.run_jobs_after(TimeDelta::hours(1)).await;
 
     assert_eq!(count_fallback_texts(&fixture).await, 0);
+}
+
+#[tokio::test]
+async fn next_owner_of_a_number_does_not_get_a_waiting_text() {
+    let fixture = create_fixture_with_rsvp().await;
+    fixture.cancel_event().await;
+    let owner = create_user_with_number(&fixture.server, "owner", &fixture.member.phone_e164).await;
+
+    verify_phone_number(&fixture.server, &owner).await;
+    fixture.run_jobs_after(TimeDelta::hours(1)).await;
+
+    assert_eq!(count_fallback_texts(&fixture).await, 0);
+}
+
+#[tokio::test]
+async fn waiting_text_follows_a_member_to_their_new_number() {
+    let mut fixture = create_fixture_with_rsvp().await;
+    fixture.cancel_event().await;
+
+    fixture.member.phone_e164 = generate_phone_number();
+    verify_phone_number(&fixture.server, &fixture.member).await;
+    fixture.run_jobs_after(TimeDelta::hours(1)).await;
+
+    assert_eq!(count_fallback_texts(&fixture).await, 1);
+}
+
+#[tokio::test]
+async fn cancellation_text_omits_the_link_of_an_unsent_invitation() {
+    let fixture = create_fixture_with_rsvp().await;
+    fixture.invite_member(&fixture.member).await;
+
+    fixture.cancel_event().await;
+    fixture.run_jobs_after(TimeDelta::hours(1)).await;
+
+    let texts = fixture.list_texts(&fixture.member.phone_e164, CANCELLATION_LABEL).await;
+    assert!(!texts[0].contains("/i/"), "{texts:?}");
+}
+
+#[tokio::test]
+async fn fallback_text_that_waits_for_the_daily_limit_counts_as_delayed() {
+    let fixture = create_fixture_with_rsvp().await;
+    fixture.exhaust_sms_limit().await;
+
+    fixture.edit_event(json!({ "place": "Raon Hall" })).await;
+    fixture.run_jobs_after(TimeDelta::hours(1)).await;
+
+    assert_eq!(fixture.get_as_host("/invitation-draft").await["smsQuota"]["delayedCount"], 1);
 }

@@ -113,3 +113,16 @@ async fn another_user_cannot_acknowledge_it() {
 
     assert_eq!(get_delivery(&fixture).await, ["push", "queued"]);
 }
+
+#[tokio::test]
+async fn acknowledgement_withdraws_a_text_that_waits_for_the_daily_limit() {
+    let fixture = create_fixture_with_invitation().await;
+    fixture.exhaust_sms_limit().await;
+    fixture.run_jobs_after(TimeDelta::hours(1)).await;
+
+    acknowledge_all(&fixture.member.client).await;
+    fixture.run_jobs_after(TimeDelta::days(1)).await;
+
+    assert_eq!(get_delivery(&fixture).await, ["push", "sent"]);
+    assert_eq!(count_texts(&fixture).await, 0);
+}

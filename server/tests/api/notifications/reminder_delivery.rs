@@ -135,3 +135,28 @@ async fn non_member_is_not_texted_after_answering_no() {
 
     assert_eq!(fixture.list_texts(&phone_e164, REMINDER_LABEL).await, NO_ITEMS);
 }
+
+#[tokio::test]
+async fn moved_start_withdraws_a_reminder_text_that_waits_for_the_daily_limit() {
+    let fixture = Fixture::create_with(json!({ "reminderOffsetsMin": [3 * 1440] })).await;
+    let (phone_e164, _) = fixture.invite_non_member().await;
+    fixture.set_clock(fixture.get_start_time() - TimeDelta::days(3));
+    fixture.exhaust_sms_limit().await;
+    fixture.server.run_jobs().await;
+
+    fixture.move_start(fixture.get_start_time() - TimeDelta::hours(1)).await;
+    fixture.run_jobs_after(TimeDelta::days(1)).await;
+
+    assert_eq!(fixture.list_texts(&phone_e164, REMINDER_LABEL).await, NO_ITEMS);
+}
+
+#[tokio::test]
+async fn reminder_of_a_previous_start_time_is_neither_listed_nor_delivered() {
+    let fixture = Fixture::create().await;
+    fixture.server.execute_sql("UPDATE reminders SET fire_at = fire_at - interval '2 days'").await;
+    assert!(list_fire_times(&fixture.host).await.is_empty());
+
+    fixture.run_jobs_at(fixture.get_start_time()).await;
+
+    assert_eq!(list_kinds(&fixture.host).await, NO_ITEMS);
+}

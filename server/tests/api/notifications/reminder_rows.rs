@@ -215,3 +215,16 @@ async fn list_continues_at_its_cursor() {
 
     assert_eq!(second_page, list_items(&fixture.host.client, "/reminders").await[1..]);
 }
+
+#[tokio::test]
+async fn scheduled_invitation_creates_no_reminder_before_it_is_sent() {
+    let fixture = Fixture::create().await;
+    let start_at = fixture.get_start_time();
+    fixture.set_clock(start_at - TimeDelta::hours(25));
+    let recipients = build_recipients(&fixture.server, &[&fixture.member.phone_e164]);
+
+    let body = json!({ "recipients": recipients, "sendAt": start_at - TimeDelta::hours(15) });
+    fixture.host.client.post(&fixture.build_path("/invitations"), body).await.expect_success();
+
+    assert_eq!(list_fire_times(&fixture.member).await, [start_at - TimeDelta::hours(1)]);
+}

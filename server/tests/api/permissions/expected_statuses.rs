@@ -92,6 +92,7 @@ pub const EXPECTED_STATUSES: &[(&str, [u16; 5])] = &[
     ("send_invitations",                [401, 403, 404, 403, 200]),
     ("retry_invitations",               [401, 403, 404, 403, 204]),
     ("send_invitations_as_text",        [401, 403, 404, 403, 204]),
+    ("send_scheduled_invitations",      [401, 403, 404, 403, 204]),
     ("get_share_link",                  [401, 403, 404, 403, 200]),
     ("create_share_link",               [401, 403, 404, 403, 200]),
     ("revoke_share_link",               [401, 403, 404, 403, 204]),

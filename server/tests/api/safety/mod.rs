@@ -8,22 +8,11 @@ use serde_json::{Value, json};
 
 use crate::support::*;
 
-/// A public event, and two members who hold each other's number.
-struct Fixture {
-    server: TestServer,
-    host: TestUser,
-    viewer: TestUser,
-    event: Value,
-}
-
-async fn create_fixture() -> Fixture {
-    let server = spawn_test_server().await;
-    let host = create_verified_user(&server, "host").await;
-    let viewer = create_verified_user(&server, "viewer").await;
-    sync_contacts(&host, &[&viewer]).await;
-    sync_contacts(&viewer, &[&host]).await;
-    let event = create_event(&host, json!({})).await;
-    Fixture { server, host, viewer, event }
+/// The host and the member hold each other's number.
+async fn create_fixture() -> EventFixture {
+    let fixture = EventFixture::create().await;
+    sync_contacts(&fixture.host, &[&fixture.member]).await;
+    fixture
 }
 
 /// Signs the guestbook as "A friend" and returns the entry's ID.

@@ -1,6 +1,7 @@
 mod binary;
 mod client;
 mod database_proxy;
+mod event_fixture;
 mod events;
 mod images;
 mod invitations;
@@ -16,6 +17,7 @@ mod users;
 pub use binary::*;
 pub use client::*;
 pub use database_proxy::*;
+pub use event_fixture::*;
 pub use events::*;
 pub use images::*;
 pub use invitations::*;

@@ -74,6 +74,10 @@ impl TestServer {
         messages.into_iter().filter(is_match).map(|message| message.body).collect()
     }
 
+    pub async fn execute_sql(&self, sql: &'static str) {
+        sqlx::query(sql).execute(&self.state.pool).await.unwrap();
+    }
+
     pub async fn count_rows(&self, table_name: &'static str) -> i64 {
         let sql = sqlx::AssertSqlSafe(format!("SELECT count(*) FROM {table_name}"));
         sqlx::query_scalar(sql).fetch_one(&self.state.pool).await.unwrap()

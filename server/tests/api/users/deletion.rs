@@ -39,14 +39,14 @@ async fn create_fixture_and_delete_member() -> Fixture {
     fixture
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_leaves_no_id_or_number_in_any_table() {
     let Fixture { server, member, .. } = create_fixture_and_delete_member().await;
 
     assert_eq!(find_tables_containing(&server, &list_identifiers(&member)).await, [""; 0]);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_leaves_the_phone_hash_only_in_the_lists_of_other_users() {
     let Fixture { server, member, .. } = create_fixture_and_delete_member().await;
 
@@ -55,7 +55,7 @@ async fn deletion_leaves_the_phone_hash_only_in_the_lists_of_other_users() {
     assert_eq!(table_names, ["audience_entries", "contact_links"]);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_leaves_text_only_in_the_gift_record_and_last_notice_of_a_guest() {
     let Fixture { server, friend, .. } = create_fixture_and_delete_member().await;
     let delete_notice = sqlx::query("DELETE FROM notifications WHERE kind = 'deleted'");
@@ -65,21 +65,21 @@ async fn deletion_leaves_text_only_in_the_gift_record_and_last_notice_of_a_guest
     assert_eq!(friend.client.get("/gifts").await.json["items"][0]["counterpartName"], MEMBER_NAME);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_removes_the_image_files() {
     let Fixture { server, .. } = create_fixture_and_delete_member().await;
 
     assert_eq!(count_stored_files(&server), 0);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_notifies_a_member_who_answered_yes() {
     let Fixture { server: _server, friend, .. } = create_fixture_and_delete_member().await;
 
     assert_eq!(friend.client.get("/notifications").await.json["items"][0]["kind"], "deleted");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_texts_an_invitee_without_an_account() {
     let Fixture { server, member, non_member_phone_e164, .. } = create_fixture().await;
     let message_count = server.list_sms_bodies(&non_member_phone_e164).await.len();
@@ -90,7 +90,7 @@ async fn deletion_texts_an_invitee_without_an_account() {
     assert_eq!(server.list_sms_bodies(&non_member_phone_e164).await.len(), message_count + 1);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_revokes_the_token() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -100,7 +100,7 @@ async fn deletion_revokes_the_token() {
     user.client.get("/me").await.assert_error(401, "unauthorized");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn deletion_with_a_wrong_password_keeps_the_account() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;

@@ -3,7 +3,7 @@ use chrono::TimeDelta;
 use super::fixture::{Fixture, MEMBER_NAME, create_fixture};
 use crate::support::*;
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_has_a_record_of_every_kind() {
     let Fixture { server, member, .. } = create_fixture().await;
     server.clock.advance_by(TimeDelta::days(6));
@@ -17,7 +17,7 @@ async fn export_has_a_record_of_every_kind() {
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_of_a_new_user_has_only_their_session() {
     let Fixture { server, .. } = create_fixture().await;
     let user = create_user(&server, "newcomer").await;
@@ -29,7 +29,7 @@ async fn export_of_a_new_user_has_only_their_session() {
     assert_eq!(records.keys().collect::<Vec<_>>(), ["sessions"]);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn export_has_the_profile_without_the_password_hash() {
     let server = spawn_test_server().await;
     let user = create_user(&server, MEMBER_NAME).await;

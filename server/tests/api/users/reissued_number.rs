@@ -17,7 +17,7 @@ async fn count_items(user: &TestUser, path: &str) -> usize {
     user.client.get(path).await.expect_success()["items"].as_array().unwrap().len()
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn new_owner_gets_nothing_of_the_member() {
     let (_fixture, new_owner) = reissue_number().await;
 
@@ -28,7 +28,7 @@ async fn new_owner_gets_nothing_of_the_member() {
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn new_owner_cannot_open_the_events_of_the_member() {
     let (fixture, new_owner) = reissue_number().await;
 
@@ -36,7 +36,7 @@ async fn new_owner_cannot_open_the_events_of_the_member() {
     assert_eq!(get_event(&new_owner, &fixture.friend_event).await.status, 404);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn new_owner_gets_no_text_about_an_invitation_of_the_member() {
     let (Fixture { server, friend, friend_event, .. }, new_owner) = reissue_number().await;
     let messages = server.list_sms_bodies(&new_owner.phone_e164).await;
@@ -48,7 +48,7 @@ async fn new_owner_gets_no_text_about_an_invitation_of_the_member() {
     assert_eq!(server.list_sms_bodies(&new_owner.phone_e164).await, messages);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn member_keeps_their_ledger_events_and_invitations() {
     let (fixture, _) = reissue_number().await;
 
@@ -57,14 +57,14 @@ async fn member_keeps_their_ledger_events_and_invitations() {
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn member_keeps_their_answer() {
     let (fixture, _) = reissue_number().await;
 
     assert_eq!(get_event(&fixture.member, &fixture.friend_event).await.json["rsvpStatus"], "yes");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn invitee_sees_the_event_of_the_member_without_the_verified_mark() {
     let (fixture, _) = reissue_number().await;
 
@@ -73,7 +73,7 @@ async fn invitee_sees_the_event_of_the_member_without_the_verified_mark() {
     assert_eq!(event["host"]["verified"], false);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn public_event_of_the_member_no_longer_reaches_holders_of_the_number() {
     let (fixture, new_owner) = reissue_number().await;
     let holder = create_user(&fixture.server, "holder").await;

@@ -2,7 +2,7 @@ use serde_json::json;
 
 use crate::support::{create_user, merge_objects, spawn_test_server};
 
-#[actix_web::test]
+#[tokio::test]
 async fn update_changes_only_the_given_fields() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -15,7 +15,7 @@ async fn update_changes_only_the_given_fields() {
     assert_eq!(response.expect_success(), merge_objects(account, changes));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn update_returns_422_for_a_blank_display_name() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -25,7 +25,7 @@ async fn update_returns_422_for_a_blank_display_name() {
     response.assert_invalid_field("displayName");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn update_returns_422_for_4_reminder_offsets() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;

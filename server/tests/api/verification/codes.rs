@@ -6,7 +6,7 @@ use serde_json::Value;
 use super::{confirm_code, start_verification};
 use crate::support::*;
 
-#[actix_web::test]
+#[tokio::test]
 async fn confirm_assigns_the_number_to_the_account() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -19,7 +19,7 @@ async fn confirm_assigns_the_number_to_the_account() {
     assert_eq!(account["phoneHash"], user.phone_hash);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn start_does_not_assign_the_number() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -29,7 +29,7 @@ async fn start_does_not_assign_the_number() {
     assert_eq!(user.client.get("/me").await.expect_success()["phoneE164"], Value::Null);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn code_works_once_under_concurrent_requests() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -40,7 +40,7 @@ async fn code_works_once_under_concurrent_requests() {
     assert_eq!(count_status(&responses, 200), 1);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn code_expires_after_10_minutes() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -51,7 +51,7 @@ async fn code_expires_after_10_minutes() {
     confirm_code(&user, &code).await.assert_error(422, "code_expired");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn code_does_not_confirm_a_number_that_was_requested_later() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -62,7 +62,7 @@ async fn code_does_not_confirm_a_number_that_was_requested_later() {
     confirm_code(&user, &first_code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn code_does_not_work_for_another_account() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -74,7 +74,7 @@ async fn code_does_not_work_for_another_account() {
     confirm_code(&other_user, &code).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn failed_send_leaves_the_previous_code_valid() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -86,7 +86,7 @@ async fn failed_send_leaves_the_previous_code_valid() {
     assert_eq!(confirm_code(&user, &code).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn start_returns_422_for_a_fixed_line() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -94,7 +94,7 @@ async fn start_returns_422_for_a_fixed_line() {
     start_verification(&user, "+8223456789").await.assert_error(422, "phone_number_not_supported");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn start_returns_422_outside_the_allowed_countries() {
     let server = spawn_test_server_with(&[("SMS_ALLOWED_COUNTRIES", "KR")]).await;
     let user = create_user(&server, "minji").await;
@@ -102,7 +102,7 @@ async fn start_returns_422_outside_the_allowed_countries() {
     start_verification(&user, "+12025550123").await.assert_error(422, "phone_number_not_supported");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn job_deletes_the_records_of_an_abandoned_verification() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -117,7 +117,7 @@ async fn job_deletes_the_records_of_an_abandoned_verification() {
     }
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn start_returns_503_when_the_smtp_server_stalls() {
     let smtp_server = TestSmtpServer::start().await;
     smtp_server.set_behavior(SmtpBehavior::Stall);

@@ -15,7 +15,7 @@ async fn submit_wrong_codes(server: &TestServer, user: &TestUser, count: usize) 
     code
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn right_code_works_after_4_wrong_codes() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -25,7 +25,7 @@ async fn right_code_works_after_4_wrong_codes() {
     assert_eq!(confirm_code(&user, &code).await.status, 200);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn five_wrong_codes_lock_the_number_for_15_minutes() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -35,7 +35,7 @@ async fn five_wrong_codes_lock_the_number_for_15_minutes() {
     confirm_code(&user, &code).await.assert_rate_limited("phone_number_locked", SHORT_LOCKOUT);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn twenty_wrong_codes_lock_the_number_for_a_day() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -49,7 +49,7 @@ async fn twenty_wrong_codes_lock_the_number_for_a_day() {
     response.assert_rate_limited("phone_number_locked", TimeDelta::days(1));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn new_code_does_not_reset_the_failure_count() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -60,7 +60,7 @@ async fn new_code_does_not_reset_the_failure_count() {
     confirm_code(&user, &code).await.assert_error(429, "phone_number_locked");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn lockout_applies_to_every_account() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -72,7 +72,7 @@ async fn lockout_applies_to_every_account() {
     response.assert_error(429, "phone_number_locked");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn concurrent_requests_get_exactly_5_guesses() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;

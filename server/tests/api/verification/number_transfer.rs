@@ -10,7 +10,7 @@ async fn create_owners(server: &TestServer) -> (TestUser, TestUser) {
     (previous_owner, new_owner)
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn confirm_returns_409_and_moves_nothing_without_consent() {
     let server = spawn_test_server().await;
     let (previous_owner, new_owner) = create_owners(&server).await;
@@ -21,7 +21,7 @@ async fn confirm_returns_409_and_moves_nothing_without_consent() {
     assert_eq!(previous_owner.client.get("/me").await.json["verified"], true);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn wrong_code_does_not_reveal_that_the_number_is_in_use() {
     let server = spawn_test_server().await;
     let (_, new_owner) = create_owners(&server).await;
@@ -31,7 +31,7 @@ async fn wrong_code_does_not_reveal_that_the_number_is_in_use() {
     confirm_code(&new_owner, WRONG_CODE).await.assert_error(422, "wrong_code");
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn same_code_moves_the_number_after_the_409() {
     let server = spawn_test_server().await;
     let (_, new_owner) = create_owners(&server).await;
@@ -44,7 +44,7 @@ async fn same_code_moves_the_number_after_the_409() {
     assert_eq!(account["phoneE164"], new_owner.phone_e164);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn previous_owner_becomes_unverified_and_learns_why() {
     let server = spawn_test_server().await;
     let (previous_owner, new_owner) = create_owners(&server).await;
@@ -56,7 +56,7 @@ async fn previous_owner_becomes_unverified_and_learns_why() {
     assert!(account["phoneNumberMovedAt"].is_string());
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn next_verification_clears_the_moved_mark() {
     let server = spawn_test_server().await;
     let (mut previous_owner, new_owner) = create_owners(&server).await;

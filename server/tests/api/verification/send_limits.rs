@@ -5,7 +5,7 @@ use gibyeol_server::sms::SmsSendError;
 use super::start_verification;
 use crate::support::*;
 
-#[actix_web::test]
+#[tokio::test]
 async fn fourth_code_for_a_number_within_10_minutes_returns_429() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -19,7 +19,7 @@ async fn fourth_code_for_a_number_within_10_minutes_returns_429() {
     response.assert_rate_limited("code_limit_reached", TimeDelta::minutes(10));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn concurrent_requests_of_an_account_send_exactly_3_codes() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -30,7 +30,7 @@ async fn concurrent_requests_of_an_account_send_exactly_3_codes() {
     assert_eq!(server.sms.list_messages().await.len(), 3);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn eleventh_code_within_a_day_waits_for_the_first_to_leave_the_window() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -44,7 +44,7 @@ async fn eleventh_code_within_a_day_waits_for_the_first_to_leave_the_window() {
     response.assert_rate_limited("code_limit_reached", TimeDelta::hours(4));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn failed_sends_do_not_count() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "minji").await;
@@ -58,7 +58,7 @@ async fn failed_sends_do_not_count() {
     assert_eq!(start_verification(&user, &user.phone_e164).await.status, 204);
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn server_wide_limit_counts_the_codes_of_all_users() {
     let server = spawn_test_server_with(&[("VERIFICATION_SMS_DAILY_LIMIT", "1")]).await;
     create_verified_user(&server, "minji").await;

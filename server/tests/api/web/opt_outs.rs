@@ -80,3 +80,29 @@ async fn only_an_invitation_offers_to_stop_texts() {
     fixture.open_invitation().await.get("").await.assert_page(200, "Stop texts");
     fixture.open_share_link().await.get("").await.assert_text_absent("Stop texts");
 }
+
+async fn create_member_after_opt_out(fixture: &Fixture) -> TestUser {
+    submit_opt_out(fixture, "all", RECIPIENT_NUMBER).await;
+    let member = create_user_with_number(&fixture.server, "member", RECIPIENT_NUMBER).await;
+    verify_phone_number(&fixture.server, &member).await;
+    member
+}
+
+#[tokio::test]
+async fn opt_out_from_all_hosts_shows_in_the_settings_of_the_numbers_account() {
+    let fixture = Fixture::new().await;
+
+    let member = create_member_after_opt_out(&fixture).await;
+
+    assert_eq!(member.client.get("/me").await.json["smsFallbackEnabled"], false);
+}
+
+#[tokio::test]
+async fn turning_on_fallback_texts_ends_the_opt_out_from_all_hosts() {
+    let fixture = Fixture::new().await;
+    let member = create_member_after_opt_out(&fixture).await;
+
+    member.client.patch("/me", json!({ "smsFallbackEnabled": true })).await.expect_success();
+
+    assert_eq!(fixture.server.count_rows("sms_opt_outs").await, 0);
+}
