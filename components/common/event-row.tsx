@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { useEventByline } from '@/hooks/use-host-name';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
 
@@ -21,6 +22,7 @@ export function EventRow({ event, overline }: EventRowProps) {
   const navigation = useNavigation();
   const { formatStart } = useEventTimeFormatter();
   const byline = useEventByline(event);
+  const isCompactWindow = useIsCompactWindow();
 
   return (
     <ThemeScope isFuneral={event.category === 'funeral'}>
@@ -33,7 +35,7 @@ export function EventRow({ event, overline }: EventRowProps) {
           <EventThumbnail
             category={event.category}
             url={event.coverThumbnailUrl}
-            size={sizes.eventThumbnail}
+            size={isCompactWindow ? undefined : sizes.eventThumbnail}
           />
         }
         trailing={<EventStatusPill event={event} />}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { GUTTER, sizes, spacing } from '@/config/theme';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title?: string;
@@ -43,9 +44,11 @@ export function ScreenHeader({ title, backButton = 'back', onBack, children }: S
 
 /** The large header of a tab. `children` are the actions at its right. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  const titleVariant = useIsCompactWindow() ? 'heading' : 'title';
+
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" style={styles.tabTitle}>
+      <Text role="heading" variant={titleVariant} style={styles.tabTitle}>
         {title}
       </Text>
       {children}

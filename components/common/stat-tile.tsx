@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/config/theme';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 
 interface StatTileProps {
   label: string;
@@ -15,6 +16,8 @@ interface StatTileProps {
 
 /** A labeled figure. Tiles in an `HStack` share its width by `flex`. */
 export function StatTile({ label, value, variant = 'count', color, flex = 1 }: StatTileProps) {
+  const amountVariant = useIsCompactWindow() ? 'strong' : 'heading';
+
   return (
     <Card
       variant="filled"
@@ -26,7 +29,7 @@ export function StatTile({ label, value, variant = 'count', color, flex = 1 }: S
         {label}
       </Text>
       <Text
-        variant={variant === 'count' ? 'title' : 'heading'}
+        variant={variant === 'count' ? 'title' : amountVariant}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit

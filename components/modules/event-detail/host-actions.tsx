@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useInviteAction } from '@/components/modules/invitations/use-invite-action';
-import { Button, type ButtonProps } from '@/components/ui/button';
 import { HStack } from '@/components/ui/stack';
-import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
+import { ToolbarButton } from '@/components/ui/toolbar-button';
 import type { Event } from '@/types/generated';
 
 export function HostActions({ event }: { event: Event }) {
@@ -16,35 +15,21 @@ export function HostActions({ event }: { event: Event }) {
 
   return (
     <HStack gap="sm" wrap>
-      <HostAction
+      <ToolbarButton
         icon="stats-chart-outline"
         label={t('insights')}
         onPress={() => navigation.navigate('Insights', params)}
       />
       {isActive && (
-        <HostAction
+        <ToolbarButton
           icon="create-outline"
           label={t('edit')}
           onPress={() => navigation.navigate('EditEvent', params)}
         />
       )}
-      {isActive && <HostAction icon="person-add-outline" label={t('invite')} {...inviteAction} />}
+      {isActive && (
+        <ToolbarButton icon="person-add-outline" label={t('invite')} {...inviteAction} />
+      )}
     </HStack>
-  );
-}
-
-function HostAction({
-  icon,
-  ...buttonProps
-}: Pick<ButtonProps, 'icon' | 'label' | 'isLoading' | 'onPress'>) {
-  const isCompactWindow = useIsCompactWindow();
-  return (
-    <Button
-      variant="secondary"
-      size="medium"
-      icon={isCompactWindow ? undefined : icon}
-      style={{ flexGrow: 1 }}
-      {...buttonProps}
-    />
   );
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { HStack } from '@/components/ui/stack';
+import { ToolbarButton } from '@/components/ui/toolbar-button';
 
 export function LedgerActions({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation('gifts');
@@ -11,31 +10,17 @@ export function LedgerActions({ onAdd }: { onAdd: () => void }) {
 
   return (
     <HStack gap="sm" wrap>
-      <Button
-        size="medium"
-        icon="add"
-        label={t('ledger.add')}
-        onPress={onAdd}
-        style={styles.button}
-      />
-      <Button
-        size="medium"
-        variant="secondary"
+      <ToolbarButton variant="primary" icon="add" label={t('ledger.add')} onPress={onAdd} />
+      <ToolbarButton
         icon="mail-open-outline"
         label={t('ledger.desk')}
         onPress={() => navigation.navigate('ReceptionSetup')}
-        style={styles.button}
       />
-      <Button
-        size="medium"
-        variant="secondary"
+      <ToolbarButton
         icon="document-outline"
         label={t('ledger.import')}
         onPress={() => navigation.navigate('GiftImport')}
-        style={styles.button}
       />
     </HStack>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -12,6 +12,7 @@ import { radius, sizes, spacing } from '@/config/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useGiftFormatter } from '@/hooks/use-gift-formatter';
 import { useIsLedgerComplete } from '@/hooks/use-gifts';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { GiftDirection } from '@/types/generated';
 import type { LedgerEntry, YearFilter } from '@/types/gifts';
@@ -39,6 +40,7 @@ export function LedgerCard({ entries, direction, ...yearProps }: LedgerCardProps
   const otherDirection = direction === 'received' ? 'given' : 'received';
   const { year } = yearProps;
   const isComplete = useIsLedgerComplete();
+  const isCompactWindow = useIsCompactWindow();
   const formatTotal = (amountKRW: number) => (isComplete ? formatAmount(amountKRW) : '—');
 
   return (
@@ -56,7 +58,12 @@ export function LedgerCard({ entries, direction, ...yearProps }: LedgerCardProps
         </Text>
         <YearButton {...yearProps} />
       </HStack>
-      <Text variant="display" color="onImage" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isCompactWindow ? 'title' : 'display'}
+        color="onImage"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatTotal(totals[direction])}
       </Text>
       <HStack justify="space-between" wrap style={styles.footer}>
