@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { useEventByline } from '@/hooks/use-host-name';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles } from '@/hooks/use-theme';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
@@ -18,16 +19,22 @@ import { EventCover } from './event-cover';
 import { EventStatusPill } from './event-status-pill';
 
 export const EVENT_CARD_HEIGHT = 330;
+const COMPACT_CARD_HEIGHT = 264;
 
 /** A large photo card that opens Event detail. */
 export function EventCard({ event }: { event: Event }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { formatCountdown } = useEventTimeFormatter();
+  const minHeight = useIsCompactWindow() ? COMPACT_CARD_HEIGHT : EVENT_CARD_HEIGHT;
 
   return (
     <Pressable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
-      <EventCover category={event.category} url={event.coverUrl} style={styles.cover}>
+      <EventCover
+        category={event.category}
+        url={event.coverUrl}
+        style={[styles.cover, { minHeight }]}
+      >
         <View style={styles.countdown}>
           {hasCountdown(event) && <Pill tone="onImageSolid" label={formatCountdown(event)} />}
         </View>
@@ -66,7 +73,6 @@ function EventCardPanel({ event }: { event: Event }) {
 
 const useStyles = createStyles((colors) => ({
   cover: {
-    minHeight: EVENT_CARD_HEIGHT,
     justifyContent: 'space-between',
     marginBottom: spacing.xs,
     padding: spacing.sm,

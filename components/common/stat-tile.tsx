@@ -41,6 +41,6 @@ export function StatTile({ label, value, variant = 'count', color, flex = 1 }: S
 }
 
 const styles = StyleSheet.create({
-  tile: { alignSelf: 'stretch', gap: 0, padding: 14 },
+  tile: { alignSelf: 'stretch', gap: 0, padding: 14, paddingRight: 4 },
   valueFirst: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
 });

@@ -5,6 +5,7 @@ import { type Role, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { GUTTER, radius, sizes, spacing } from '@/config/theme';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -19,6 +20,7 @@ interface ChipProps extends LabeledAction {
 
 export function Chip({ label, onPress, isSelected, isDisabled, role }: ChipProps) {
   const styles = useStyles();
+  const isCompactWindow = useIsCompactWindow();
 
   return (
     <Pressable
@@ -28,7 +30,14 @@ export function Chip({ label, onPress, isSelected, isDisabled, role }: ChipProps
       onPress={onPress}
       style={styles.tapTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
+      <View
+        style={[
+          styles.chip,
+          isCompactWindow && styles.compact,
+          isSelected && styles.selected,
+          isDisabled && styles.disabled,
+        ]}
+      >
         <Text variant="control" color={isSelected ? 'onPrimary' : 'textMuted'} numberOfLines={1}>
           {label}
         </Text>
@@ -106,6 +115,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
+  compact: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },
   removable: { paddingRight: spacing.md, backgroundColor: colors.primaryTint },

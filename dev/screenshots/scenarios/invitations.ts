@@ -3,7 +3,7 @@ import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import { setClockOffset } from '@/dev/screenshots/controls';
 import { createRequestStates } from '@/dev/screenshots/request-states';
 import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
-import { createShareLink, type InvitationDraft } from '@/types/generated';
+import { createShareLink, getEvent, type InvitationDraft } from '@/types/generated';
 import { parseLinkToken } from '@/utils/link-token';
 
 const DRAFT_PATH = /draft$/;
@@ -34,12 +34,11 @@ export const scenarios: Scenario[] = [
   { name: 'host-detail', route: { name: 'EventDetail', params: birthday } },
   {
     name: 'next-steps',
-    route: {
-      name: 'EventDetail',
-      params: {
-        ...appointment,
-        saveResult: { version: 1, reach: { memberCount: 0, recipients: [] } },
-      },
+    async route({ members }) {
+      const path = { id: appointment.eventId };
+      const { data: event } = await getEvent({ client: members.jiwoo.client, path });
+      const saveResult = { version: event.version, reach: { memberCount: 0, recipients: [] } };
+      return { name: 'EventDetail', params: { ...appointment, saveResult } };
     },
   },
   { name: 'send', act: openBirthdaySendScreen },
