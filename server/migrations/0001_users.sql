@@ -8,7 +8,7 @@ CREATE TABLE users (
     recovery_code_hash bytea UNIQUE,
     display_name text NOT NULL,
     phone_e164 text,
-    phone_hash bytea UNIQUE,
+    phone_hash bytea,
     verified_at timestamptz,
     -- When another account verified this account's number. The next verification clears it.
     phone_number_moved_at timestamptz,
@@ -18,6 +18,7 @@ CREATE TABLE users (
     default_reminder_offsets_min integer[] NOT NULL DEFAULT '{1440,60}',
     suspended_at timestamptz,
     created_at timestamptz NOT NULL,
+    UNIQUE (phone_hash) INCLUDE (id),
     -- An account has a number only while it is verified.
     CHECK (num_nonnulls(phone_e164, phone_hash, verified_at) IN (0, 3))
 );
@@ -39,7 +40,9 @@ CREATE TABLE contact_links (
     PRIMARY KEY (owner_id, contact_hash)
 );
 
-CREATE INDEX ON contact_links (contact_hash, owner_id);
+-- owner_id is not a key column, so that the lookup of one link always uses the primary key, where a
+-- viewer's links share a few pages.
+CREATE INDEX ON contact_links (contact_hash) INCLUDE (owner_id);
 
 CREATE TABLE blocks (
     blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -44,7 +44,8 @@ CREATE TABLE events (
     CHECK (end_at >= start_at)
 );
 
-CREATE INDEX ON events (host_id, start_at, id);
+-- Covers visibility_matches, so listing the events of a viewer's contacts reads no table row.
+CREATE INDEX ON events (host_id, start_at, id) INCLUDE (end_at, visibility);
 CREATE INDEX ON events (cover_image_id) WHERE cover_image_id IS NOT NULL;
 CREATE INDEX ON events (end_at)
     WHERE recurrence IS NOT NULL AND NOT has_next_occurrence AND status = 'active';
@@ -69,24 +70,24 @@ CREATE TABLE audience_entries (
     PRIMARY KEY (event_id, list, phone_hash)
 );
 
-CREATE INDEX ON audience_entries (user_id, event_id) WHERE user_id IS NOT NULL;
+CREATE INDEX ON audience_entries (user_id, event_id) INCLUDE (list) WHERE user_id IS NOT NULL;
 CREATE INDEX ON audience_entries (phone_hash) WHERE bound_at IS NULL;
 
 -- The visibility rules before blocks and suspensions. A viewer has one row per rule that applies.
 -- UNION ALL lets the planner push a viewer or event condition into each branch; OR does not.
-CREATE VIEW visibility_matches (event_id, viewer_id, host_id, access_reason) AS
-SELECT e.id, e.host_id, e.host_id, 'host'
+CREATE VIEW visibility_matches (event_id, viewer_id, host_id, access_reason, start_at, end_at) AS
+SELECT e.id, e.host_id, e.host_id, 'host', e.start_at, e.end_at
 FROM events e
 
 UNION ALL
-SELECT e.id, viewer_link.owner_id, e.host_id, 'public'
+SELECT e.id, viewer_link.owner_id, e.host_id, 'public', e.start_at, e.end_at
 FROM events e
 JOIN users host ON host.id = e.host_id
 JOIN contact_links viewer_link ON viewer_link.contact_hash = host.phone_hash
 WHERE e.visibility = 'public' AND viewer_link.owner_id <> e.host_id
 
 UNION ALL
-SELECT e.id, viewer.id, e.host_id, 'contacts'
+SELECT e.id, viewer.id, e.host_id, 'contacts', e.start_at, e.end_at
 FROM events e
 JOIN users host ON host.id = e.host_id
 JOIN contact_links viewer_link ON viewer_link.contact_hash = host.phone_hash
@@ -96,20 +97,20 @@ JOIN contact_links host_link
 WHERE e.visibility = 'contacts' AND viewer.id <> e.host_id
 
 UNION ALL
-SELECT e.id, entry.user_id, e.host_id, 'selected'
+SELECT e.id, entry.user_id, e.host_id, 'selected', e.start_at, e.end_at
 FROM events e
 JOIN audience_entries entry ON entry.event_id = e.id AND entry.list = 'share'
 WHERE e.visibility = 'selected' AND entry.user_id <> e.host_id
 
 UNION ALL
-SELECT e.id, entry.user_id, e.host_id, 'invited'
+SELECT e.id, entry.user_id, e.host_id, 'invited', e.start_at, e.end_at
 FROM events e
 JOIN audience_entries entry ON entry.event_id = e.id AND entry.list = 'invite'
 WHERE entry.user_id <> e.host_id;
 
 -- The only definition of who sees an event.
-CREATE VIEW event_access (event_id, viewer_id, host_id, access_reason) AS
-SELECT event_id, viewer_id, host_id, access_reason
+CREATE VIEW event_access (event_id, viewer_id, host_id, access_reason, start_at, end_at) AS
+SELECT event_id, viewer_id, host_id, access_reason, start_at, end_at
 FROM visibility_matches m
 WHERE NOT EXISTS (
         SELECT FROM blocked_pairs b WHERE b.user_id = m.viewer_id AND b.other_user_id = m.host_id
@@ -118,7 +119,7 @@ WHERE NOT EXISTS (
 
 -- The access that puts an event under "From contacts".
 CREATE VIEW shared_event_access AS
-SELECT event_id, viewer_id, host_id
+SELECT event_id, viewer_id, host_id, start_at, end_at
 FROM event_access
 WHERE access_reason IN ('public', 'contacts', 'selected');
 
@@ -130,7 +131,7 @@ CREATE TABLE feed_entries (
     start_at timestamptz NOT NULL,
     event_id uuid NOT NULL,
     end_at timestamptz NOT NULL,
-    PRIMARY KEY (user_id, start_at, event_id)
+    PRIMARY KEY (user_id, start_at, event_id) INCLUDE (end_at)
 );
 
 CREATE INDEX ON feed_entries (event_id);

@@ -13,13 +13,13 @@ CREATE TABLE guests (
     browser_secret_hash bytea,
     -- The number that a web guest typed. It is unverified: only shown to the host, never matched.
     typed_phone_e164 text,
-    UNIQUE (event_id, user_id),
-    UNIQUE (recipient_hash, event_id),
-    UNIQUE (browser_secret_hash, event_id),
+    UNIQUE (user_id, event_id),
     CHECK (num_nonnulls(user_id, recipient_hash, browser_secret_hash) <= 1)
 );
 
-CREATE INDEX ON guests (user_id) WHERE user_id IS NOT NULL;
+CREATE INDEX ON guests (event_id);
+CREATE UNIQUE INDEX ON guests (recipient_hash, event_id) WHERE recipient_hash IS NOT NULL;
+CREATE UNIQUE INDEX ON guests (browser_secret_hash, event_id) WHERE browser_secret_hash IS NOT NULL;
 
 CREATE TABLE rsvps (
     guest_id uuid PRIMARY KEY REFERENCES guests ON DELETE CASCADE,

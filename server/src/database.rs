@@ -3,11 +3,14 @@ use std::time::Duration;
 use anyhow::Context;
 use secrecy::ExposeSecret;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool};
+use sqlx::{Connection, Executor, PgConnection, PgPool};
 
 use crate::config::Config;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// The default page cost assumes a rotating disk, so the planner would scan all users to match 300
+/// contacts. JIT compilation repeats on every execution and only pays off for long queries.
+const PLANNER_SETTINGS: &str = "SET random_page_cost = 1.1; SET jit = off";
 
 /// Applies the migrations and returns the connection pool.
 pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
@@ -23,5 +26,8 @@ pub async fn connect_database(config: &Config) -> anyhow::Result<PgPool> {
         .acquire_timeout(ACQUIRE_TIMEOUT)
         // Saves a round trip per query. A broken connection fails one request with a 503.
         .test_before_acquire(false)
+        .after_connect(|connection, _| {
+            Box::pin(async { connection.execute(PLANNER_SETTINGS).await.map(drop) })
+        })
         .connect_lazy(database_url)?)
 }

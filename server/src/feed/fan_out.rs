@@ -17,11 +17,10 @@ pub async fn fan_out_event(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
-         SELECT a.viewer_id, e.start_at, e.id, e.end_at
-         FROM events e
-         JOIN shared_event_access a ON a.event_id = e.id
-         WHERE e.id = $1 AND e.end_at >= $2
-         ORDER BY a.viewer_id
+         SELECT viewer_id, start_at, event_id, end_at
+         FROM shared_event_access
+         WHERE event_id = $1 AND end_at >= $2
+         ORDER BY viewer_id
          ON CONFLICT DO NOTHING",
         event_id.0,
         now,
@@ -37,17 +36,18 @@ pub async fn refresh_user_feed(
     user_id: UserId,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
+    // EXCEPT skips the user's existing entries in one index scan, where ON CONFLICT reads each row.
     sqlx::query!(
         "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
-         SELECT a.viewer_id, e.start_at, e.id, e.end_at
+         SELECT viewer_id, start_at, event_id, end_at
          FROM (
-             SELECT viewer_id, event_id FROM shared_event_access WHERE viewer_id = $1
+             SELECT * FROM shared_event_access WHERE viewer_id = $1
              UNION ALL
-             SELECT viewer_id, event_id FROM shared_event_access WHERE host_id = $1
+             SELECT * FROM shared_event_access WHERE host_id = $1
          ) a
-         JOIN events e ON e.id = a.event_id
-         WHERE e.end_at >= $2
-         ORDER BY a.viewer_id, e.start_at, e.id
+         WHERE end_at >= $2
+         EXCEPT SELECT user_id, start_at, event_id, end_at FROM feed_entries WHERE user_id = $1
+         ORDER BY viewer_id, start_at, event_id
          ON CONFLICT DO NOTHING",
         user_id.0,
         now,

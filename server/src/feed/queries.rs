@@ -129,6 +129,27 @@ macro_rules! fetch_page_of_all_tabs {
     };
 }
 
+/// Runs `fetch_page` over the ended events in `$access_rows`. Each tab is its own statement: with
+/// the tab as a parameter, PostgreSQL would plan the statement again for every request.
+macro_rules! fetch_past_page {
+    ($reader:ident, $access_rows:tt) => {
+        fetch_page!(
+            $reader,
+            "WHERE e.id = ANY(ARRAY(
+                 SELECT event_id FROM (SELECT * FROM "
+                + $access_rows
+                + ") a
+                 WHERE viewer_id = $1 AND end_at < $2
+                   AND (start_at, event_id) < (coalesce($3, 'infinity'::timestamptz), $4)
+                 GROUP BY start_at, event_id
+                 ORDER BY start_at DESC, event_id DESC
+                 LIMIT $5
+             ))
+             ORDER BY e.start_at DESC, e.id DESC"
+        )
+    };
+}
+
 impl PageReader<'_> {
     async fn list_upcoming_shared(&self) -> sqlx::Result<Vec<EventContent>> {
         fetch_page!(
@@ -138,15 +159,9 @@ impl PageReader<'_> {
                  WHERE f.user_id = $1
                    AND (f.start_at, f.event_id) > (coalesce($3, '-infinity'::timestamptz), $4)
                    AND EXISTS (
-                       SELECT FROM events listed
-                       WHERE listed.id = f.event_id AND listed.start_at = f.start_at
-                         AND listed.end_at >= $2
-                         AND EXISTS (
-                             SELECT FROM shared_event_access a
-                             WHERE a.event_id = listed.id AND a.host_id = listed.host_id
-                               AND a.viewer_id = $1
-                             OFFSET 0
-                         )
+                       SELECT FROM shared_event_access a
+                       WHERE a.event_id = f.event_id AND a.viewer_id = $1
+                         AND a.start_at = f.start_at AND a.end_at >= $2
                        OFFSET 0
                    )
                  ORDER BY f.start_at, f.event_id
@@ -179,22 +194,13 @@ impl PageReader<'_> {
     }
 
     async fn list_past(&self, tab: FeedTab) -> sqlx::Result<Vec<EventContent>> {
-        let access_reasons: &[&str] = match tab {
-            FeedTab::Contacts => &["public", "contacts", "selected"],
-            FeedTab::Invited => &["invited"],
-            FeedTab::Mine => &["host"],
-        };
-        fetch_page!(
-            self,
-            "WHERE e.id IN (
-                   SELECT event_id FROM event_access
-                   WHERE viewer_id = $1 AND access_reason = ANY($6)
-               )
-               AND e.end_at < $2
-               AND (e.start_at, e.id) < (coalesce($3, 'infinity'::timestamptz), $4)
-             ORDER BY e.start_at DESC, e.id DESC",
-            access_reasons as &[&str]
-        )
+        match tab {
+            FeedTab::Contacts => fetch_past_page!(self, "shared_event_access"),
+            FeedTab::Invited => {
+                fetch_past_page!(self, "event_access WHERE access_reason = 'invited'")
+            }
+            FeedTab::Mine => fetch_past_page!(self, "event_access WHERE access_reason = 'host'"),
+        }
     }
 
     async fn list_overlapping(

@@ -83,18 +83,22 @@ async fn create_guest(
     event_id: EventId,
     identity: &GuestIdentity,
 ) -> ApiResult<GuestId> {
-    sqlx::query!(
+    let inserted_id = sqlx::query_scalar!(
         "INSERT INTO guests (id, event_id, user_id, recipient_hash, browser_secret_hash)
          VALUES ($1, $2, $3, $4, $5)
-         ON CONFLICT DO NOTHING",
+         ON CONFLICT DO NOTHING
+         RETURNING id",
         GuestId::generate().0,
         event_id.0,
         identity.user_id() as Option<UserId>,
         identity.recipient_hash(),
         identity.browser_secret_hash(),
     )
-    .execute(pool)
+    .fetch_optional(pool)
     .await?;
-    // The row is read back because a concurrent request can have inserted it first.
+    if let Some(guest_id) = inserted_id {
+        return Ok(guest_id);
+    }
+    // A concurrent request inserted the row first.
     find_guest_id(pool, event_id, identity).await?.ok_or_else(|| ApiError::not_found("event"))
 }
