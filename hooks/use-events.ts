@@ -80,6 +80,8 @@ export function useEventQuery(eventId: string) {
     ...createEventQueryOptions(services, eventId),
     initialData: () => findFeedEvent(services.queryClient, eventId)?.event,
     initialDataUpdatedAt: () => findFeedEvent(services.queryClient, eventId)?.updatedAt,
+    // After the device clock moves back, a feed's copy counts as fresh but still lacks the lists.
+    refetchOnMount: 'always',
   });
 }
 

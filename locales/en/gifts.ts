@@ -192,7 +192,7 @@ export const gifts = {
     chooseAnotherFile: 'Choose another file',
     readable: 'Read',
     duplicates: 'Already saved',
-    unreadable: 'Unreadable',
+    unreadable: 'Not read',
     questionsTitle: 'For rows where the file doesn’t say',
     fillFromAbove: 'Blank cells repeat the row above',
     fillFromAboveDescription: 'Direction, date and occasion',

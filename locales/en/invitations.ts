@@ -18,8 +18,8 @@ export const invitations = {
   send: {
     title: 'Send invitations',
     title_funeral: 'Send the notice',
-    heading: 'Here’s what they’ll get',
-    heading_funeral: 'This is what will be sent',
+    heading: 'What they’ll get',
+    heading_funeral: 'What will be sent',
     smsSender: 'Text from Gibyeol’s number',
     personalLink: 'Each person’s own link',
     pushCount: '{{count, number}} in the app',

@@ -40,7 +40,11 @@ export function CounterpartSummary({
       <Card>
         <HStack gap="md" justify="space-between" wrap>
           {GIFT_DIRECTIONS.map((direction) => (
-            <VStack key={direction} align={direction === 'given' ? 'flex-end' : undefined}>
+            <VStack
+              key={direction}
+              align={direction === 'given' ? 'flex-end' : undefined}
+              style={{ flexGrow: 1 }}
+            >
               <Text variant="small" color="textMuted">
                 {t(`directions.${direction}`)}
               </Text>

@@ -5,11 +5,11 @@ import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/config/theme';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import type { GuestbookEntry } from '@/types/generated';
+import { joinDetails } from '@/utils/text';
 
 interface GuestbookEntryCardProps {
   entry: GuestbookEntry;
@@ -26,8 +26,7 @@ export function GuestbookEntryCard({ entry, onOpenMenu }: GuestbookEntryCardProp
         isCompact
         leading={<Avatar name={entry.name} size={38} />}
         title={entry.name}
-        subtitle={formatTimeAgo(entry.createdAt)}
-        trailing={entry.isOwn && <Pill label={t('common:you')} tone="primary" />}
+        subtitle={joinDetails(entry.isOwn && t('common:you'), formatTimeAgo(entry.createdAt))}
         action={
           <IconButton
             variant="plain"

@@ -12,7 +12,7 @@ const appointment = { eventId: DEMO_EVENT_IDS.appointment };
 
 function openSendScreenAt(wallTime: string, eventId: string) {
   return async ({ page, navigate }: ScenarioControls) => {
-    await setClockOffset(page, Date.parse(getDemoTime(0, wallTime)) - Date.now());
+    await setClockOffset(page, Date.parse(getDemoTime(1, wallTime)) - Date.now());
     await navigate({ name: 'InvitationSend', params: { eventId } });
   };
 }
