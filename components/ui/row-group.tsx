@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 
 import { radius, spacing } from '@/config/theme';
+import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles } from '@/hooks/use-theme';
 
 import { FieldError } from './field-error';
@@ -87,6 +88,7 @@ function GroupRowContent({
 }: GroupRowProps) {
   const styles = useStyles();
   const valueText = value || placeholder;
+  const needsRoomForValue = useIsCompactWindow() && !!valueText;
   const isValueMuted = hasChevron || !value;
   const valueColor = isValueMuted ? 'textMuted' : 'text';
 
@@ -112,7 +114,9 @@ function GroupRowContent({
         </Text>
       )}
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      {hasChevron && !needsRoomForValue && (
+        <Icon name="chevron-forward" size={18} color="textMuted" />
+      )}
     </View>
   );
 }

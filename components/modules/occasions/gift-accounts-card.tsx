@@ -51,7 +51,7 @@ function AccountRow({ holderName, bankName, accountNumber }: GiftAccount) {
     <ListRow
       isCompact
       title={holderName}
-      subtitle={`${bankName} ${accountNumber}`}
+      subtitle={`${bankName}\n${accountNumber}`}
       action={
         <Button
           variant="outline"
