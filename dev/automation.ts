@@ -12,7 +12,7 @@ export interface AutomationOptions {
 }
 
 /** What the running preview exposes to that script. */
-export interface AutomationHandle {
+interface AutomationHandle {
   device: StandInDevice;
   services: AppServices;
   navigate: (name: string, params?: object) => void;

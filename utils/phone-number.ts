@@ -40,6 +40,11 @@ export function normalizePhoneNumber(text: string, region: PhoneRegion): string 
   return phoneE164 && otherNumbers.length === 0 ? phoneE164 : null;
 }
 
+/** Whether `phoneE164` is a Korean number without a mobile prefix, which receives no SMS. */
+export function isKoreanLandline(phoneE164: string): boolean {
+  return /^\+82(?!1[016-9]\d{7})/.test(phoneE164);
+}
+
 /** Formats a number of `region` nationally and any other internationally. */
 export function formatPhoneNumber(phoneE164: string, region: PhoneRegion = 'KR'): string {
   const phoneNumber = parsePhoneNumberFromString(phoneE164);

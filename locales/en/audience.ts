@@ -3,7 +3,7 @@ export const audience = {
   counter: '{{selectedCount, number}} / {{maxCount, number}}',
   search: 'Name or number',
   member: 'Member',
-  nonMember: { share: 'Not a member', invite: 'By text' },
+  nonMember: { share: 'Not a member', invite: 'By text', landline: 'Can’t be texted' },
   unknownPerson: 'Not in your contacts',
   add_one: 'Add {{count, number}} person',
   add_other: 'Add {{count, number}} people',

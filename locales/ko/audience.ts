@@ -6,7 +6,7 @@ export const audience: Translation<typeof english> = {
   counter: '{{selectedCount, number}} / {{maxCount, number}}',
   search: '이름, 초성 또는 번호',
   member: '회원',
-  nonMember: { share: '비회원', invite: '문자 초대' },
+  nonMember: { share: '비회원', invite: '문자 초대', landline: '문자 불가' },
   unknownPerson: '연락처에 없는 사람',
   add_other: '{{count, number}}명 추가',
   showSelected: '선택 · {{selectedCount, number}}',

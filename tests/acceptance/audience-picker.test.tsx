@@ -41,6 +41,14 @@ describe('Audience picker', () => {
     expect(screen.getByRole('checkbox', { name: /Grandma/ })).toHaveTextContent(/By text/);
   });
 
+  it('marks a landline, which cannot be texted', async () => {
+    host.contacts.push({ name: 'Office', phoneNumbers: ['02-555-0170'] });
+
+    await openPicker();
+
+    expect(screen.getByRole('checkbox', { name: /Office/ })).toHaveTextContent(/Can’t be texted/);
+  });
+
   it('does not offer the user’s own number', async () => {
     await openPicker();
 

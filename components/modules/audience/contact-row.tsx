@@ -8,7 +8,7 @@ import { useContactsState, usePhoneRegion } from '@/hooks/use-contacts';
 import { useCurrentUser } from '@/hooks/use-session';
 import type { KnownContact } from '@/types/contacts';
 import type { AudienceList } from '@/types/navigation/audience';
-import { formatPhoneNumber } from '@/utils/phone-number';
+import { formatPhoneNumber, isKoreanLandline } from '@/utils/phone-number';
 
 interface ContactRowProps {
   contact: KnownContact;
@@ -25,6 +25,7 @@ export function ContactRow({ contact, list, isSelected, onPress }: ContactRowPro
   const phoneNumber = formatPhoneNumber(contact.phoneE164, usePhoneRegion());
   // Only a verified user learns who is a member, and a typed number is never synced.
   const isMembershipKnown = isMember || (verified && isSynced && contact.name !== '');
+  const nonMemberKey = list === 'invite' && isKoreanLandline(contact.phoneE164) ? 'landline' : list;
 
   return (
     <ListRow
@@ -39,7 +40,7 @@ export function ContactRow({ contact, list, isSelected, onPress }: ContactRowPro
           {isMembershipKnown && (
             <Pill
               tone={isMember ? 'primary' : 'neutral'}
-              label={t(isMember ? 'member' : `nonMember.${list}`)}
+              label={t(isMember ? 'member' : `nonMember.${nonMemberKey}`)}
             />
           )}
           <SelectionMark isSelected={isSelected} />
