@@ -1,8 +1,8 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { AppRoot } from '@/app/app-root';
 
+import { AutomationBridge } from './automation-bridge';
 import { createDevApp, type DevApp } from './dev-app';
 
 /** Lets a script replace the app, which costs far less than evaluating the bundle again. */
@@ -15,24 +15,8 @@ export function AutomationRoot() {
   return (
     app && (
       <AppRoot services={app.services}>
-        <AutomationBridge app={app} />
+        <AutomationBridge device={app.device} services={app.services} />
       </AppRoot>
     )
   );
-}
-
-function AutomationBridge({ app: { device, services } }: { app: DevApp }) {
-  const navigation = useNavigation();
-
-  useEffect(() => {
-    globalThis.automation = {
-      device,
-      services,
-      navigate: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
-    };
-    return () => {
-      globalThis.automation = undefined;
-    };
-  }, [device, navigation, services]);
-  return null;
 }

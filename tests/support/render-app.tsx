@@ -25,14 +25,14 @@ export async function renderApp(
   options?: TestAppOptions,
 ): Promise<RenderedApp> {
   const { device, services } = await createTestServices(server, options);
-  // The first render compiles modules synchronously, which can time out a request in flight.
+  // A new device has its contacts before the test's first step.
   if (!options?.device) await services.contacts.sync();
   const { unmountAsync } = await renderAsync(
     <AppRoot services={services}>
-      <AutomationBridge device={device} />
+      <AutomationBridge device={device} services={services} />
     </AppRoot>,
   );
-  const { navigate } = globalThis.automation;
+  const { navigate } = globalThis.automation!;
   return {
     device,
     services,
