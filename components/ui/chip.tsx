@@ -113,7 +113,7 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: 15,
     borderRadius: radius.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.chip,
   },
   compact: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primary },
