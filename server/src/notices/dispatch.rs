@@ -42,7 +42,7 @@ pub async fn notify_members(
     let now = state.clock.now();
     let mut notifications = Vec::new();
     let mut fallback_recipients = Vec::new();
-    for recipient in message.recipients {
+    for recipient in message.recipients.iter().filter(|recipient| !recipient.has_blocked_host) {
         let Some(user_id) = recipient.user_id else { continue };
         let notification = NewNotification {
             message: message.text,

@@ -26,6 +26,7 @@ pub struct Recipient {
     /// The hash by which the host invited the guest.
     pub recipient_hash: Option<PhoneHash>,
     pub name: Option<String>,
+    pub has_blocked_host: bool,
 }
 
 impl Recipient {
@@ -40,8 +41,7 @@ impl Recipient {
 /// text. A non-member whose invitation failed is listed as unreachable, because the host may have
 /// sent them the link. A host who is unverified or suspended reaches nobody.
 ///
-/// A member who blocked the host is included, so that no count reveals the block. The views `inbox`
-/// and `sms_suppressions` keep the message from them.
+/// A member who blocked the host gets no message but is listed, so that no count reveals the block.
 pub async fn list_recipients(
     db: impl PgExecutor<'_>,
     state: &AppState,
@@ -74,7 +74,10 @@ pub async fn list_recipients(
                    SELECT FROM sms_suppressions s
                    WHERE s.recipient_hash = coalesce(u.phone_hash, p.recipient_hash)
                        AND (s.host_id = host.id OR s.host_id IS NULL)
-               ) AS "accepts_sms!"
+               ) AS "accepts_sms!",
+               EXISTS (
+                   SELECT FROM blocks WHERE blocker_id = u.id AND blocked_id = host.id
+               ) AS "has_blocked_host!"
            FROM people p
            JOIN events e ON e.id = $1
            JOIN users host ON host.id = e.host_id
@@ -122,6 +125,7 @@ pub async fn list_recipients(
             is_invitation_sent: row.is_invitation_sent,
             recipient_hash: row.recipient_hash,
             name: row.name,
+            has_blocked_host: row.has_blocked_host,
         }
     });
     Ok(recipients.collect())
