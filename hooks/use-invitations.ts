@@ -11,6 +11,7 @@ import {
   sendInvitations,
   sendInvitationsAsText,
   type SendInvitationsRequest,
+  sendScheduledInvitations,
   updateInvitationCard,
 } from '@/types/generated';
 import { InvitationSelectionSchema } from '@/types/generated/schemas.gen';
@@ -109,5 +110,13 @@ export function useResendInvitationsMutation(eventId: string) {
         body: { invitationIds },
       }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: invitationKeys.event(eventId) }),
+  });
+}
+
+export function useSendScheduledInvitationsMutation(id: string) {
+  const { apiClient, queryClient } = useServices();
+  return useMutation({
+    mutationFn: () => sendScheduledInvitations({ client: apiClient, path: { id } }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: invitationKeys.event(id) }),
   });
 }

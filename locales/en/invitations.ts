@@ -70,6 +70,9 @@ export const invitations = {
     delayed_other: '{{count, number}} texts wait for your daily limit. Sending continues {{time}}.',
     retryable: '{{count, number}} texts could not be sent.',
     retryAll: 'Retry all',
+    scheduled_one: 'Scheduled for 1 person.',
+    scheduled_other: 'Scheduled for {{count, number}} people.',
+    sendNow: 'Send now',
     unknownPerson: 'Not in your contacts',
     channels: { push: 'In the app', sms: 'By text' },
     statuses: {

@@ -70,6 +70,8 @@ export const invitations: Translation<typeof english> = {
     delayed_other: '오늘 문자 한도 초과\n{{count, number}}건은 {{time}}부터 전송 예정',
     retryable: '문자 {{count, number}}건 전송 실패',
     retryAll: '모두 재전송',
+    scheduled_other: '{{count, number}}명에게 전송 예약됨',
+    sendNow: '지금 보내기',
     unknownPerson: '연락처에 없는 사람',
     channels: { push: '앱 알림', sms: '문자' },
     statuses: {

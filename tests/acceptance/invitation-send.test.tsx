@@ -105,6 +105,21 @@ it('schedules the invitations for 8 AM at night', async () => {
   expect(await server.listSmsMessages(grandma.phoneE164)).toEqual([]);
 });
 
+it('sends scheduled invitations at once on "Send now"', async () => {
+  // The clock starts at 10:00 in Seoul, which is 03:00 in Johannesburg.
+  const { grandma } = await openEvent({}, { timeZone: 'Africa/Johannesburg' });
+  await pressButton('Send 2 invitations');
+  await screen.findByText('1 by text');
+  await pressButton('Send at 8 AM');
+  await screen.findByText('Scheduled for 2 people.');
+
+  await pressButton('Send now');
+
+  await waitFor(() => expect(screen.queryByText('Scheduled for 2 people.')).not.toBeOnTheScreen());
+  await server.runJobs();
+  expect(await server.listSmsMessages(grandma.phoneE164)).toHaveLength(1);
+});
+
 it('says "Connection needed" and disables sending while offline', async () => {
   const { device } = await openEvent();
   await pressButton('Send 2 invitations');

@@ -6,7 +6,10 @@ import { Banner } from '@/components/ui/banner';
 import { useContactsState } from '@/hooks/use-contacts';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useResendInvitationsMutation } from '@/hooks/use-invitations';
+import {
+  useResendInvitationsMutation,
+  useSendScheduledInvitationsMutation,
+} from '@/hooks/use-invitations';
 import { useToast } from '@/hooks/use-toast';
 import { useServices } from '@/providers/services-provider';
 import type { Event, Invitation, InvitationDraft } from '@/types/generated';
@@ -36,8 +39,12 @@ export function InvitationResults({
   const { formatDateTime } = useDateFormatter();
   const cardSheet = useDisclosure();
   const results = useInviteeResults(invitations, draft.pendingInvitees);
-  const { runAction, retryInvitations } = useInvitationActions(event.id, draft.smsText);
+  const { runAction, retryInvitations, sendScheduledNow } = useInvitationActions(
+    event.id,
+    draft.smsText,
+  );
   const retryableIds = invitations.filter(({ action }) => action === 'retry').map(({ id }) => id);
+  const scheduledCount = results.filter(({ status }) => status === 'scheduled').length;
   const { delayedCount, nextReleaseAt } = draft.smsQuota;
   const cardProps = { event, card: draft.card };
 
@@ -54,6 +61,13 @@ export function InvitationResults({
             {banner}
             <InvitationCardPreview {...cardProps} onEdit={cardSheet.open} />
             <DeliveryProgress results={results} />
+            {scheduledCount > 0 && (
+              <Banner
+                icon="time-outline"
+                message={t('scheduled', { count: scheduledCount })}
+                action={{ label: t('sendNow'), onPress: sendScheduledNow }}
+              />
+            )}
             {delayedCount > 0 && nextReleaseAt && (
               <Banner
                 icon="time-outline"
@@ -81,6 +95,7 @@ function useInvitationActions(eventId: string, smsText: string) {
   const { showErrorToast } = useToast();
   const contactsByHash = useContactsState((state) => state.contactsByHash);
   const { mutateAsync: resendInvitations } = useResendInvitationsMutation(eventId);
+  const { mutateAsync: sendScheduled } = useSendScheduledInvitationsMutation(eventId);
 
   function sendFromPhone({ recipientHash, recipientPhoneE164, linkUrl }: Invitation) {
     const phoneE164 = recipientPhoneE164 ?? contactsByHash.get(recipientHash)?.phoneE164;
@@ -98,6 +113,7 @@ function useInvitationActions(eventId: string, smsText: string) {
 
   return {
     runAction: (invitation: Invitation) => runAction(invitation).catch(showErrorToast),
+    sendScheduledNow: () => sendScheduled().catch(showErrorToast),
     retryInvitations: (invitationIds: string[]) =>
       resendInvitations({ action: 'retry', invitationIds }).catch(showErrorToast),
   };
