@@ -4,7 +4,7 @@ import type { Translation } from '@/locales/translation';
 export const entry: Translation<typeof english> = {
   welcome: {
     title: '소중한 날을,\n번호 하나로.',
-    message: '내 번호를 저장한 사람들에게 소식이 닿아요.\n이메일도 단체 대화방도 필요 없어요.',
+    message: '내 번호를 아는 사람에게 소식이 닿아요.\n이메일도 단체 대화방도 필요 없어요.',
     sampleHost: '서연',
     sampleTitle: '서연 님이 초대했어요',
     sampleTime: '토요일 오후 12:30',

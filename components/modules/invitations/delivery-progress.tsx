@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedBar } from '@/components/ui/progress-bar';
 import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/config/theme';
 import { GROUP_BY_STATUS, type InviteeGroup } from '@/utils/invitation-status';
 import { joinDetails } from '@/utils/text';
 
@@ -22,7 +23,7 @@ export function DeliveryProgress({ results }: { results: InviteeResult[] }) {
 
   return (
     <VStack gap="sm">
-      <HStack justify="space-between" wrap>
+      <HStack justify="space-between" wrap style={{ columnGap: spacing.sm }}>
         <Text variant="strong" aria-live="polite">
           {progressText}
         </Text>
