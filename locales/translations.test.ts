@@ -1,3 +1,4 @@
+import { createI18n } from './create-i18n';
 import * as en from './en';
 import * as ko from './ko';
 
@@ -13,5 +14,13 @@ function listVariables(resource: object, prefix = ''): [string, string[]][] {
 describe('translations', () => {
   it('use the same keys and variables in Korean and English', () => {
     expect(Object.fromEntries(listVariables(ko))).toEqual(Object.fromEntries(listVariables(en)));
+  });
+
+  it.each([
+    ['invitations:sendCount', 'Send 1 invitation'],
+    ['notifications:activity.rsvps', '1 new RSVP'],
+    ['notifications:activity.guestbook_entries', '1 new guestbook entry'],
+  ] as const)('keep the singular of %s for the category other', (key, expected) => {
+    expect(createI18n('en').t(key, { count: 1, context: 'other' })).toBe(expected);
   });
 });

@@ -3,6 +3,8 @@ export const invitations = {
   title_funeral: 'Funeral notices',
   addPeople: 'Add people',
   sendCount_one: 'Send {{count, number}} invitation',
+  // Without an `_other_one` key, the category `other` selects the plural for a count of 1.
+  sendCount_other_one: 'Send {{count, number}} invitation',
   sendCount_other: 'Send {{count, number}} invitations',
   sendCount_funeral_one: 'Send {{count, number}} notice',
   sendCount_funeral_other: 'Send {{count, number}} notices',

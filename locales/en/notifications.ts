@@ -44,10 +44,13 @@ export const notifications = {
   withoutHost: 'An event was cancelled',
   activity: {
     rsvps_one: '{{count, number}} new RSVP',
+    // Without an `_other_one` key, the category `other` selects the plural for a count of 1.
+    rsvps_other_one: '{{count, number}} new RSVP',
     rsvps_other: '{{count, number}} new RSVPs',
     rsvps_funeral_one: '{{count, number}} new reply',
     rsvps_funeral_other: '{{count, number}} new replies',
     guestbook_entries_one: '{{count, number}} new guestbook entry',
+    guestbook_entries_other_one: '{{count, number}} new guestbook entry',
     guestbook_entries_other: '{{count, number}} new guestbook entries',
     guestbook_entries_funeral_one: '{{count, number}} new message of condolence',
     guestbook_entries_funeral_other: '{{count, number}} new messages of condolence',
