@@ -48,7 +48,8 @@ export const entry = {
     phoneNumberInvalid: 'Enter a full number, such as 010-1234-5678 or +1 202 555 0123.',
     sendCode: 'Send code',
     codeTitle: 'Enter the code',
-    codeMessage: 'We texted a 6-digit code to <bold>{{phoneNumber}}</bold>. It’s valid for 10 minutes.',
+    codeMessage:
+      'We texted a 6-digit code to <bold>{{phoneNumber}}</bold>. It’s valid for 10 minutes.',
     code: 'Verification code',
     resendIn: 'Resend in {{time}}',
     resend: 'Resend code',

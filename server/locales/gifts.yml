@@ -1,12 +1,12 @@
 _version: 2
 gifts:
-  title: { ko: "%{year}년 경조사비 내역", en: "Gift summary for %{year}" }
+  title: { ko: '%{year}년 경조사비 내역', en: 'Gift summary for %{year}' }
   business_title:
-    ko: "%{year}년 업무 관련 경조사비 내역"
-    en: "Business gift summary for %{year}"
+    ko: '%{year}년 업무 관련 경조사비 내역'
+    en: 'Business gift summary for %{year}'
   subtotal: { ko: 소계, en: Subtotal }
   total: { ko: 합계, en: Total }
-  business_mark: { ko: 예, en: "Yes" }
+  business_mark: { ko: 예, en: 'Yes' }
   direction:
     received: { ko: 받음, en: Received }
     given: { ko: 보냄, en: Given }
