@@ -42,7 +42,7 @@ export function AttendeeList({
       ),
     [filter, namedAttendees, searchText],
   );
-  const emptyStateKey = attendees.length === 0 ? 'empty' : 'noMatch';
+  const isEmpty = attendees.length === 0;
 
   return (
     <>
@@ -78,8 +78,10 @@ export function AttendeeList({
         emptyState={
           <EmptyState
             illustration={<IconIllustration icon="people-outline" />}
-            title={t(`${emptyStateKey}.title`, { context: event.category })}
-            message={t(`${emptyStateKey}.message`, { context: event.category })}
+            title={isEmpty ? t('empty.title', { context: event.category }) : t('noMatch.title')}
+            message={
+              isEmpty ? t('empty.message', { context: event.category }) : t('noMatch.message')
+            }
           />
         }
         onRefresh={onRefresh}

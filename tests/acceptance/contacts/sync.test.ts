@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { verifyAccount } from '@/dev/server/accounts';
 import { changeSystemSettings, type DeviceState } from '@/dev/stand-ins/device-state';
+import { ApiError } from '@/services/api-error';
 import { createTestEvent } from '@/tests/support/events';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createTestServices } from '@/tests/support/test-services';
@@ -85,6 +86,18 @@ describe('Contact sync', () => {
     device.setState({ isOnline: true });
 
     await waitFor(() => expect(getState().syncedAt).not.toBeNull());
+  });
+
+  it('repeats a sync that got no response when a socket connects', async () => {
+    const { services, getState } = await launchAndSync(await createUser(server));
+    const error = new ApiError({ code: 'network_unavailable', message: 'injected timeout' });
+    jest.spyOn(services.apiClient, 'post').mockRejectedValueOnce(error);
+    await services.contacts.sync();
+    const { syncedAt } = getState();
+
+    const closeSocket = services.live.start();
+
+    await waitFor(() => expect(getState().syncedAt).not.toBe(syncedAt)).finally(closeSocket);
   });
 
   it('reads national numbers in the region of the user’s own number', async () => {
