@@ -19,7 +19,8 @@ export function setUpClock(server: DevApi): (minuteCount: number) => Promise<voi
   }
 
   beforeAll(() => {
-    jest.spyOn(Date, 'now').mockImplementation(() => getSystemTime() + offsetMs);
+    // Not a spy: Jest restores those at teardown, and a pending throttle would then wait for years.
+    Date.now = () => getSystemTime() + offsetMs;
     return advanceSeconds(differenceInSeconds(START_TIME, getSystemTime()));
   });
   return (minuteCount) => advanceSeconds(minuteCount * 60);
