@@ -24,6 +24,8 @@ export const announcements = {
   preview: {
     loadError: 'We couldn’t check who will be told.',
     noGuests: 'No guests will be notified.',
+    overLimit:
+      'This would exceed today’s text limit by {{excessCount, number}}. Choose fewer guests, or send it tomorrow.',
     members_one: '{{count, number}} guest is notified in the app',
     members_other: '{{count, number}} guests are notified in the app',
     fallback_one: 'A text follows if they miss it.',

@@ -26,6 +26,8 @@ export const announcements: Translation<typeof english> = {
   preview: {
     loadError: '누구에게 전해지는지 확인하지 못했어요.',
     noGuests: '알림을 받을 분이 없어요.',
+    overLimit:
+      '오늘 문자 한도를 {{excessCount, number}}건 넘어요. 받는 분을 줄이거나 내일 보내 주세요.',
     members_other: '앱 알림 {{count, number}}명',
     fallback_other: '받지 못한 분께는 문자로 보내요(최대 {{count, number}}건).',
     texts_other: '문자 {{count, number}}건',

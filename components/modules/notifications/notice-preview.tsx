@@ -36,6 +36,10 @@ export function NoticePreview({ eventId, audience }: NoticePreviewProps) {
     );
   }
   if (!hasGuests(preview)) return <Banner tone="neutral" message={t('preview.noGuests')} />;
+  // A notice past the SMS limit waits, but an announcement is refused.
+  if (audience && preview.delayedTextCount > 0) {
+    return <Banner message={t('preview.overLimit', { excessCount: preview.delayedTextCount })} />;
+  }
   return <NoticeSummary preview={preview} />;
 }
 

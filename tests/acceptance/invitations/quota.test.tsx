@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { deliverInvitations } from '@/dev/server/invitations';
 import { createTestEvent } from '@/tests/support/events';
-import { pressButton } from '@/tests/support/interactions';
+import { pressButton, selectMenuAction } from '@/tests/support/interactions';
 import { type NonMember, saveNonMember } from '@/tests/support/invitations';
 import { renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createVerifiedUser, type TestUser } from '@/tests/support/users';
-import { createAnnouncement } from '@/types/generated';
+import { updateEvent } from '@/types/generated';
 
 const INVITEE_COUNT = 251;
 const server = setUpTestServer();
@@ -19,11 +19,15 @@ describe('a host whose texts exceed the daily limit by 2', () => {
 
   beforeAll(async () => {
     host = await createVerifiedUser(server);
-    eventId = (await createTestEvent(host)).id;
+    const event = await createTestEvent(host);
+    eventId = event.id;
     while (people.length < INVITEE_COUNT) people.push(await saveNonMember(server, host, 'Guest'));
     await deliverInvitations(server, { host, eventId, people });
-    const body = { audience: 'everyone', message: 'Parking is on level B2' } as const;
-    await createAnnouncement({ client: host.client, path: { id: eventId }, body });
+    await updateEvent({
+      client: host.client,
+      path: { id: eventId },
+      body: { ...event, place: 'Raon Hall' },
+    });
   });
 
   it('sees in the results how many texts wait', async () => {
@@ -32,6 +36,14 @@ describe('a host whose texts exceed the daily limit by 2', () => {
     await pressButton('Invite');
 
     expect(await screen.findByText(/^2 texts wait for your daily limit/)).toBeOnTheScreen();
+  });
+
+  it('is told that an announcement cannot be sent today', async () => {
+    await renderEventDetail(server, eventId, { user: host });
+
+    await selectMenuAction('Message guests');
+
+    expect(await screen.findByText(/exceed today’s text limit by 251/)).toBeOnTheScreen();
   });
 
   it('is told that a further invitee cannot be texted today', async () => {
