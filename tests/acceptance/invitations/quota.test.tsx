@@ -19,9 +19,12 @@ describe('a host whose texts exceed the daily limit by 2', () => {
 
   beforeAll(async () => {
     host = await createVerifiedUser(server);
-    const event = await createTestEvent(host);
-    eventId = event.id;
+
     while (people.length < INVITEE_COUNT) people.push(await saveNonMember(server, host, 'Guest'));
+    const event = await createTestEvent(host, {
+      inviteList: people.map(({ phoneHash }) => phoneHash),
+    });
+    eventId = event.id;
     await deliverInvitations(server, { host, eventId, people });
     await updateEvent({
       client: host.client,
