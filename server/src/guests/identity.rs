@@ -83,9 +83,11 @@ async fn create_guest(
     event_id: EventId,
     identity: &GuestIdentity,
 ) -> ApiResult<GuestId> {
+    // This commit does not wait for the disk. A guest only matters through a view, an RSVP or an
+    // entry, and the commit of that row flushes all earlier ones.
     let inserted_id = sqlx::query_scalar!(
         "INSERT INTO guests (id, event_id, user_id, recipient_hash, browser_secret_hash)
-         VALUES ($1, $2, $3, $4, $5)
+         SELECT $1, $2, $3, $4, $5 FROM set_config('synchronous_commit', 'off', true)
          ON CONFLICT DO NOTHING
          RETURNING id",
         GuestId::generate().0,
