@@ -38,7 +38,7 @@ pub async fn create_event(
     let now = state.clock.now();
     let draft = EventDraft::from_input(input, None, now)?;
     let empty_audience = Audience::default();
-    let audience = resolve_audience(input, &empty_audience)?;
+    let audience = input.resolve_audience(&empty_audience)?;
     if reaches_new_people((Visibility::Private, &empty_audience), (draft.visibility, &audience)) {
         host.require_verification()?;
     }
@@ -75,7 +75,7 @@ pub async fn edit_event(
     let stored_audience = get_audience(&mut *transaction, event_id).await?;
 
     let draft = EventDraft::from_input(input, Some(&stored_draft), now)?;
-    let audience = resolve_audience(input, &stored_audience)?;
+    let audience = input.resolve_audience(&stored_audience)?;
     if draft == stored_draft && audience == stored_audience {
         return Ok(EditOutcome::Saved);
     }
@@ -136,14 +136,6 @@ pub async fn delete_event(state: &AppState, event: &HostedEvent) -> ApiResult<()
 
     state.live.publish_feeds(viewer_ids);
     Ok(())
-}
-
-fn resolve_audience(input: &EventInput, stored: &Audience) -> ApiResult<Audience> {
-    let audience = Audience {
-        share_list: input.share_list.as_ref().unwrap_or(&stored.share_list).clone(),
-        invite_list: input.invite_list.as_ref().unwrap_or(&stored.invite_list).clone(),
-    };
-    audience.validate()
 }
 
 /// Whether a save shares the event further. Other edits stay open to a host who lost their number.

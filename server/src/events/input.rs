@@ -5,6 +5,8 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::Visibility;
+use crate::audience::Audience;
+use crate::error::ApiResult;
 use crate::http::limit_entry_count;
 use crate::occasions::{FamilyMember, Funeral, GiftAccount};
 use crate::recurrence::RecurrenceInput;
@@ -59,8 +61,19 @@ pub struct EventInput {
 }
 
 impl EventInput {
-    pub fn list_phone_hashes(&self) -> Vec<PhoneHash> {
-        self.share_list.iter().chain(&self.invite_list).flatten().copied().collect()
+    /// Returns the lists within their limits. An omitted list is that of `stored`.
+    pub fn resolve_audience(&self, stored: &Audience) -> ApiResult<Audience> {
+        let audience = Audience {
+            share_list: self.share_list.as_ref().unwrap_or(&stored.share_list).clone(),
+            invite_list: self.invite_list.as_ref().unwrap_or(&stored.invite_list).clone(),
+        };
+        audience.validate()
+    }
+
+    /// Fails for a list past its limit, so that such a request consumes no quota.
+    pub fn list_phone_hashes(&self) -> ApiResult<Vec<PhoneHash>> {
+        let Audience { share_list, invite_list } = self.resolve_audience(&Audience::default())?;
+        Ok(share_list.into_iter().chain(invite_list).collect())
     }
 }
 

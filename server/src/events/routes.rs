@@ -36,7 +36,7 @@ async fn create_event(
     host: CurrentUser,
     ValidJson(input): ValidJson<EventInput>,
 ) -> ApiResult<HttpResponse> {
-    consume_new_hash_quota(&state, host.id, &input.list_phone_hashes()).await?;
+    consume_new_hash_quota(&state, host.id, &input.list_phone_hashes()?).await?;
     let event_id = input.id.unwrap_or_else(EventId::generate);
     if !commands::create_event(&state, &host, event_id, &input).await? {
         // A retry after a lost response can carry corrections. It never replaces a later edit.
@@ -70,7 +70,7 @@ async fn update_event(
     ValidJson(input): ValidJson<EventInput>,
 ) -> ApiResult<Json<SavedEvent>> {
     let version = input.version.ok_or_else(|| ApiError::invalid_field("version", "is required"))?;
-    consume_new_hash_quota(&state, event.host_id, &input.list_phone_hashes()).await?;
+    consume_new_hash_quota(&state, event.host_id, &input.list_phone_hashes()?).await?;
     match commands::edit_event(&state, &event.viewer, event.id, version, &input).await? {
         EditOutcome::Saved => Ok(Json(load_saved_event(&state, event.id, &event.viewer).await?)),
         EditOutcome::VersionConflict { stored_version } => {

@@ -12,7 +12,7 @@ use super::models::{
 };
 use super::queries::{list_invitation_records, list_pending_invitees};
 use super::texts::{enqueue_invitation_texts, reset_for_retry, switch_to_sms_channel};
-use crate::audience::add_invitees;
+use crate::audience::{Audience, add_invitees};
 use crate::contacts::consume_new_hash_quota;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::events::{HostedEvent, find_visible_event, lock_event};
@@ -43,6 +43,8 @@ pub async fn create_invitations(
     let send_at = resolve_send_time(request, now)?;
     check_phone_hashes(&request.recipients, &state.config.phone_hash_salt)?;
     let hashes: Vec<_> = request.recipients.iter().map(|recipient| recipient.phone_hash).collect();
+    // A request that exceeds the invitee limit by itself consumes no quota.
+    Audience { invite_list: hashes.iter().copied().collect(), ..Audience::default() }.validate()?;
     consume_new_hash_quota(state, event.host_id, &hashes).await?;
 
     let mut transaction = begin_sending(state, event).await?;
