@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
 
 import { useInviteAction } from '@/components/modules/invitations/use-invite-action';
@@ -27,7 +28,7 @@ export function HostActions({ event }: { event: Event }) {
           onPress={() => navigation.navigate('EditEvent', params)}
         />
       )}
-      {isActive && (
+      {isActive && !isPast(event.endAt) && (
         <ToolbarButton icon="person-add-outline" label={t('invite')} {...inviteAction} />
       )}
     </HStack>
