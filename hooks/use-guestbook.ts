@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useServices } from '@/providers/services-provider';
 import { shareDownload } from '@/services/file-transfer';
@@ -27,11 +28,13 @@ export function useGuestbookQuery(eventId: string) {
   });
 }
 
+/** Posts one entry. Its fixed ID keeps a retry after a lost response from adding a second. */
 export function useSignGuestbookMutation(eventId: string) {
-  const { apiClient, queryClient } = useServices();
+  const { apiClient, gateways, queryClient } = useServices();
+  const [id] = useState(gateways.crypto.createUuid);
   return useMutation({
-    mutationFn: (body: NewGuestbookEntry) =>
-      createGuestbookEntry({ client: apiClient, path: { id: eventId }, body }),
+    mutationFn: (entry: NewGuestbookEntry) =>
+      createGuestbookEntry({ client: apiClient, path: { id: eventId }, body: { ...entry, id } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: guestbookKeys.entries(eventId) }),
   });
 }

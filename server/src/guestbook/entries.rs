@@ -16,35 +16,41 @@ pub async fn create_entry(
     input: &NewGuestbookEntry,
 ) -> ApiResult<GuestbookEntry> {
     let guest_id = find_or_create_guest(&state.pool, event_id, author).await?;
-    let entry = GuestbookEntry {
-        id: GuestbookEntryId::generate(),
-        name: input.name.to_string(),
-        message: input.message.to_string(),
-        created_at: state.clock.now(),
-        is_own: true,
-        is_from_member: author.user_id().is_some(),
-    };
+    let id = input.id.unwrap_or_else(GuestbookEntryId::generate);
+    let now = state.clock.now();
 
     let mut transaction = state.pool.begin().await?;
-    sqlx::query!(
+    let created_at = sqlx::query_scalar!(
         "INSERT INTO guestbook_entries (id, event_id, guest_id, name, message, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6)",
-        entry.id.0,
+         VALUES ($1, $2, $3, $4, $5, $6)
+         ON CONFLICT (id) DO UPDATE SET name = $4, message = $5
+         WHERE guestbook_entries.guest_id = $3
+         RETURNING created_at",
+        id.0,
         event_id.0,
         guest_id.0,
-        entry.name,
-        entry.message,
-        entry.created_at,
+        input.name.as_str(),
+        input.message.as_str(),
+        now,
     )
-    .execute(&mut *transaction)
-    .await?;
-    if author.user_id() != Some(host_id) {
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(|| ApiError::invalid_field("id", "is in use"))?;
+    let is_new_entry = created_at == now;
+    if is_new_entry && author.user_id() != Some(host_id) {
         record_host_activity(&mut *transaction, guest_id, HostActivity::GuestbookEntry).await?;
     }
     transaction.commit().await?;
 
     state.live.publish(LiveUpdate::Guestbook(event_id));
-    Ok(entry)
+    Ok(GuestbookEntry {
+        id,
+        name: input.name.to_string(),
+        message: input.message.to_string(),
+        created_at,
+        is_own: true,
+        is_from_member: author.user_id().is_some(),
+    })
 }
 
 pub async fn delete_own_entry(

@@ -55,7 +55,7 @@ pub async fn submit_entry(
 
     if let (Some(message), Some(name), Some(submitter)) = (message, name, submitter) {
         record_link_view(&state, &visitor, &link).await?;
-        let entry = NewGuestbookEntry { name, message };
+        let entry = NewGuestbookEntry { id: None, name, message };
         match create_entry(&state, link.event_id, link.host_id, &submitter.identity, &entry).await {
             Ok(_) => return visitor.redirect_after_save(submitter.role, "#guestbook"),
             Err(error) => form.add_save_error(error)?,

@@ -1,6 +1,7 @@
 use chrono::{DateTime, Utc};
 use chrono_tz::Asia::Seoul;
 use serde_json::{Value, json};
+use uuid::Uuid;
 
 use super::Fixture;
 use crate::support::{TestResponse, TestUser};
@@ -27,6 +28,28 @@ async fn list_entries_continues_with_older_entries_after_the_cursor() {
     let second_page = fixture.host.client.get(&format!("{path}&cursor={cursor}")).await;
 
     assert_eq!(second_page.json["items"][0]["message"], "first");
+}
+
+#[tokio::test]
+async fn create_entry_stores_a_repeated_request_once() {
+    let fixture = Fixture::create().await;
+    let path = fixture.build_path("/guestbook");
+    let body = json!({ "id": Uuid::new_v4(), "name": "민지", "message": "축하해요" });
+
+    fixture.member.client.post(&path, body.clone()).await.expect_success();
+    fixture.member.client.post(&path, body).await.expect_success();
+
+    assert_eq!(fixture.server.count_rows("guestbook_entries").await, 1);
+}
+
+#[tokio::test]
+async fn create_entry_returns_422_when_id_belongs_to_another_author() {
+    let fixture = Fixture::create().await;
+    let entry = fixture.post_entry(&fixture.member, "축하해요").await.expect_success();
+
+    let response = fixture.host.client.post(&fixture.build_path("/guestbook"), entry).await;
+
+    response.assert_invalid_field("id");
 }
 
 #[tokio::test]
