@@ -53,12 +53,12 @@ describe('the month calendar', () => {
 
   it('puts a timed event on the day of the viewer’s zone', async () => {
     const user = await createVerifiedUser(server);
-    await createTestEvent(user, { title: 'Breakfast', startAt: getSeoulTime(12, '08:00') });
-    await renderApp(server, { user, deviceState: { timeZone: 'America/Los_Angeles' } });
+    await createTestEvent(user, { title: 'Video call', startAt: getSeoulTime(12, '23:00') });
+    await renderApp(server, { user, deviceState: { timeZone: 'Pacific/Auckland' } });
 
-    await selectDayOfNextMonth(11);
+    await selectDayOfNextMonth(13);
 
-    expect(await screen.findByText('Breakfast')).toBeOnTheScreen();
+    expect(await screen.findByText('Video call')).toBeOnTheScreen();
   });
 
   it('shows the lunar date of the selected day', async () => {
