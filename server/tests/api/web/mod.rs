@@ -2,6 +2,7 @@ mod access;
 mod assets;
 mod browser;
 mod content;
+mod covers;
 mod error_pages;
 mod fixture;
 mod forwarded_links;
