@@ -1,6 +1,6 @@
 //! The details of a family occasion: family members, gift accounts and the facts of a funeral.
 
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 
 use crate::values::{Category, PhoneNumber, Text, Timestamp, WeddingSide};
@@ -8,6 +8,7 @@ use crate::values::{Category, PhoneNumber, Text, Timestamp, WeddingSide};
 #[derive(Clone, Debug, Default, PartialEq, Deserialize, Serialize)]
 #[serde(default, rename_all = "camelCase")]
 pub struct Occasion {
+    #[serde(deserialize_with = "deserialize_stored_members")]
     pub family_members: Vec<FamilyMember>,
     pub gift_accounts: Vec<GiftAccount>,
     /// `Some` exactly when the category is funeral.
@@ -48,6 +49,27 @@ pub struct Funeral {
     pub departure_at: Option<Timestamp>,
     #[schema(inline)]
     pub burial_site: Option<Text<0, 200>>,
+}
+
+/// A stored number was validated when it was saved. Parsing it on every read would slow each feed
+/// page, and would fail once the numbering plan drops the number.
+fn deserialize_stored_members<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Vec<FamilyMember>, D::Error> {
+    #[derive(Deserialize)]
+    #[serde(rename_all = "camelCase")]
+    struct StoredMember {
+        phone_e164: Option<String>,
+        #[serde(flatten)]
+        member: FamilyMember,
+    }
+
+    let members =
+        Vec::deserialize(deserializer)?.into_iter().map(|stored: StoredMember| FamilyMember {
+            phone_e164: stored.phone_e164.map(PhoneNumber::from_stored),
+            ..stored.member
+        });
+    Ok(members.collect())
 }
 
 impl Occasion {

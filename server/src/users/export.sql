@@ -1,4 +1,4 @@
--- Everything that user $1 created or received, as one JSON object of lists.
+-- Everything that user $1 created or received apart from gift records, as one JSON object of lists.
 SELECT json_build_object(
     'contactHashes', ARRAY(SELECT encode(contact_hash, 'hex') FROM contact_links WHERE owner_id = $1),
     'events', ARRAY(SELECT e FROM events e WHERE host_id = $1 ORDER BY start_at),
@@ -36,7 +36,6 @@ SELECT json_build_object(
         FROM guests g JOIN guestbook_entries entry ON guest_id = g.id
         WHERE user_id = $1
     ),
-    'giftRecords', ARRAY(SELECT r FROM gift_records r WHERE owner_id = $1 ORDER BY date),
     'reminders', ARRAY(
         SELECT json_build_object('eventId', event_id, 'fireAt', fire_at, 'delivered', delivered)
         FROM reminders

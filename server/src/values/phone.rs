@@ -22,6 +22,11 @@ impl PhoneNumber {
         number.is_valid().then(|| Self(number.format().mode(Mode::E164).to_string()))
     }
 
+    /// Wraps a number that `parse` produced earlier.
+    pub fn from_stored(phone_e164: String) -> Self {
+        Self(phone_e164)
+    }
+
     pub fn as_str(&self) -> &str {
         &self.0
     }
