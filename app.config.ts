@@ -109,7 +109,9 @@ const config: ExpoConfig = {
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: BRAND_COLOR }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // Android's transfer to a new phone ignores `allowBackup`. This plugin's rules keep the token
+    // and the AsyncStorage database out of it.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-splash-screen',
       {

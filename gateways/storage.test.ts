@@ -2,7 +2,10 @@ import * as SecureStore from 'expo-secure-store';
 
 import { keyValueStorageGateway, tokenStorageGateway } from './storage';
 
-jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK: 7, setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 7,
+  setItemAsync: jest.fn(),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,7 +15,7 @@ describe('tokenStorageGateway', () => {
     await tokenStorageGateway.setToken('token');
 
     expect(SecureStore.setItemAsync).toHaveBeenCalledWith('session-token', 'token', {
-      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
   });
 });

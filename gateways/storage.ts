@@ -4,8 +4,8 @@ import * as SecureStore from 'expo-secure-store';
 import type { KeyValueStorageGateway, TokenStorageGateway } from '@/types/gateways';
 
 const TOKEN_KEY = 'session-token';
-// The background task reads the token while an iPhone is locked.
-const TOKEN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// The background task reads the token while an iPhone is locked. No backup may carry it elsewhere.
+const TOKEN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorageGateway: TokenStorageGateway = {
   getToken: () => SecureStore.getItemAsync(TOKEN_KEY, TOKEN_OPTIONS),
