@@ -1,8 +1,12 @@
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { createImagesGateway, pickImages } from './images';
+import { createImagesGateway } from './images';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -11,42 +15,82 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-function mockPickedImages(imageCount: number, size = { width: 800, height: 600 }) {
-  const assets = imageCount > 0 ? Array(imageCount).fill({ uri: 'file:///photo.heic' }) : null;
-  const saveAsync = jest.fn(async () => ({ uri: 'file:///result.jpg' }));
-  const context = {
-    resize: jest.fn(),
-    renderAsync: async () => ({ ...size, saveAsync, release: jest.fn() }),
+const PHOTO = { uri: 'file:///photo.heic', mimeType: 'image/heic', width: 4032, height: 3024 };
+const { pickImages } = createImagesGateway();
+
+function mockPickedImages(imageCount: number, overrides?: Partial<typeof PHOTO>) {
+  const assets = imageCount > 0 ? Array(imageCount).fill({ ...PHOTO, ...overrides }) : null;
+  const pickedFile = { delete: jest.fn() };
+  const downscaledImage = { release: jest.fn() };
+  const renderedImage = {
+    saveAsync: jest.fn(async () => ({ uri: 'file:///result' })),
     release: jest.fn(),
   };
+  const context = { renderAsync: async () => renderedImage, release: jest.fn() };
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({ assets } as never);
+  jest.mocked(File).mockReturnValue(pickedFile as never);
+  jest.mocked(Image.loadAsync).mockResolvedValue(downscaledImage as never);
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
-  return { resize: context.resize, saveAsync };
+  return { pickedFile, downscaledImage, context, renderedImage };
 }
 
 describe('pickImages', () => {
-  it('converts a picked image to JPEG', async () => {
-    const { saveAsync } = mockPickedImages(1);
+  it.each([
+    ['image/heic', 'jpeg'],
+    ['image/jpeg', 'jpeg'],
+    ['image/png', 'png'],
+    ['image/webp', 'png'],
+  ])('converts %s to %s', async (mimeType, format) => {
+    const { renderedImage } = mockPickedImages(1, { mimeType });
 
     const files = await pickImages(1);
 
-    expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
-    expect(files).toMatchObject([{ uri: 'file:///result.jpg', mimeType: 'image/jpeg' }]);
+    expect(renderedImage.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format }));
+    expect(files).toMatchObject([{ uri: 'file:///result', mimeType: `image/${format}` }]);
   });
 
   it.each([
-    [{ width: 4032, height: 3024 }, [[{ width: 2048 }]]],
-    [{ width: 3024, height: 4032 }, [[{ height: 2048 }]]],
-    [{ width: 2048, height: 1000 }, []],
-  ])('limits the longer side of %j to 2,048 px', async (size, expectedCalls) => {
-    const { resize } = mockPickedImages(1, size);
+    { width: 4032, height: 1000 },
+    { width: 1000, height: 4032 },
+  ])('decodes %j to at most 2,048 px', async (size) => {
+    const { downscaledImage } = mockPickedImages(1, size);
 
     await pickImages(1);
 
-    expect(resize.mock.calls).toEqual(expectedCalls);
+    const maxSize = { maxWidth: 2048, maxHeight: 2048 };
+    expect(Image.loadAsync).toHaveBeenCalledWith({ uri: PHOTO.uri }, maxSize);
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(downscaledImage);
+  });
+
+  it('keeps the size of an image of 2,048 px', async () => {
+    mockPickedImages(1, { width: 2048, height: 1000 });
+
+    await pickImages(1);
+
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(PHOTO.uri);
+  });
+
+  it('deletes the picker’s copy', async () => {
+    const { pickedFile } = mockPickedImages(1);
+
+    await pickImages(1);
+
+    expect(File).toHaveBeenCalledWith(PHOTO.uri);
+    expect(pickedFile.delete).toHaveBeenCalled();
+  });
+
+  it('releases the native objects when saving fails', async () => {
+    const { downscaledImage, context, renderedImage } = mockPickedImages(1);
+    renderedImage.saveAsync.mockRejectedValue(new Error('disk full'));
+
+    await expect(pickImages(1)).rejects.toThrow('disk full');
+
+    for (const { release } of [downscaledImage, context, renderedImage]) {
+      expect(release).toHaveBeenCalledTimes(1);
+    }
   });
 
   it('enforces the limit when the picker ignores it', async () => {

@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -5,6 +7,8 @@ import type { ImagesGateway, LocalFile } from '@/types/gateways';
 
 const MAX_DIMENSION_PX = 2048;
 const JPEG_QUALITY = 0.85;
+// Android's JPEG encoder turns transparent areas black. The server turns those of a PNG white.
+const MIME_TYPES_WITH_ALPHA = ['image/gif', 'image/png', 'image/webp'];
 
 export function createImagesGateway(): ImagesGateway {
   let wasCameraRefused = false;
@@ -21,14 +25,14 @@ export function createImagesGateway(): ImagesGateway {
       wasCameraRefused = !granted;
       if (!granted) return null;
       const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
-      return assets?.[0] ? convertToJpeg(assets[0]) : null;
+      return assets?.[0] ? convertAsset(assets[0]) : null;
     },
 
     pickImages,
   };
 }
 
-export async function pickImages(limit: number): Promise<LocalFile[]> {
+async function pickImages(limit: number): Promise<LocalFile[]> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: limit > 1,
@@ -37,23 +41,34 @@ export async function pickImages(limit: number): Promise<LocalFile[]> {
   });
   const files: LocalFile[] = [];
   // Older Android pickers ignore `selectionLimit`. Converting serially bounds the memory use.
-  for (const asset of assets?.slice(0, limit) ?? []) files.push(await convertToJpeg(asset));
+  for (const asset of assets?.slice(0, limit) ?? []) files.push(await convertAsset(asset));
   return files;
 }
 
-async function convertToJpeg({ uri }: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker may report a width and height of 0, so they are read from the decoded image.
-  let image = await context.renderAsync();
-  const { width, height } = image;
-  if (Math.max(width, height) > MAX_DIMENSION_PX) {
-    context.resize(width >= height ? { width: MAX_DIMENSION_PX } : { height: MAX_DIMENSION_PX });
-    const original = image;
-    image = await context.renderAsync();
-    original.release();
+async function convertAsset(asset: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+  const { uri, width, height, mimeType = '' } = asset;
+  const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  let downscaledImage: ImageRef | undefined;
+  try {
+    if (Math.max(width, height) > MAX_DIMENSION_PX) {
+      // This downscales while decoding. The manipulator's `resize` first decodes the full image,
+      // which takes 800 MB for 200 megapixels.
+      const maxSize = { maxWidth: MAX_DIMENSION_PX, maxHeight: MAX_DIMENSION_PX };
+      downscaledImage = await Image.loadAsync({ uri }, maxSize);
+    }
+    return await encodeImage(downscaledImage ?? uri, format);
+  } finally {
+    downscaledImage?.release();
+    // `uri` is the picker's copy in the cache directory, with the photo's location metadata.
+    new File(uri).delete();
   }
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-  image.release();
-  context.release();
-  return { uri: result.uri, name: 'image.jpg', mimeType: 'image/jpeg' };
+}
+
+async function encodeImage(source: ImageRef | string, format: SaveFormat): Promise<LocalFile> {
+  const context = ImageManipulator.manipulate(source);
+  const image = await context.renderAsync().finally(() => context.release());
+  const { uri } = await image
+    .saveAsync({ format, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  return { uri, name: `image.${format}`, mimeType: `image/${format}` };
 }

@@ -1,9 +1,10 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
 import { localeGateway } from '@/gateways/device-state';
 import { filesGateway } from '@/gateways/files';
-import { pickImages } from '@/gateways/images';
 import { linksGateway } from '@/gateways/links';
 import { keyValueStorageGateway } from '@/gateways/storage';
-import type { FilesGateway, Gateways, SharedFile } from '@/types/gateways';
+import type { FilesGateway, Gateways, LocalFile, SharedFile } from '@/types/gateways';
 
 import { BrowserDatePicker } from './browser-date-picker';
 import type { StandInDevice } from './device';
@@ -16,6 +17,14 @@ function createObjectUrl({ content, mimeType }: Omit<SharedFile, 'name'>): strin
 
 async function openTab(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
+}
+
+/** Unlike a phone, returns the picked files unconverted. */
+async function pickImages(limit: number): Promise<LocalFile[]> {
+  const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: limit > 1 });
+  return (assets ?? [])
+    .slice(0, limit)
+    .map(({ uri, mimeType = 'image/jpeg' }) => ({ uri, name: 'image', mimeType }));
 }
 
 const browserFiles: FilesGateway = {
