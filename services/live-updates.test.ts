@@ -106,6 +106,15 @@ it.each(['isForeground', 'isOnline'])('stays disconnected until %s is true again
   expect(sockets).toHaveLength(2);
 });
 
+it('closes a socket that opens after it was stopped', () => {
+  startLiveService().stop();
+  sockets[0]!.close.mockClear();
+
+  sockets[0]!.onopen!();
+
+  expect(sockets[0]!.close).toHaveBeenCalled();
+});
+
 it('checks the session when the server rejects the token', () => {
   const { session } = startLiveService();
 

@@ -64,10 +64,13 @@ export function createLiveService({
   function closeSocket(): void {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    const closedSocket = socket;
     socket = undefined;
+    // Android ignores `close` during the handshake, and the socket then opens anyway.
+    closedSocket.onopen = () => closedSocket.close();
+    closedSocket.onmessage = null;
+    closedSocket.onclose = null;
+    closedSocket.close();
   }
 
   function scheduleReconnect(): void {
