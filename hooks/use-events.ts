@@ -45,6 +45,9 @@ export function useEventFeedQuery(tab: HomeTab, period: EventPeriod) {
     queryFn: async ({ pageParam: cursor }) =>
       (await listEvents({ client: apiClient, query: { tab, period, cursor } })).data,
     ...CURSOR_PAGING,
+    // The `resync` message after each launch and resume refetches it, once no update can be missed.
+    // No message reports that an event has moved to the past.
+    staleTime: period === 'upcoming' ? Infinity : 0,
   });
 }
 

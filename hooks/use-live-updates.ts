@@ -2,7 +2,6 @@ import type { QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/providers/services-provider';
-import { createQueryRefresher } from '@/services/query-refresher';
 import type { LiveMessage } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
 
@@ -16,17 +15,18 @@ import { useCurrentUser } from './use-session';
 
 /** Refetches whatever the server reports as changed. Mount it once per session. */
 export function useLiveUpdates(): void {
-  const { live, queryClient, session } = useServices();
+  const { live, refreshQueries, session } = useServices();
   const userId = useCurrentUser().id;
 
   useEffect(() => live.start(), [live, userId]);
-  useEffect(() => {
-    const refreshKey = createQueryRefresher(queryClient);
-    return live.addListener((message) => {
-      listStaleKeys(message).forEach((key) => void refreshKey(key));
-      if (message.topic === 'account') void session.refreshUser().catch(ignoreError);
-    });
-  }, [live, queryClient, session]);
+  useEffect(
+    () =>
+      live.addListener((message) => {
+        listStaleKeys(message).forEach((key) => void refreshQueries(key));
+        if (message.topic === 'account') void session.refreshUser().catch(ignoreError);
+      }),
+    [live, refreshQueries, session],
+  );
 }
 
 function listStaleKeys({ topic, eventId = '' }: LiveMessage): QueryKey[] {

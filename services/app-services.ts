@@ -16,6 +16,7 @@ import {
 import { createPreferencesService, type PreferencesService } from './preferences';
 import { createQueryClient } from './query-client';
 import { createQueryPersistence } from './query-persistence';
+import { createQueryRefresher, type QueryRefresher } from './query-refresher';
 import { createSessionService, type SessionService } from './session';
 import { createTokenCache } from './token-cache';
 
@@ -25,6 +26,7 @@ export interface CoreServices {
   gateways: Gateways;
   apiClient: ApiClient;
   queryClient: QueryClient;
+  refreshQueries: QueryRefresher;
   session: SessionService;
   preferences: PreferencesService;
   live: LiveService;
@@ -67,10 +69,11 @@ function createCoreServices(gateways: Gateways, config: AppConfig): CoreServices
   const tokenStorage = createTokenCache(gateways.tokenStorage);
   const session: SessionService = createSessionService({ apiClient, files, storage, tokenStorage });
   const queryClient = createQueryClient(network);
+  const refreshQueries = createQueryRefresher(queryClient);
   session.addListener(
     createQueryPersistence({ queryClient, storage, appVersion: config.appVersion }),
   );
   const preferences = createPreferencesService(gateways);
   const live = createLiveService({ config, gateways, session });
-  return { config, gateways, apiClient, queryClient, session, preferences, live };
+  return { config, gateways, apiClient, queryClient, refreshQueries, session, preferences, live };
 }

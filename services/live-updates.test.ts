@@ -1,7 +1,7 @@
 import { createStandInDevice } from '@/dev/stand-ins/device';
 
 import type { CoreServices } from './app-services';
-import { createLiveService, MAX_RECONNECT_DELAY_MS, RECEIVE_TIMEOUT_MS } from './live-updates';
+import { CONNECT_TIMEOUT_MS, createLiveService, RECEIVE_TIMEOUT_MS } from './live-updates';
 
 const sockets: FakeSocket[] = [];
 
@@ -68,6 +68,24 @@ it('passes every message but heartbeats to its listeners', () => {
   expect(listener.mock.calls).toEqual([[{ topic: 'feed' }]]);
 });
 
+it('reports one resync while every connection attempt fails', () => {
+  const listener = jest.fn();
+  startLiveService().live.addListener(listener);
+
+  Array.from({ length: 3 }, measureReconnectDelay);
+
+  expect(listener.mock.calls).toEqual([[{ topic: 'resync' }]]);
+});
+
+it('reports a resync when the first connection attempt times out', () => {
+  const listener = jest.fn();
+  startLiveService().live.addListener(listener);
+
+  jest.advanceTimersByTime(CONNECT_TIMEOUT_MS);
+
+  expect(listener.mock.calls).toEqual([[{ topic: 'resync' }]]);
+});
+
 it('doubles the reconnect delay up to a maximum', () => {
   startLiveService();
 
@@ -89,7 +107,8 @@ it('replaces a socket whose heartbeats have stopped', () => {
   startLiveService();
   receiveTopic('resync');
 
-  jest.advanceTimersByTime(RECEIVE_TIMEOUT_MS + MAX_RECONNECT_DELAY_MS);
+  jest.advanceTimersByTime(RECEIVE_TIMEOUT_MS);
+  jest.advanceTimersToNextTimer();
 
   expect(sockets[0]!.close).toHaveBeenCalled();
   expect(sockets).toHaveLength(2);

@@ -4,10 +4,11 @@ import { ignoreError } from '@/utils/ignore-error';
 
 import type { CoreServices } from './app-services';
 
+export const CONNECT_TIMEOUT_MS = 15_000;
 /** The server sends a heartbeat every 25 seconds. */
 export const RECEIVE_TIMEOUT_MS = 60_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 type LiveListener = (message: LiveMessage) => void;
@@ -15,7 +16,10 @@ type LiveListener = (message: LiveMessage) => void;
 export interface LiveService {
   /** Keeps a socket open while the app is online and in the foreground, until it is stopped. */
   start: () => Unsubscribe;
-  /** Every connection begins with a `resync` message. */
+  /**
+   * Every connection begins with a `resync` message. If the first attempt after a launch or a resume
+   * fails, listeners get one too, so they can leave their refetch to it.
+   */
   addListener: (listener: LiveListener) => Unsubscribe;
 }
 
@@ -27,9 +31,10 @@ export function createLiveService({
   const { appState, network } = gateways;
   const listeners = new Set<LiveListener>();
   let socket: WebSocket | undefined;
-  // The receive timeout while there is a socket, and the reconnect delay while there is none.
+  // The socket's timeout while there is one, and the reconnect delay while there is none.
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  let isResyncDue = false;
 
   function restartTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
@@ -39,7 +44,7 @@ export function createLiveService({
   function openSocket(): void {
     const newSocket = new WebSocket(`${config.apiBaseUrl.replace(/^http/, 'ws')}/ws`);
     socket = newSocket;
-    restartTimer(scheduleReconnect, RECEIVE_TIMEOUT_MS);
+    restartTimer(scheduleReconnect, CONNECT_TIMEOUT_MS);
     // Without a token, the server closes the socket, which schedules the next attempt.
     socket.onopen = () => void sendToken(newSocket).catch(ignoreError);
     socket.onmessage = ({ data }) => handleMessage(JSON.parse(data as string) as LiveMessage);
@@ -58,7 +63,12 @@ export function createLiveService({
   function handleMessage(message: LiveMessage): void {
     failureCount = 0;
     restartTimer(scheduleReconnect, RECEIVE_TIMEOUT_MS);
-    if (message.topic !== 'heartbeat') listeners.forEach((listener) => listener(message));
+    if (message.topic !== 'heartbeat') notifyListeners(message);
+  }
+
+  function notifyListeners(message: LiveMessage): void {
+    isResyncDue = false;
+    listeners.forEach((listener) => listener(message));
   }
 
   function closeSocket(): void {
@@ -79,11 +89,16 @@ export function createLiveService({
     failureCount += 1;
     // The jitter spreads out the clients of a server that has restarted.
     restartTimer(openSocket, (delayMs * (1 + Math.random())) / 2);
+    if (isResyncDue) notifyListeners({ topic: 'resync' });
   }
 
   function applyDeviceState(): void {
-    if (!appState.isForeground() || !network.isOnline()) closeSocket();
-    else if (!socket) openSocket();
+    if (!appState.isForeground() || !network.isOnline()) {
+      closeSocket();
+    } else if (!socket) {
+      isResyncDue = true;
+      openSocket();
+    }
   }
 
   return {

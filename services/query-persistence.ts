@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryState } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorageGateway, Unsubscribe } from '@/types/gateways';
@@ -12,6 +12,13 @@ import type { SessionListener } from './session';
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, and Android reads at most 2 MB per key.
 export const MAX_CACHE_LENGTH = 600_000;
+/** A query whose refetch has failed or is pending is stored as its last successful result. */
+const SETTLED_STATE: Partial<QueryState> = {
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: false,
+};
 
 interface QueryPersistenceOptions {
   queryClient: QueryClient;
@@ -75,11 +82,7 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
 function serializeNewestQueries(client: PersistedClient): string {
   let remainingLength = MAX_CACHE_LENGTH;
   const queries = client.clientState.queries
-    // A query whose refetch failed is stored as its last successful result.
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }))
+    .map((query) => ({ ...query, state: { ...query.state, ...SETTLED_STATE } }))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .filter((query) => {
       const { length } = JSON.stringify(query);

@@ -2,8 +2,10 @@ import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 
 import { coalesceCalls } from '@/utils/coalesce-calls';
 
-/** Returns a function that invalidates a key. A burst of calls costs at most two refetches. */
-export function createQueryRefresher(queryClient: QueryClient): (key: QueryKey) => Promise<void> {
+/** Invalidates the queries under `queryKey`. A burst of calls costs at most two refetches. */
+export type QueryRefresher = (queryKey: QueryKey) => Promise<void>;
+
+export function createQueryRefresher(queryClient: QueryClient): QueryRefresher {
   const refreshersByKey = new Map<string, () => Promise<void>>();
 
   async function invalidateKey(queryKey: QueryKey): Promise<void> {

@@ -1,7 +1,8 @@
 import type { CoreServices } from '@/services/app-services';
+import { EVENT_LISTS_KEY } from '@/services/query-client';
 import type { ContactsState } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
-import { getConfig, syncContacts } from '@/types/generated';
+import { getConfig, syncContacts, type SyncContactsRequest } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
 import { getDefaultRegion } from '@/utils/phone-number';
 
@@ -27,7 +28,7 @@ export interface AccountContacts {
 }
 
 export async function openAccountContacts(
-  { apiClient, gateways, session }: CoreServices,
+  { apiClient, gateways, refreshQueries, session }: CoreServices,
   userId: string,
   onStateChange: (changes: Partial<ContactsState>) => void,
 ): Promise<AccountContacts> {
@@ -61,11 +62,14 @@ export async function openAccountContacts(
     });
     await updateSnapshot({ deviceContacts });
     if (isClosed) return;
-    const { data } = await syncContacts({
-      client: apiClient,
-      body: { contactHashes: selectUploadedHashes(deviceContacts), isPartial },
-    });
-    await updateSnapshot({ memberHashes: data.memberHashes, syncedAt: new Date().toISOString() });
+    await uploadHashes({ contactHashes: selectUploadedHashes(deviceContacts), isPartial });
+  }
+
+  async function uploadHashes(body: SyncContactsRequest): Promise<void> {
+    const { memberHashes } = (await syncContacts({ client: apiClient, body })).data;
+    const uploadDigest = await gateways.crypto.computeSha256(JSON.stringify(body));
+    if (uploadDigest !== snapshot.uploadDigest) void refreshQueries(EVENT_LISTS_KEY);
+    await updateSnapshot({ memberHashes, uploadDigest, syncedAt: new Date().toISOString() });
   }
 
   setState({ ...toContactsState(snapshot), isFirstSyncPending: snapshot.phoneHashSalt === null });

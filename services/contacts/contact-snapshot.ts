@@ -14,6 +14,8 @@ export interface ContactSnapshot {
   memberHashes: string[];
   phoneHashSalt: string | null;
   syncedAt: string | null;
+  /** The SHA-256 of the last request body that the server accepted. */
+  uploadDigest: string | null;
 }
 
 const EMPTY_SNAPSHOT: ContactSnapshot = {
@@ -22,6 +24,7 @@ const EMPTY_SNAPSHOT: ContactSnapshot = {
   memberHashes: [],
   phoneHashSalt: null,
   syncedAt: null,
+  uploadDigest: null,
 };
 
 // One key per field keeps each value below Android's limit.
@@ -47,10 +50,21 @@ export async function writeSnapshot(
   userId: string,
   changes: Partial<ContactSnapshot>,
 ): Promise<void> {
-  for (const [field, value] of Object.entries(changes)) {
+  // The writes start together, so that none can follow a later `removeSnapshot`.
+  const writes = Object.entries(changes).map(([field, value]) => {
     const boundedValue = Array.isArray(value) ? value.slice(0, MAX_SYNCED_CONTACTS) : value;
-    await writeJson(storage, getFieldKey(userId, field), boundedValue);
-  }
+    return writeJson(storage, getFieldKey(userId, field), boundedValue);
+  });
+  await Promise.all(writes);
+}
+
+/** Keeps the typed numbers, which exist nowhere else. */
+export async function removeSnapshot(
+  storage: KeyValueStorageGateway,
+  userId: string,
+): Promise<void> {
+  const fields = Object.keys(EMPTY_SNAPSHOT).filter((field) => field !== 'typedContacts');
+  await Promise.all(fields.map((field) => storage.removeItem(getFieldKey(userId, field))));
 }
 
 export function toContactsState(snapshot: ContactSnapshot): Partial<ContactsState> {

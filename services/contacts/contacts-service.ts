@@ -1,9 +1,7 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { isTransientError } from '@/services/api-error';
 import type { CoreServices } from '@/services/app-services';
-import { EVENT_LISTS_KEY } from '@/services/query-client';
 import { type ContactsState, createContactsStore, hasContactsAccess } from '@/store/contacts-store';
 import type { KnownContact } from '@/types/contacts';
 import type { Unsubscribe } from '@/types/gateways';
@@ -11,6 +9,7 @@ import { coalesceCalls } from '@/utils/coalesce-calls';
 import { addResumeListener } from '@/utils/resume-listener';
 
 import { type AccountContacts, openAccountContacts } from './account-contacts';
+import { removeSnapshot } from './contact-snapshot';
 
 export interface ContactsService {
   store: StoreApi<ContactsState>;
@@ -26,7 +25,7 @@ export interface ContactsService {
 
 /** Syncs at launch and when the contacts, the permission or the user's number change. */
 export function createContactsService(core: CoreServices): ContactsService {
-  const { gateways, live, queryClient, session } = core;
+  const { gateways, live, session } = core;
   const store = createContactsStore();
   let account: AccountContacts | undefined;
   let removeChangeListener: Unsubscribe | undefined;
@@ -41,7 +40,6 @@ export function createContactsService(core: CoreServices): ContactsService {
     removeChangeListener ??= gateways.contacts.addChangeListener(() => void sync());
     await account.sync(permission === 'limited');
     isUpToDate = store.getState().syncError === null;
-    if (isUpToDate) void refetchFeeds(queryClient);
   });
 
   async function syncIfOutdated(): Promise<void> {
@@ -65,14 +63,13 @@ export function createContactsService(core: CoreServices): ContactsService {
       store.setState({ permission: await gateways.contacts.getPermission() });
       void syncIfOutdated();
     },
-    async onSessionEnd(_user, reason) {
-      const removal = reason === 'unmounted' ? undefined : account?.removeDeviceContacts();
+    async onSessionEnd(user, reason) {
       account?.close();
       removeChangeListener?.();
       account = undefined;
       removeChangeListener = undefined;
       store.setState(store.getInitialState());
-      await removal;
+      if (reason !== 'unmounted') await removeSnapshot(gateways.storage, user.id);
     },
   });
 
@@ -92,11 +89,4 @@ export function createContactsService(core: CoreServices): ContactsService {
       return account.addTypedNumbers(phoneNumbers);
     },
   };
-}
-
-/** Invalidation alone would reuse a first request that started before the sync. */
-async function refetchFeeds(queryClient: QueryClient): Promise<void> {
-  const filter = { queryKey: EVENT_LISTS_KEY };
-  await queryClient.cancelQueries(filter);
-  await queryClient.invalidateQueries(filter);
 }

@@ -24,7 +24,8 @@ export async function renderApp(
   server: Pick<DevApi, 'baseUrl'>,
   options?: TestAppOptions,
 ): Promise<RenderedApp> {
-  const { device, services } = await createTestServices(server, options);
+  const app = await createTestServices(server, options);
+  const { device, services } = app;
   // A new device has its contacts before the test's first step.
   if (!options?.device) await services.contacts.sync();
   const { unmountAsync } = await renderAsync(
@@ -34,8 +35,7 @@ export async function renderApp(
   );
   const { navigate } = globalThis.automation!;
   return {
-    device,
-    services,
+    ...app,
     navigate: (name, params) => act(async () => navigate(name, params)),
     close: unmountAsync,
   };

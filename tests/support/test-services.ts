@@ -2,6 +2,7 @@ import type { DevApi } from '@/dev/server/dev-api';
 import { createStandInDevice, type StandInDevice } from '@/dev/stand-ins/device';
 import type { DeviceState } from '@/dev/stand-ins/device-state';
 import { type AppServices, createAppServices } from '@/services/app-services';
+import type { LiveMessage } from '@/types/generated';
 
 import type { TestUser } from './users';
 
@@ -16,6 +17,10 @@ export interface TestAppOptions {
 export interface TestApp {
   device: StandInDevice;
   services: AppServices;
+  /** The URL of every request that the app has sent, oldest first. */
+  requestUrls: string[];
+  /** Every live message that the app has received, oldest first. */
+  liveMessages: LiveMessage[];
 }
 
 const activeServices: AppServices[] = [];
@@ -33,10 +38,17 @@ export async function createTestServices(
   const config = { apiBaseUrl: server.baseUrl, appVersion: 'test' };
   const services = createAppServices(device.gateways, config);
   activeServices.push(services);
+  const requestUrls: string[] = [];
+  services.apiClient.instance.interceptors.request.use((request) => {
+    requestUrls.push(request.url!);
+    return request;
+  });
+  const liveMessages: LiveMessage[] = [];
+  services.live.addListener((message) => liveMessages.push(message));
   await services.restore();
   if (user) {
     await services.session.start(user);
     services.session.finishVerification();
   }
-  return { device, services };
+  return { device, services, requestUrls, liveMessages };
 }
