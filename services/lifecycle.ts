@@ -10,7 +10,11 @@ export function startServices({ gateways, restore, session }: AppServices): () =
 
   connectQueryManagers(gateways);
   void restore().then(refreshUser);
-  const removeResumeListener = addResumeListener(gateways, refreshUser);
+  // A launch before an iPhone's first unlock cannot read the stored session.
+  const removeResumeListener = addResumeListener(
+    gateways,
+    () => void session.restore().then(refreshUser),
+  );
 
   return () => {
     removeResumeListener();

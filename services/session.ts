@@ -25,7 +25,7 @@ export interface SessionService {
   store: StoreApi<SessionState>;
   addListener: (listener: SessionListener) => void;
   getToken: () => Promise<string | null>;
-  /** Resumes the stored session without a request. Has no effect once it is resumed. */
+  /** Resumes the stored session without a request. Has no effect during a session. */
   restore: () => Promise<void>;
   /** Starts the session that a sign-in, a sign-up or a password reset returned. */
   start: (session: Session) => Promise<void>;
@@ -58,7 +58,7 @@ export function createSessionService(dependencies: SessionDependencies): Session
   }
 
   async function restoreSession(): Promise<void> {
-    if (store.getState().status !== 'restoring') return;
+    if (store.getState().user) return;
     // The cached user marks a session, not the token: the iOS keychain survives an uninstall.
     const user = await readJson<User>(storage, USER_KEY).catch(ignoreError);
     if (user) await activateUser(user, 'signedIn');
@@ -82,12 +82,12 @@ export function createSessionService(dependencies: SessionDependencies): Session
     await Promise.allSettled(
       listeners.map(async (listener) => listener.onSessionEnd(user, reason)),
     );
+    if (reason !== 'unmounted') await files.clearCache().catch(ignoreError);
   }
 
   // A 401 for the deleted account can end the session before the deletion's response arrives.
   async function removeLastAccountData(): Promise<void> {
     if (lastUserId) await removeKeysWithPrefix(storage, getAccountKey(lastUserId, ''));
-    await files.clearCache().catch(ignoreError);
   }
 
   async function updateUser(user: User): Promise<void> {

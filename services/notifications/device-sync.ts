@@ -37,15 +37,21 @@ export interface DeviceSync {
   abort: () => void;
 }
 
+/**
+ * The key of the IDs that this device has shown or scheduled. A reminder that fired here reaches
+ * the inbox under the same ID, and must not alert again.
+ */
+export function getAlertedIdsKey(userId: string): string {
+  return getAccountKey(userId, 'alerted-ids/v1');
+}
+
 /** Brings one session's reminders and new notifications to the device. */
 export function createDeviceSync(dependencies: DeviceSyncDependencies, userId: string): DeviceSync {
   const { apiClient, contactsStore, gateways, preferences, session, store } = dependencies;
   const { appState, locale, push, storage } = gateways;
   const abortController = new AbortController();
   const request = { client: apiClient, signal: abortController.signal };
-  // The IDs that this device has shown or scheduled. A reminder that fired here reaches the inbox
-  // under the same ID, and must not alert again.
-  const alertedIdsKey = getAccountKey(userId, 'alerted-ids/v1');
+  const alertedIdsKey = getAlertedIdsKey(userId);
   let isRegistered = false;
   // Android discards the alarms of a force-stopped app but still lists them.
   let isScheduleValid = false;

@@ -9,7 +9,7 @@ import { coalesceCalls } from '@/utils/coalesce-calls';
 import { ignoreError } from '@/utils/ignore-error';
 import { addResumeListener } from '@/utils/resume-listener';
 
-import { createDeviceSync, type DeviceSync } from './device-sync';
+import { createDeviceSync, type DeviceSync, getAlertedIdsKey } from './device-sync';
 
 const PROMPT_SHOWN_KEY = 'notifications/permission-prompt-shown';
 const SYNC_TOPICS: LiveTopic[] = ['resync', 'event', 'feed', 'notifications'];
@@ -58,13 +58,14 @@ export function createNotificationsService(
     onSessionStart(user) {
       deviceSync = createDeviceSync({ ...core, store, contactsStore: contacts.store }, user.id);
     },
-    async onSessionEnd(_user, reason) {
+    async onSessionEnd(user, reason) {
       deviceSync?.abort();
       deviceSync = undefined;
       // Waits for a sync in progress, which could otherwise schedule after `clear`.
       await sync().catch(ignoreError);
       store.setState(store.getInitialState());
-      if (reason !== 'unmounted') await push.clear();
+      if (reason === 'unmounted') return;
+      await Promise.all([push.clear(), storage.removeItem(getAlertedIdsKey(user.id))]);
     },
   });
 

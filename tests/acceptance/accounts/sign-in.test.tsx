@@ -114,6 +114,20 @@ describe('A session', () => {
     await waitFor(async () => expect(await device.gateways.tokenStorage.getToken()).toBeNull());
   });
 
+  it('resumes in the foreground after a launch that could not read the storage', async () => {
+    const { close, device } = await renderApp(server, { user: await createUser(server) });
+    await close();
+    const getItem = jest.spyOn(device.gateways.storage, 'getItem');
+    getItem.mockRejectedValue(new Error('locked'));
+    await renderApp(server, { device });
+    await findWelcome();
+    getItem.mockRestore();
+
+    await changeDeviceState(device, {});
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
   it('continues after a failed read of the token', async () => {
     const user = await createVerifiedUser(server);
     const { close, device } = await renderApp(server, { user });
