@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@/providers/services-provider';
+import { useSheetStack } from '@/providers/sheet-context';
 import { isTransientError } from '@/services/api-error';
 import type { PushResponse } from '@/types/gateways';
 
@@ -15,12 +16,20 @@ const VISIBILITY_CHECK_TIMEOUT_MS = 2_000;
 export function useOpenNotification(): (response: PushResponse) => Promise<void> {
   const services = useServices();
   const navigation = useNavigation();
+  const { closeSheets } = useSheetStack();
   const openUrl = useOpenUrl();
   const { mutate: markRead } = useMarkNotificationsReadMutation();
 
-  return async ({ id, eventId, action, meetingUrl }) => {
+  /** If the user keeps editing in a sheet, the notification stays unread in the inbox. */
+  async function showNotification(id: string, eventId: string | null): Promise<void> {
+    if (!(await closeSheets())) return;
     markRead([id]);
-    if (!eventId) return navigation.navigate('Main', { screen: 'Notifications' }, { pop: true });
+    if (eventId) navigation.navigate('EventDetail', { eventId });
+    else navigation.navigate('Main', { screen: 'Notifications' }, { pop: true });
+  }
+
+  return async ({ id, eventId, action, meetingUrl }) => {
+    if (!eventId) return showNotification(id, null);
 
     // The request also updates the cache, so that Event detail does not show an event that is gone.
     const currentMeetingUrl = services.queryClient
@@ -30,7 +39,8 @@ export function useOpenNotification(): (response: PushResponse) => Promise<void>
         (error) => (isTransientError(error) ? meetingUrl : null),
       );
     await waitWithTimeout(currentMeetingUrl, VISIBILITY_CHECK_TIMEOUT_MS);
-    navigation.navigate('EventDetail', { eventId });
+    // The meeting does not wait for the answer about a sheet's unsaved changes.
+    void showNotification(id, eventId);
 
     const url = action === 'joinMeeting' && (await currentMeetingUrl);
     if (url) await openUrl(url);

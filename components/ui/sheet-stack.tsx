@@ -1,19 +1,33 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, useCallback, useMemo, useState } from 'react';
+import { type PropsWithChildren, useCallback, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { SheetStackContext } from '@/providers/sheet-context';
+import { type CloseRequest, SheetStackContext } from '@/providers/sheet-context';
 
 /** Renders the open sheets above `children`, in the order in which they opened. */
 export function SheetStack({ children }: PropsWithChildren) {
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
-  const topSheetId = sheetIds.at(-1);
+  const closeRequestsRef = useRef(new Map<string, CloseRequest>());
+  const [topSheetId, setTopSheetId] = useState<string>();
 
-  const pushSheet = useCallback((sheetId: string) => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  const pushSheet = useCallback((sheetId: string, requestClose: CloseRequest) => {
+    const closeRequests = closeRequestsRef.current;
+    closeRequests.set(sheetId, requestClose);
+    setTopSheetId(sheetId);
+    return () => {
+      closeRequests.delete(sheetId);
+      setTopSheetId([...closeRequests.keys()].at(-1));
+    };
   }, []);
-  const stack = useMemo(() => ({ topSheetId, pushSheet }), [topSheetId, pushSheet]);
+  const closeSheets = useCallback(async () => {
+    for (const requestClose of [...closeRequestsRef.current.values()].reverse()) {
+      if (!(await requestClose())) return false;
+    }
+    return true;
+  }, []);
+  const stack = useMemo(
+    () => ({ topSheetId, pushSheet, closeSheets }),
+    [topSheetId, pushSheet, closeSheets],
+  );
 
   return (
     <SheetStackContext value={stack}>

@@ -7,7 +7,6 @@ import {
 import {
   type PropsWithChildren,
   type ReactNode,
-  use,
   useCallback,
   useEffect,
   useId,
@@ -22,7 +21,7 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { useConfirmDiscard } from '@/hooks/use-confirm';
 import { useSystemBarInset } from '@/hooks/use-system-bar-inset';
 import { createStyles, useTheme } from '@/hooks/use-theme';
-import { IsInSheetContext, SheetStackContext } from '@/providers/sheet-context';
+import { type CloseRequest, IsInSheetContext, useSheetStack } from '@/providers/sheet-context';
 import { ThemeContext } from '@/providers/theme-provider';
 
 import { IconButton } from './icon-button';
@@ -66,9 +65,14 @@ function PresentedSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const systemBarInset = useSystemBarInset();
-  const isTopSheet = useIsTopSheet();
   const modalRef = useRef<BottomSheetModal>(null);
   const requestClose = useCloseRequest(onClose, hasUnsavedChanges);
+  const handleClose = useCallback(() => void requestClose(), [requestClose]);
+  const sheetId = useId();
+  const { topSheetId, pushSheet } = useSheetStack();
+
+  useBackButton(handleClose);
+  useEffect(() => pushSheet(sheetId, requestClose), [pushSheet, requestClose, sheetId]);
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -84,13 +88,13 @@ function PresentedSheet({
         {...backdropProps}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        // Index 0 is the open position, so only requestClose closes the sheet.
+        // Index 0 is the open position, so only handleClose closes the sheet.
         pressBehavior={0}
-        onPress={requestClose}
+        onPress={handleClose}
         accessible={false}
       />
     ),
-    [requestClose],
+    [handleClose],
   );
 
   return (
@@ -105,16 +109,16 @@ function PresentedSheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onDismiss={requestClose}
+      onDismiss={handleClose}
     >
       <SheetScrollView>
         <ThemeContext value={theme}>
           <IsInSheetContext value>
             <SheetStackLayer
-              isCovered={!isTopSheet}
+              isCovered={topSheetId !== sheetId}
               role="dialog"
               aria-label={title}
-              onAccessibilityEscape={requestClose}
+              onAccessibilityEscape={handleClose}
               style={[styles.content, { paddingBottom: systemBarInset + spacing.lg }]}
             >
               <HStack gap="sm">
@@ -127,7 +131,7 @@ function PresentedSheet({
                       variant="plain"
                       icon="close"
                       accessibilityLabel={t('actions.close')}
-                      onPress={requestClose}
+                      onPress={handleClose}
                     />
                   </View>
                 )}
@@ -161,23 +165,16 @@ function SheetHandle() {
   return <View style={styles.handle} />;
 }
 
-function useIsTopSheet(): boolean {
-  const sheetId = useId();
-  const { topSheetId, pushSheet } = use(SheetStackContext);
-
-  useEffect(() => pushSheet(sheetId), [pushSheet, sheetId]);
-  return topSheetId === sheetId;
-}
-
-/** Returns a stable function that closes the sheet, and binds Android's back button to it. */
-function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): () => void {
+/** Returns a stable function that closes the sheet. */
+function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): CloseRequest {
   const confirmDiscard = useConfirmDiscard();
-  const closeRef = useRef<(() => Promise<void>) | null>(null);
-  const requestClose = useCallback(() => void closeRef.current?.(), []);
+  const closeRef = useRef<CloseRequest | null>(null);
 
   useEffect(() => {
     closeRef.current = async () => {
-      if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+      if (hasUnsavedChanges && !(await confirmDiscard())) return false;
+      onClose();
+      return true;
     };
     // The modal calls onDismiss after it has unmounted, when the sheet may be open again.
     return () => {
@@ -185,8 +182,7 @@ function useCloseRequest(onClose: () => void, hasUnsavedChanges: boolean): () =>
     };
   }, [confirmDiscard, hasUnsavedChanges, onClose]);
 
-  useBackButton(requestClose);
-  return requestClose;
+  return useCallback(async () => (await closeRef.current?.()) ?? true, []);
 }
 
 const useStyles = createStyles((colors) => ({
