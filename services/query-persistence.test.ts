@@ -74,6 +74,23 @@ describe('createQueryPersistence', () => {
     expect(await device.gateways.storage.listKeys()).toEqual([]);
   });
 
+  it('stores results while the session lasts', async () => {
+    cacheFeed((await launchApp()).queryClient);
+
+    await jest.runAllTimersAsync();
+
+    expect(await readCache()).toEqual([[queryKey, 'events']]);
+  });
+
+  it('leaves no timer behind when the session ends', async () => {
+    const { queryClient, persistence } = await launchApp();
+    cacheFeed(queryClient);
+
+    await persistence.onSessionEnd(USER, 'unmounted');
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
   it('keeps a result whose refetch failed', async () => {
     await runSession((queryClient) => failRefetch(queryClient, 'network_unavailable'));
 

@@ -1,14 +1,19 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query, QueryClient, QueryState } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorageGateway, Unsubscribe } from '@/types/gateways';
 import { ignoreError } from '@/utils/ignore-error';
-import { getAccountKey } from '@/utils/storage';
+import { getAccountKey, readJson } from '@/utils/storage';
 
 import { hasErrorCode } from './api-error';
 import type { SessionListener } from './session';
 
+const SAVE_DELAY_MS = 1_000;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, and Android reads at most 2 MB per key.
 export const MAX_CACHE_LENGTH = 600_000;
@@ -30,47 +35,64 @@ interface QueryPersistenceOptions {
 /** Stores each account's query results under its own key. `meta: { persist: false }` opts out. */
 export function createQueryPersistence(options: QueryPersistenceOptions): SessionListener {
   const { queryClient, storage, appVersion } = options;
-  let activeKey: string | undefined;
   let unsubscribe: Unsubscribe | undefined;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  // Writes are throttled, so one can arrive after the session has ended.
-  async function setItem(key: string, value: string): Promise<void> {
-    if (key === activeKey) await storage.setItem(key, value);
+  function cancelSave(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+  }
+
+  async function saveCache(persister: Persister): Promise<void> {
+    cancelSave();
+    await persistQueryClientSave({
+      queryClient,
+      persister,
+      buster: appVersion,
+      dehydrateOptions: {
+        shouldDehydrateQuery: shouldPersistQuery,
+        shouldDehydrateMutation: () => false,
+      },
+    }).catch(ignoreError);
   }
 
   return {
     async onSessionStart(user) {
-      activeKey = getCacheKey(user.id);
+      const persister = createPersister(storage, user.id);
       queryClient.clear();
-      const [stopPersisting, restoration] = persistQueryClient({
+      await persistQueryClientRestore({
         queryClient,
-        persister: createAsyncStoragePersister({
-          storage: { ...storage, setItem },
-          key: activeKey,
-          serialize: serializeNewestQueries,
-        }),
+        persister,
         buster: appVersion,
         maxAge: MAX_AGE_MS,
-        dehydrateOptions: {
-          shouldDehydrateQuery: shouldPersistQuery,
-          shouldDehydrateMutation: () => false,
-        },
+      }).catch(ignoreError);
+      unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+        if (type !== 'updated') return;
+        saveTimer ??= setTimeout(() => void saveCache(persister), SAVE_DELAY_MS);
       });
-      unsubscribe = stopPersisting;
-      await restoration.catch(ignoreError);
     },
     async onSessionEnd(user, reason) {
+      const persister = createPersister(storage, user.id);
       unsubscribe?.();
+      cancelSave();
+      if (reason === 'unmounted') await saveCache(persister);
       queryClient.clear();
-      if (reason === 'unmounted') return;
-      activeKey = undefined;
-      await storage.removeItem(getCacheKey(user.id));
+      if (reason !== 'unmounted') await persister.removeClient();
     },
   };
 }
 
-function getCacheKey(userId: string): string {
-  return getAccountKey(userId, 'query-cache');
+/**
+ * TanStack's AsyncStorage persister cannot cancel its delayed write at sign-out, and it stops
+ * writing when the device clock moves back.
+ */
+function createPersister(storage: KeyValueStorageGateway, userId: string): Persister {
+  const key = getAccountKey(userId, 'query-cache');
+  return {
+    persistClient: (client) => storage.setItem(key, serializeNewestQueries(client)),
+    restoreClient: async () => (await readJson<PersistedClient>(storage, key)) ?? undefined,
+    removeClient: () => storage.removeItem(key),
+  };
 }
 
 function shouldPersistQuery({ meta, state }: Query): boolean {

@@ -19,7 +19,7 @@ export function setUpClock(server: DevApi): (minuteCount: number) => Promise<voi
   }
 
   beforeAll(() => {
-    // Not a spy: Jest restores those at teardown, and a pending throttle would then wait for years.
+    // Not a spy, which would record every call.
     Date.now = () => getSystemTime() + offsetMs;
     return advanceSeconds(differenceInSeconds(START_TIME, getSystemTime()));
   });
