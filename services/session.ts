@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 import { createSessionStore, type SessionState, type SessionStatus } from '@/store/session-store';
 import type { Gateways } from '@/types/gateways';
 import { getCurrentUser, type Session, signOut, type User } from '@/types/generated';
+import { coalesceCalls } from '@/utils/coalesce-calls';
 import { ignoreError } from '@/utils/ignore-error';
 import { createSerialExecutor } from '@/utils/serial-executor';
 import { getAccountKey, readJson, removeKeysWithPrefix, writeJson } from '@/utils/storage';
@@ -96,6 +97,15 @@ export function createSessionService(dependencies: SessionDependencies): Session
     await writeJson(storage, USER_KEY, user).catch(ignoreError);
   }
 
+  async function refreshUser(): Promise<void> {
+    const { user } = store.getState();
+    if (!user) return;
+    const { data } = await getCurrentUser({ client: apiClient });
+    // The response can predate a change that was saved meanwhile, such as a verification.
+    if (store.getState().user === user) await updateUser(data);
+    else await refreshUser();
+  }
+
   return {
     store,
     addListener: (listener) => listeners.push(listener),
@@ -115,10 +125,6 @@ export function createSessionService(dependencies: SessionDependencies): Session
       if (store.getState().status === 'verifying') store.setState({ status: 'signedIn' });
     },
     updateUser,
-    async refreshUser() {
-      if (!store.getState().user) return;
-      const { data } = await getCurrentUser({ client: apiClient });
-      await updateUser(data);
-    },
+    refreshUser: coalesceCalls(refreshUser),
   };
 }
