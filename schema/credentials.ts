@@ -37,10 +37,14 @@ export function createNewPasswordRule(i18n: I18n): StringSchema {
     );
 }
 
+export function createCurrentPasswordRule(i18n: I18n): StringSchema {
+  return string().required(i18n.t('entry:fields.passwordRequired'));
+}
+
 export function createSignInSchema(i18n: I18n): AnyObjectSchema {
   return object({
     username: createUsernameRule(i18n),
-    password: string().required(i18n.t('entry:fields.passwordRequired')),
+    password: createCurrentPasswordRule(i18n),
   });
 }
 

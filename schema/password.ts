@@ -1,13 +1,9 @@
 import type { i18n as I18n } from 'i18next';
-import { type AnyObjectSchema, object, string, type StringSchema } from 'yup';
+import { type AnyObjectSchema, object, string } from 'yup';
 
 import { ConfirmPasswordResetRequestSchema } from '@/types/generated/schemas.gen';
 
-import { createNewPasswordRule } from './credentials';
-
-function createCurrentPasswordRule(i18n: I18n): StringSchema {
-  return string().required(i18n.t('entry:fields.passwordRequired'));
-}
+import { createCurrentPasswordRule, createNewPasswordRule } from './credentials';
 
 export function createPasswordConfirmationSchema(i18n: I18n): AnyObjectSchema {
   return object({ password: createCurrentPasswordRule(i18n) });

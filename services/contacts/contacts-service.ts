@@ -61,7 +61,7 @@ export function createContactsService(core: CoreServices): ContactsService {
       isUpToDate = false;
       account = await openAccountContacts(core, user.id, store.setState);
       store.setState({ permission: await gateways.contacts.getPermission() });
-      void syncIfOutdated();
+      if (gateways.appState.isForeground()) void sync();
     },
     async onSessionEnd(user, reason) {
       account?.close();

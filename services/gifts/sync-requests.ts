@@ -26,7 +26,7 @@ export async function replayGiftQueue(client: ApiClient, account: AccountLedger)
 
 export async function fetchGiftChanges(client: ApiClient, account: AccountLedger): Promise<void> {
   for (;;) {
-    const query = { since: account.getLedger().revision ?? 0 };
+    const query = { since: account.getLedger().revision };
     const { data: changes } = await listGiftChanges({ client, query, signal: account.signal });
     await account.updateLedger((ledger) => applyServerChanges(ledger, changes));
     if (!changes.hasMore) return;
