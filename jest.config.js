@@ -34,15 +34,16 @@ function createPhoneProject(displayName, platform, options) {
   };
 }
 
-const unitTestOptions = {
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
-};
-
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createPhoneProject('ios', 'ios', unitTestOptions),
-    createPhoneProject('android', 'android', unitTestOptions),
+    createPhoneProject('ios', 'ios', {
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/'],
+    }),
+    // The other unit tests cover code that does not depend on the platform.
+    createPhoneProject('android', 'android', {
+      testMatch: ['<rootDir>/{app,components,gateways,hooks}/**/*.test.ts?(x)'],
+    }),
     createPhoneProject('acceptance', 'ios', {
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.ts?(x)'],
     }),

@@ -26,3 +26,6 @@ jest.mock('@shopify/flash-list', () => ({
 }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+// React reads this clock for each component, and the preset's mock function records every call.
+performance.now = Date.now;
