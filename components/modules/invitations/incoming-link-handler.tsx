@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSessionStatus } from '@/hooks/use-session';
 import { useServices } from '@/providers/services-provider';
+import { useSheetStack } from '@/providers/sheet-context';
 import { parseLinkToken } from '@/utils/link-token';
 
 import { useOpenWebInvitation } from './use-open-web-invitation';
@@ -17,6 +18,7 @@ export function IncomingLinkHandler() {
   const { t } = useTranslation('invitations', { keyPrefix: 'incomingLink' });
   const navigation = useNavigation();
   const { links } = useServices().gateways;
+  const { closeSheets } = useSheetStack();
   const openWebInvitation = useOpenWebInvitation();
   const isSignedIn = useSessionStatus() === 'signedIn';
   const signInSheet = useDisclosure();
@@ -28,9 +30,11 @@ export function IncomingLinkHandler() {
     if (token) handleToken(token);
   }
 
-  const openPendingLink = useEffectEvent(() =>
-    takePendingToken((token) => navigation.dispatch(StackActions.push('IncomingLink', { token }))),
-  );
+  async function openLink(token: string) {
+    if (await closeSheets()) navigation.dispatch(StackActions.push('IncomingLink', { token }));
+  }
+
+  const openPendingLink = useEffectEvent(() => takePendingToken(openLink));
 
   const receiveUrl = useEffectEvent((url: string | null) => {
     const token = parseLinkToken(url ?? '');

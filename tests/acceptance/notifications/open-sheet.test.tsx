@@ -4,21 +4,24 @@ import { openLedger } from '@/tests/support/gifts';
 import { fillField, pressButton } from '@/tests/support/interactions';
 import { setUpTestServer } from '@/tests/support/test-server';
 import type { PushResponse } from '@/types/gateways';
+import { createShareLink } from '@/types/generated';
 
 import { createFixture, DESCRIPTION, MEETING_URL } from './fixture';
 
 const server = setUpTestServer();
 
 async function openGiftSheet() {
-  const { event, guest } = await createFixture(server);
+  const { event, guest, host } = await createFixture(server);
+  const { data } = await createShareLink({ client: host.client, path: { id: event.id } });
   const { device } = await openLedger(server, { user: guest });
   await pressButton('Add');
   await screen.findByLabelText('Amount');
 
-  const { push } = device.gateways;
+  const { links, push } = device.gateways;
   const message = { id: event.id, eventId: event.id, title: '', body: '', meetingUrl: null };
   return {
     device,
+    openLink: () => act(async () => links.receiveUrl(data.url!)),
     openNotification: (action?: PushResponse['action']) =>
       act(async () => push.fireOpen(message, action)),
   };
@@ -29,11 +32,14 @@ function querySheet() {
   return screen.queryByLabelText('Amount', { includeHiddenElements: true });
 }
 
-describe('A notification that is opened over a sheet', () => {
+describe.each([
+  ['A notification', 'openNotification'],
+  ['A link', 'openLink'],
+] as const)('%s that is opened over a sheet', (_name, method) => {
   it('closes an unedited sheet', async () => {
     const app = await openGiftSheet();
 
-    await app.openNotification();
+    await app[method]();
 
     expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
     expect(querySheet()).not.toBeOnTheScreen();
@@ -43,7 +49,7 @@ describe('A notification that is opened over a sheet', () => {
     const app = await openGiftSheet();
     await fillField('Name', 'Sora');
 
-    await app.openNotification();
+    await app[method]();
     await pressButton('Discard');
 
     expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
@@ -54,7 +60,7 @@ describe('A notification that is opened over a sheet', () => {
     const app = await openGiftSheet();
     await fillField('Name', 'Sora');
 
-    await app.openNotification();
+    await app[method]();
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sora');
