@@ -1,4 +1,4 @@
-function createEventId(index: number): string {
+export function createEventId(index: number): string {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 }
 
@@ -20,4 +20,6 @@ export const DEMO_EVENT_IDS = {
   appointment: createEventId(7),
   /** Public, hosted by `jiwoo`, ended. */
   housewarming: createEventId(8),
+  /** Private, hosted by `jiwoo`; repeats by the lunar calendar. */
+  yearlyBirthday: createEventId(11),
 };

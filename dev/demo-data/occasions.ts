@@ -29,6 +29,7 @@ export async function loadDemoOccasions(context: DemoContext): Promise<void> {
   await createEvent({
     client: members.jiwoo.client,
     body: {
+      id: DEMO_EVENT_IDS.yearlyBirthday,
       title: localize('할머니 생신', 'Grandma’s birthday'),
       category: 'birthday',
       startAt: getDemoTime(20, '00:00'),

@@ -7,6 +7,7 @@ import { createClient } from '@/dev/server/accounts';
 import { signIn } from '@/types/generated';
 
 import { createControls, interceptRequests, setClockOffset } from './controls';
+import { installFontScale, overrideReportedFontScale } from './font-scale';
 import type { Scenario } from './scenario';
 import type { Variant } from './variants';
 
@@ -36,6 +37,7 @@ export async function openPage(
   await page.addInitScript('globalThis.isAutomated = true');
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
+  if (variant.fontScale) await installFontScale(page, devTools, variant.fontScale);
   return page;
 }
 
@@ -71,6 +73,8 @@ export async function captureScenario(
 
 async function startApp(page: Page, previewUrl: string, capture: Capture): Promise<void> {
   if (!page.url().startsWith(previewUrl)) {
+    const { fontScale } = capture.variant;
+    if (fontScale) await overrideReportedFontScale(page, fontScale);
     await page.goto(previewUrl);
     await page.waitForFunction(() => globalThis.mountApp !== undefined);
   }

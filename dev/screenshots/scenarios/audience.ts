@@ -49,5 +49,11 @@ export const scenarios: Scenario[] = [
     route: createRoute(FULL_LIST, DEMO_EVENT_IDS.seventiethBirthday),
     act: ({ page }) => page.getByRole('checkbox').first().click(),
   },
+  { name: 'empty', username: 'empty', route: createRoute() },
+  {
+    name: 'no-match',
+    route: createRoute(),
+    act: ({ fill, t }) => fill(t('audience:search'), 'zz'),
+  },
   { name: 'no-access', route: createRoute(), deviceState: { contactsPermission: 'denied' } },
 ];

@@ -1,28 +1,22 @@
-import { DEMO_TIME_ZONE, type DemoContext, getDemoTime } from '@/dev/demo-data/context';
+import { type DemoContext, getDemoTime } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
+import { createPrivateEvent } from '@/dev/screenshots/private-event';
 import type { Scenario, ScenarioRoute } from '@/dev/screenshots/scenario';
-import { cancelEvent, createEvent, type EventInput } from '@/types/generated';
+import { cancelEvent, type EventInput } from '@/types/generated';
 
 function createDetailRoute(eventId: string): ScenarioRoute {
   return { name: 'EventDetail', params: { eventId } };
 }
 
-/** The event is private to `taeho`, so it appears in no other scenario. */
-async function createPrivateEvent({ members, localize }: DemoContext, input?: Partial<EventInput>) {
-  const body: EventInput = {
-    title: localize('북한산 등산', 'Bukhansan hike'),
-    category: 'meetup',
-    startAt: getDemoTime(5, '09:00'),
-    endAt: getDemoTime(5, '14:00'),
-    timeZone: DEMO_TIME_ZONE,
-    visibility: 'private',
-    ...input,
-  };
-  return (await createEvent({ client: members.taeho.client, body })).data.id;
+function createHike({ members, localize }: DemoContext, input?: Partial<EventInput>) {
+  const title = localize('북한산 등산', 'Bukhansan hike');
+  return createPrivateEvent(members.taeho.client, { title, ...input });
 }
 
 const GUEST = createDetailRoute(DEMO_EVENT_IDS.wedding);
 const HOST = createDetailRoute(DEMO_EVENT_IDS.seventiethBirthday);
+// No feed that loads at launch holds a past event.
+const UNCACHED = createDetailRoute(DEMO_EVENT_IDS.housewarming);
 
 export const scenarios: Scenario[] = [
   { name: 'guest', route: GUEST },
@@ -60,7 +54,7 @@ export const scenarios: Scenario[] = [
     username: 'taeho',
     route: async (demo) =>
       createDetailRoute(
-        await createPrivateEvent(demo, {
+        await createHike(demo, {
           title: demo.localize(
             '한빛고등학교 제32회 졸업생 뉴욕 지부 창립 20주년 기념 총동문회 정기총회 및 장학기금 마련을 위한 자선 음악회',
             'Hanbit High School alumni association 20th anniversary gala and charity concert',
@@ -76,7 +70,7 @@ export const scenarios: Scenario[] = [
     name: 'cancelled',
     username: 'taeho',
     async route(demo) {
-      const id = await createPrivateEvent(demo);
+      const id = await createHike(demo);
       await cancelEvent({ client: demo.members.taeho.client, path: { id } });
       return createDetailRoute(id);
     },
@@ -86,7 +80,7 @@ export const scenarios: Scenario[] = [
     route: GUEST,
     act: ({ setDeviceState }) => setDeviceState({ isOnline: false }),
   },
-  { name: 'loading', route: HOST, pendingPath: /^\/events\// },
-  { name: 'error', route: HOST, failingPath: /^\/events\// },
+  { name: 'loading', route: UNCACHED, pendingPath: /^\/events\// },
+  { name: 'error', route: UNCACHED, failingPath: /^\/events\// },
   { name: 'unavailable', username: 'empty', route: HOST },
 ];

@@ -12,6 +12,8 @@ const EDIT: ScenarioRoute = {
 export const scenarios: Scenario[] = [
   { name: 'new', route: CREATE },
   { name: 'edit', route: EDIT },
+  { name: 'edit-loading', route: EDIT, pendingPath: /^\/events\// },
+  { name: 'edit-error', route: EDIT, failingPath: /^\/events\// },
   {
     name: 'duplicate',
     route: { name: 'DuplicateEvent', params: { eventId: DEMO_EVENT_IDS.housewarming } },

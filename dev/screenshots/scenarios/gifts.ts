@@ -94,6 +94,26 @@ export const scenarios: Scenario[] = [
     act: ({ demo, fill, t }) =>
       fill(t('gifts:search.placeholder'), demo.localize('ㄱㅁㅅ', 'minsu k')),
   },
+  {
+    name: 'search-empty',
+    route: { name: 'GiftSearch' },
+    act: ({ fill, t }) => fill(t('gifts:search.placeholder'), 'zz'),
+  },
+  {
+    name: 'counterpart-empty',
+    route: async ({ localize }) => ({
+      name: 'Counterpart',
+      params: { counterpartName: localize('배도현', 'Dohyun Bae') },
+    }),
+  },
+  {
+    name: 'stats-amounts',
+    route: stats,
+    async act({ press, scrollBy, t }) {
+      await press(t('gifts:stats.showAmounts'));
+      await scrollBy(300);
+    },
+  },
   { name: 'stats-years', route: stats, act: ({ scrollBy }) => scrollBy(900) },
   {
     name: 'summary',
@@ -153,5 +173,6 @@ export const scenarios: Scenario[] = [
   { name: 'import', route: { name: 'GiftImport' } },
   createImportScenario('import-questions', INCOMPLETE_CSV),
   createImportScenario('import-preview', COMPLETE_CSV),
+  { ...createImportScenario('import-loading', COMPLETE_CSV), pendingPath: /import/ },
   createImportScenario('import-error', '문지아,100000'),
 ];

@@ -1,12 +1,21 @@
-import { getDemoTime } from '@/dev/demo-data/context';
+import { addHours } from 'date-fns';
+
+import { type DemoContext, getDemoTime } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import { setClockOffset } from '@/dev/screenshots/controls';
+import { createPrivateEvent } from '@/dev/screenshots/private-event';
 import { createRequestStates } from '@/dev/screenshots/request-states';
-import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
-import { createShareLink, getEvent, type InvitationDraft } from '@/types/generated';
+import type { Scenario, ScenarioControls, ScenarioRoute } from '@/dev/screenshots/scenario';
+import {
+  createShareLink,
+  getEvent,
+  type InvitationDraft,
+  sendInvitations,
+} from '@/types/generated';
 import { parseLinkToken } from '@/utils/link-token';
 
 const DRAFT_PATH = /draft$/;
+const UNKNOWN_LINK: ScenarioRoute = { name: 'IncomingLink', params: { token: 'unknown' } };
 const birthday = { eventId: DEMO_EVENT_IDS.seventiethBirthday };
 const appointment = { eventId: DEMO_EVENT_IDS.appointment };
 
@@ -27,11 +36,32 @@ async function overrideSmsQuota({ page }: ScenarioControls, delayedCount: number
   });
 }
 
+/** The event is private to `minji` and its invitees are not members, so no other flow shows it. */
+async function scheduleInvitations({
+  members,
+  nonMembers,
+  localize,
+}: DemoContext): Promise<ScenarioRoute> {
+  const { client } = members.minji;
+  const id = await createPrivateEvent(client, {
+    title: localize('한강 피크닉', 'Picnic by the river'),
+  });
+  const recipients = [nonMembers.eunji, nonMembers.sora].map(({ phoneHash, phoneE164 }) => ({
+    phoneHash,
+    phoneE164,
+  }));
+  await sendInvitations({
+    client,
+    path: { id },
+    body: { recipients, sendAt: addHours(new Date(), 8).toISOString() },
+  });
+  return { name: 'Invitations', params: { eventId: id } };
+}
+
 const openBirthdaySendScreen = openSendScreenAt('14:10', birthday.eventId);
 const openShareLink = ({ press, t }: ScenarioControls) => press(t('invitations:shareLink.title'));
 
 export const scenarios: Scenario[] = [
-  { name: 'host-detail', route: { name: 'EventDetail', params: birthday } },
   {
     name: 'next-steps',
     async route({ members }) {
@@ -84,6 +114,11 @@ export const scenarios: Scenario[] = [
       await controls.navigate({ name: 'Invitations', params: birthday });
     },
   },
+  { name: 'results-scheduled', username: 'minji', route: scheduleInvitations },
+  ...createRequestStates(
+    { name: 'share-link', route: { name: 'EventDetail', params: appointment }, act: openShareLink },
+    /share-link$/,
+  ),
   {
     name: 'share-link-off',
     route: { name: 'EventDetail', params: appointment },
@@ -96,6 +131,10 @@ export const scenarios: Scenario[] = [
     act: openShareLink,
   },
   { name: 'link-signed-out', username: null, deviceState: { initialUrl: 'gibyeol://i/token' } },
+  { name: 'link-loading', route: UNKNOWN_LINK, pendingPath: /^\/links/ },
+  { name: 'link-error', route: UNKNOWN_LINK, failingPath: /^\/links/ },
+  { name: 'link-offline', route: UNKNOWN_LINK, deviceState: { isOnline: false } },
+  { name: 'link-unavailable', route: UNKNOWN_LINK },
   {
     name: 'link-browser',
     username: 'empty',

@@ -58,5 +58,4 @@ export const scenarios: Scenario[] = [
     act: (controls) => selectCategory(controls, 'funeral'),
   },
   { name: 'funeral-form', username: 'dohyun', route: { name: 'EditEvent', params: funeral } },
-  { name: 'funeral-detail', route: { name: 'EventDetail', params: funeral } },
 ];

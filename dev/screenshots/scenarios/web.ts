@@ -1,9 +1,10 @@
-import { type DemoContext, getDemoTime } from '@/dev/demo-data/context';
+import type { DemoContext } from '@/dev/demo-data/context';
 import { DEMO_EVENT_IDS } from '@/dev/demo-data/event-ids';
 import type { DemoMemberName } from '@/dev/demo-data/people';
+import { createPrivateEvent } from '@/dev/screenshots/private-event';
 import type { Scenario, ScenarioControls } from '@/dev/screenshots/scenario';
 import { hashPhoneNumber } from '@/dev/server/accounts';
-import { cancelEvent, createEvent, sendInvitations } from '@/types/generated';
+import { cancelEvent, sendInvitations } from '@/types/generated';
 
 type DemoEventName = keyof typeof DEMO_EVENT_IDS;
 type PageAction = (page: ScenarioControls['page']) => Promise<unknown>;
@@ -92,21 +93,10 @@ export const scenarios: Scenario[] = [
     name: 'cancelled',
     async getPageUrl(demo) {
       const { client } = demo.members.taeho;
-      const startAt = getDemoTime(5, '09:00');
       const title = demo.localize('북한산 등산', 'Bukhansan hike');
-      const { data: event } = await createEvent({
-        client,
-        body: {
-          title,
-          category: 'other',
-          startAt,
-          endAt: startAt,
-          timeZone: 'Asia/Seoul',
-          visibility: 'private',
-        },
-      });
-      const url = await createInvitationUrl(demo, 'taeho', event.id);
-      await cancelEvent({ client, path: { id: event.id } });
+      const id = await createPrivateEvent(client, { title, category: 'other' });
+      const url = await createInvitationUrl(demo, 'taeho', id);
+      await cancelEvent({ client, path: { id } });
       return url;
     },
   },
