@@ -9,6 +9,8 @@ const textColorPairs: [foreground: ColorName, background: ColorName][] = [
   ['textMuted', 'primaryTint'],
   ['onPrimary', 'primary'],
   ['background', 'danger'],
+  ['onImage', 'dangerButton'],
+  ['textMuted', 'chip'],
   ['danger', 'surface'],
   ['primary', 'primaryTint'],
   ['success', 'successTint'],

@@ -11,13 +11,18 @@ export const sizes = {
   tapTarget: 44,
   chip: 38,
   centerButton: 60,
+  smallThumbnail: 52,
   eventThumbnail: 76,
 } as const;
+
+/** The shape of a cover in a form and on an invitation card. */
+export const COVER_ASPECT_RATIO = 16 / 9;
 
 export const typography = {
   display: { fontSize: 40, lineHeight: 48, weight: 'bold' },
   title: { fontSize: 28, lineHeight: 36, weight: 'bold' },
   heading: { fontSize: 20, lineHeight: 27, weight: 'bold' },
+  subheading: { fontSize: 18, lineHeight: 24, weight: 'bold' },
   strong: { fontSize: 16, lineHeight: 22, weight: 'bold' },
   body: { fontSize: 15, lineHeight: 22, weight: 'medium' },
   control: { fontSize: 14, lineHeight: 20, weight: 'bold' },
@@ -30,6 +35,9 @@ export const typography = {
 /** Font scaling stops at this size, so that a title still fits a few words on a line. */
 export const MAX_SCALED_FONT_SIZE = 48;
 
+/** The limit for text in a header, which does not scroll and so takes its room from the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 /** Colors that are the same in every theme, because they lie on images or fixed fills. */
 const fixedColors = {
   brand: '#5D0201',
@@ -39,6 +47,9 @@ const fixedColors = {
   onImageTint: 'rgba(255, 255, 255, 0.18)',
   imageOverlay: 'rgba(24, 12, 11, 0.6)',
   imagePanel: 'rgba(24, 12, 11, 0.66)',
+  imageButton: 'rgba(24, 12, 11, 0.78)',
+  /** In the dark theme, a fill of `danger` would look like one of `primary`. */
+  dangerButton: '#C0271D',
   onAvatar: '#3B1512',
   chartAmber: '#E9B44C',
 };

@@ -17,6 +17,7 @@ import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-ba
 import { SearchField } from '@/components/ui/search-field';
 import { SkeletonGroup, SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { MAX_HEADER_FONT_SCALE } from '@/config/theme';
 import { useContactsState } from '@/hooks/use-contacts';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -38,7 +39,7 @@ export function AudiencePickerScreen({ route }: RootScreenProps<'AudiencePicker'
     <Screen
       header={
         <ScreenHeader title={t(`titles.${list}`)}>
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t('counter', { selectedCount: hashes.size, maxCount })}
           </Text>
         </ScreenHeader>

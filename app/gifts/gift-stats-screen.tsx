@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { SummarySheet } from '@/components/modules/gift-stats/summary-sheet';
-import { YearStatistics } from '@/components/modules/gift-stats/year-statistics';
+import {
+  YearStatistics,
+  YearStatisticsSkeleton,
+} from '@/components/modules/gift-stats/year-statistics';
 import { LedgerEmptyState } from '@/components/modules/gifts/ledger-empty-state';
+import { SyncBanner } from '@/components/modules/gifts/sync-banner';
+import { useGiftEditor } from '@/components/modules/gifts/use-gift-editor';
 import { Button } from '@/components/ui/button';
 import { ChipRow, ChoiceChips } from '@/components/ui/chip';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -21,6 +26,7 @@ export function GiftStatsScreen({ route, navigation }: RootScreenProps<'GiftStat
   const { formatYear } = useGiftFormatter();
   const entries = useGiftEntries();
   const { years, defaultYear } = useGiftYears();
+  const editor = useGiftEditor();
   const summarySheet = useDisclosure();
   const year = route.params?.year ?? defaultYear;
   const yearEntries = useMemo(() => filterByYear(entries, year), [entries, year]);
@@ -40,6 +46,7 @@ export function GiftStatsScreen({ route, navigation }: RootScreenProps<'GiftStat
       }
       onRefresh={gifts.sync}
     >
+      <SyncBanner onReview={editor.openEntry} />
       {entries.length > 0 && (
         <ChipRow>
           <ChoiceChips
@@ -52,9 +59,14 @@ export function GiftStatsScreen({ route, navigation }: RootScreenProps<'GiftStat
       {hasRecords ? (
         <YearStatistics year={year} yearEntries={yearEntries} />
       ) : (
-        <LedgerEmptyState icon="stats-chart-outline" message={t('stats.emptyMessage')} />
+        <LedgerEmptyState
+          icon="stats-chart-outline"
+          message={t('stats.emptyMessage')}
+          skeleton={<YearStatisticsSkeleton />}
+        />
       )}
       <SummarySheet year={year} isOpen={summarySheet.isOpen} onClose={summarySheet.close} />
+      {editor.sheet}
     </ScrollScreen>
   );
 }

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { List } from '@/components/common/list';
 import { Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
-import { StatTile } from '@/components/common/stat-tile';
+import { StatTile, StatTileRow } from '@/components/common/stat-tile';
 import { useGiftEditor } from '@/components/modules/gifts/use-gift-editor';
 import { EnvelopeForm } from '@/components/modules/reception/envelope-form';
 import { EnvelopeRow } from '@/components/modules/reception/envelope-row';
 import { RemoveListButton } from '@/components/modules/reception/remove-list-button';
 import { IconButton } from '@/components/ui/icon-button';
-import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useShareReceptionCsv } from '@/hooks/use-gift-files';
 import { useGiftFormatter } from '@/hooks/use-gift-formatter';
@@ -56,7 +55,7 @@ export function ReceptionScreen({ route: { params: desk } }: RootScreenProps<'Re
           renderItem={(envelope) => <EnvelopeRow envelope={envelope} onPress={editor.openEntry} />}
           header={
             <>
-              <HStack gap="sm">
+              <StatTileRow>
                 <StatTile
                   variant="amount"
                   label={t('reception.envelopes')}
@@ -69,7 +68,7 @@ export function ReceptionScreen({ route: { params: desk } }: RootScreenProps<'Re
                   label={t('total')}
                   value={formatAmount(sumByDirection(envelopes).received)}
                 />
-              </HStack>
+              </StatTileRow>
               <EnvelopeForm desk={desk} envelopes={envelopes} />
             </>
           }

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CoverFan } from '@/components/common/cover-fan';
 import { EmptyState } from '@/components/common/empty-state';
-import { EVENT_CARD_HEIGHT, EventCard } from '@/components/common/event-card';
-import { EventRow } from '@/components/common/event-row';
+import { EventCard, EventCardSkeleton } from '@/components/common/event-card';
+import { EventRow, EventRowsSkeleton } from '@/components/common/event-row';
 import { PagedList } from '@/components/common/paged-list';
 import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
 import { NumberMovedBanner } from '@/components/modules/settings/number-moved-banner';
 import { Button } from '@/components/ui/button';
-import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
-import { radius, sizes } from '@/config/theme';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { invalidateEventLists, useEventFeedQuery } from '@/hooks/use-events';
 import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
@@ -31,6 +30,7 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
   const { queryClient } = useServices();
   const { formatUpcomingPeriod } = useEventTimeFormatter();
   const isCompactWindow = useIsCompactWindow();
+  const isLargeText = useIsLargeText();
   const query = useEventFeedQuery(tab, 'upcoming');
 
   return (
@@ -51,8 +51,8 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
       }
       skeleton={
         <>
-          <Skeleton height={EVENT_CARD_HEIGHT} borderRadius={radius.cover} />
-          <SkeletonRows rowCount={2} leadingSize={sizes.eventThumbnail} />
+          <EventCardSkeleton />
+          <EventRowsSkeleton rowCount={2} />
         </>
       }
       emptyState={
@@ -60,7 +60,7 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
           illustration={
             <CoverFan
               categories={illustrationCategories[tab]}
-              cardWidth={isCompactWindow ? 72 : undefined}
+              cardWidth={isCompactWindow || isLargeText ? 72 : undefined}
             />
           }
           title={t('emptyTitle')}

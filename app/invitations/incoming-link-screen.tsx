@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
-import { EventUnavailableState } from '@/components/common/event-loader';
+import { EventSkeleton, EventUnavailableState } from '@/components/common/event-loader';
 import { QueryFallback } from '@/components/common/query-state';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
@@ -29,7 +29,7 @@ export function IncomingLinkScreen({ route, navigation }: RootScreenProps<'Incom
 
   function renderContent() {
     if (hasErrorCode(query.error, 'not_found')) return <EventUnavailableState />;
-    if (eventId !== null) return <QueryFallback query={query} />;
+    if (eventId !== null) return <QueryFallback query={query} skeleton={<EventSkeleton />} />;
     return (
       <EmptyState
         illustration={<IconIllustration icon="globe-outline" />}

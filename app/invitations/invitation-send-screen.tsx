@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionNeededBanner } from '@/components/common/connection-needed-banner';
 import { EventLoader } from '@/components/common/event-loader';
 import { QueryFallback } from '@/components/common/query-state';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { InvitationSkeleton } from '@/components/modules/invitations/invitation-card-preview';
 import { InvitationComposer } from '@/components/modules/invitations/invitation-composer';
-import { ConnectionNeededBanner } from '@/components/modules/invitations/send-actions';
 import { useInvitationDraftQuery } from '@/hooks/use-invitations';
 import type { Event } from '@/types/generated';
 import type { RootScreenProps } from '@/types/navigation';

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { radius, spacing } from '@/config/theme';
+import { COVER_ASPECT_RATIO, radius, spacing } from '@/config/theme';
 import { useFormField } from '@/hooks/use-form-field';
 import { useImageUpload } from '@/hooks/use-image-upload';
 import { createStyles } from '@/hooks/use-theme';
@@ -18,13 +18,14 @@ import { UploadErrorBanner } from './upload-error-banner';
 interface CoverPickerProps {
   /** The form value: the URL of an uploaded image, or null. */
   name: string;
+  eventId?: string;
   category: Category;
   /** Shown while the value is null, instead of the default cover of `category`. */
   fallbackUrl?: string | null;
 }
 
 /** An image that the user replaces from the camera or the library. */
-export function CoverPicker({ name, category, fallbackUrl }: CoverPickerProps) {
+export function CoverPicker({ name, eventId, category, fallbackUrl }: CoverPickerProps) {
   const { t } = useTranslation('eventForm');
   const styles = useStyles();
   const { value: url, error, setValue: setUrl } = useFormField<string | null>(name);
@@ -33,6 +34,7 @@ export function CoverPicker({ name, category, fallbackUrl }: CoverPickerProps) {
   return (
     <VStack gap="sm">
       <EventCover
+        eventId={eventId}
         category={category}
         url={upload.previewUri ?? url ?? fallbackUrl}
         style={styles.cover}
@@ -76,7 +78,12 @@ export function CoverPicker({ name, category, fallbackUrl }: CoverPickerProps) {
 }
 
 const useStyles = createStyles((colors) => ({
-  cover: { aspectRatio: 2, justifyContent: 'flex-end', padding: 10, borderRadius: radius.cover },
+  cover: {
+    aspectRatio: COVER_ASPECT_RATIO,
+    justifyContent: 'flex-end',
+    padding: 10,
+    borderRadius: radius.cover,
+  },
   progressPanel: {
     gap: spacing.sm,
     padding: spacing.md,

@@ -7,6 +7,8 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { LabeledAction } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { radius, shadows, spacing } from '@/config/theme';
 import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles } from '@/hooks/use-theme';
@@ -22,15 +24,19 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Explains why there is nothing to show. `children` are secondary actions. */
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
 
   return (
-    <FadeInView style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
+    <FadeInView style={[styles.container, isShortWindow && styles.shortContainer]}>
+      <View style={isShortWindow ? styles.shortIllustration : styles.illustration}>
+        {illustration}
+      </View>
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
       {!!message && (
-        <Text color="textMuted" align="center" style={styles.message}>
+        <Text color="textMuted" align="center" style={!isLargeText && styles.message}>
           {message}
         </Text>
       )}
@@ -43,7 +49,9 @@ export function EmptyState({ illustration, title, message, action, children }: E
 export function IconIllustration({ icon }: { icon: IconName }) {
   const styles = useStyles();
 
-  if (useIsCompactWindow()) return <IconTile icon={icon} size={64} />;
+  const isCompactWindow = useIsCompactWindow();
+  const isLargeText = useIsLargeText();
+  if (isCompactWindow || isLargeText) return <IconTile icon={icon} size={64} />;
   return (
     <View style={styles.orbit}>
       <View style={styles.halo}>
@@ -66,6 +74,8 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xxl,
   },
+  shortContainer: { paddingVertical: spacing.sm },
+  shortIllustration: { marginBottom: spacing.sm },
   illustration: { marginBottom: spacing.xl },
   message: { maxWidth: 300 },
   action: { minWidth: 220, marginTop: spacing.md },

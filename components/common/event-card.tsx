@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui/pill';
 import { Pressable } from '@/components/ui/pressable';
+import { Skeleton } from '@/components/ui/skeleton';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { radius, spacing } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { useEventByline } from '@/hooks/use-host-name';
@@ -17,8 +19,9 @@ import { hasCountdown } from '@/utils/event-time-formatter';
 
 import { EventCover } from './event-cover';
 import { EventStatusPill } from './event-status-pill';
+import { HostAvatar } from './host-avatar';
 
-export const EVENT_CARD_HEIGHT = 330;
+const CARD_HEIGHT = 330;
 const COMPACT_CARD_HEIGHT = 264;
 
 /** A large photo card that opens Event detail. */
@@ -26,11 +29,12 @@ export function EventCard({ event }: { event: Event }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { formatCountdown } = useEventTimeFormatter();
-  const minHeight = useIsCompactWindow() ? COMPACT_CARD_HEIGHT : EVENT_CARD_HEIGHT;
+  const minHeight = useCardHeight();
 
   return (
     <Pressable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
       <EventCover
+        eventId={event.id}
         category={event.category}
         url={event.coverUrl}
         style={[styles.cover, { minHeight }]}
@@ -46,10 +50,19 @@ export function EventCard({ event }: { event: Event }) {
   );
 }
 
+export function EventCardSkeleton() {
+  return <Skeleton height={useCardHeight()} borderRadius={radius.cover} />;
+}
+
+function useCardHeight(): number {
+  return useIsCompactWindow() ? COMPACT_CARD_HEIGHT : CARD_HEIGHT;
+}
+
 function EventCardPanel({ event }: { event: Event }) {
   const styles = useStyles();
   const { formatStart } = useEventTimeFormatter();
   const byline = useEventByline(event);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.panel}>
@@ -58,11 +71,17 @@ function EventCardPanel({ event }: { event: Event }) {
       <Text variant="label" color="onImageMuted">
         {formatStart(event)}
       </Text>
-      <Text variant="heading" color="onImage" numberOfLines={2}>
+      <Text variant="heading" color="onImage" numberOfLines={isLargeText ? 4 : 2}>
         {event.title}
       </Text>
-      <HStack gap="sm">
-        <Text variant="small" color="onImage" numberOfLines={1} style={styles.details}>
+      <HStack gap="sm" wrap={isLargeText} style={styles.byline}>
+        {!isLargeText && <HostAvatar event={event} size={24} />}
+        <Text
+          variant="small"
+          color="onImage"
+          numberOfLines={isLargeText ? 2 : 1}
+          style={isLargeText ? styles.wideDetails : styles.details}
+        >
           {byline}
         </Text>
         <EventStatusPill event={event} tone="onImage" />
@@ -78,7 +97,8 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.sm,
     borderRadius: radius.cover,
   },
-  countdown: { alignItems: 'flex-end', padding: 6 },
+  // The minimum height keeps a part of the cover in view above a tall panel.
+  countdown: { minHeight: 120, alignItems: 'flex-end', padding: 6 },
   panel: {
     gap: 1,
     paddingHorizontal: spacing.lg,
@@ -88,5 +108,7 @@ const useStyles = createStyles((colors) => ({
   },
   panelBlur: { borderRadius: radius.card },
   panelTint: { backgroundColor: colors.imagePanel },
-  details: { flex: 1, paddingVertical: 3 },
+  byline: { marginTop: spacing.xs },
+  details: { flex: 1 },
+  wideDetails: { width: '100%' },
 }));

@@ -60,7 +60,7 @@ export function EventUnavailableState() {
   );
 }
 
-function EventSkeleton() {
+export function EventSkeleton() {
   return (
     <>
       <Skeleton height={200} borderRadius={radius.cover} />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/ui/list-row';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { useEventByline } from '@/hooks/use-host-name';
@@ -22,7 +24,7 @@ export function EventRow({ event, overline }: EventRowProps) {
   const navigation = useNavigation();
   const { formatStart } = useEventTimeFormatter();
   const byline = useEventByline(event);
-  const isCompactWindow = useIsCompactWindow();
+  const thumbnailSize = useThumbnailSize();
 
   return (
     <ThemeScope isFuneral={event.category === 'funeral'}>
@@ -31,18 +33,22 @@ export function EventRow({ event, overline }: EventRowProps) {
         title={event.title}
         subtitle={byline}
         numberOfLines={2}
-        leading={
-          <EventThumbnail
-            category={event.category}
-            url={event.coverThumbnailUrl}
-            size={isCompactWindow ? undefined : sizes.eventThumbnail}
-          />
-        }
+        leading={<EventThumbnail event={event} size={thumbnailSize} />}
         trailing={<EventStatusPill event={event} />}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       />
     </ThemeScope>
   );
+}
+
+export function EventRowsSkeleton({ rowCount }: { rowCount?: number }) {
+  return <SkeletonRows rowCount={rowCount} leadingSize={useThumbnailSize()} />;
+}
+
+function useThumbnailSize(): number {
+  const isCompactWindow = useIsCompactWindow();
+  const isLargeText = useIsLargeText();
+  return isCompactWindow || isLargeText ? sizes.smallThumbnail : sizes.eventThumbnail;
 }
 
 /** Names the event that a screen is about. */
@@ -55,7 +61,7 @@ export function EventSummary({ event }: { event: Event }) {
       title={event.title}
       subtitle={formatStart(event)}
       numberOfLines={2}
-      leading={<EventThumbnail category={event.category} url={event.coverThumbnailUrl} />}
+      leading={<EventThumbnail event={event} />}
     />
   );
 }

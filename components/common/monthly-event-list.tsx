@@ -1,11 +1,9 @@
 import type { ComponentProps } from 'react';
 
-import { SkeletonRows } from '@/components/ui/skeleton';
-import { sizes } from '@/config/theme';
 import { useDateFormatter, useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import type { Event } from '@/types/generated';
 
-import { EventRow } from './event-row';
+import { EventRow, EventRowsSkeleton } from './event-row';
 import { PagedList } from './paged-list';
 
 type MonthlyEventListProps = Pick<
@@ -23,7 +21,7 @@ export function MonthlyEventList(props: MonthlyEventListProps) {
       getKey={(event) => event.id}
       getSectionTitle={(event) => formatMonthWithYear(getCalendarDates(event).startDate)}
       renderItem={(event) => <EventRow event={event} />}
-      skeleton={<SkeletonRows leadingSize={sizes.eventThumbnail} />}
+      skeleton={<EventRowsSkeleton />}
       {...props}
     />
   );

@@ -2,12 +2,10 @@ import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { GroupRow } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
-import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/config/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { eventLimits } from '@/schema/event';
 import {
@@ -58,7 +56,7 @@ export function ReminderOffsetsRow({
         <Text color="textMuted">
           {t('reminders.instruction', { maxCount: eventLimits.reminderCount })}
         </Text>
-        <HStack wrap style={{ columnGap: spacing.sm, rowGap: 2 }}>
+        <ChipGroup>
           {listReminderOffsets(offsetsMin).map((offsetMin) => (
             <Chip
               key={offsetMin}
@@ -70,7 +68,7 @@ export function ReminderOffsetsRow({
               }
             />
           ))}
-        </HStack>
+        </ChipGroup>
         {children}
         <Button label={t('common:actions.done')} onPress={closeSheet} />
       </Sheet>

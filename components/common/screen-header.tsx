@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { GUTTER, sizes, spacing } from '@/config/theme';
+import { GUTTER, MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/config/theme';
 import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 
 interface ScreenHeaderProps extends PropsWithChildren {
@@ -33,7 +33,14 @@ export function ScreenHeader({ title, backButton = 'back', onBack, children }: S
         )}
       </View>
       {!!title && (
-        <Text role="heading" variant="strong" align="center" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="strong"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}
@@ -48,7 +55,13 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
 
   return (
     <View style={styles.header}>
-      <Text role="heading" variant={titleVariant} style={styles.tabTitle}>
+      <Text
+        role="heading"
+        variant={titleVariant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.tabTitle}
+      >
         {title}
       </Text>
       {children}

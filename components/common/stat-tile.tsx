@@ -1,7 +1,10 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { ColorName } from '@/config/theme';
 import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 
@@ -14,8 +17,17 @@ interface StatTileProps {
   flex?: number;
 }
 
-/** A labeled figure. Tiles in an `HStack` share its width by `flex`. */
+export function StatTileRow({ children }: PropsWithChildren) {
+  return (
+    <HStack gap="sm" wrap={useIsLargeText()}>
+      {children}
+    </HStack>
+  );
+}
+
+/** A labeled figure. Tiles share a `StatTileRow` by `flex`, and large text gives each a line. */
 export function StatTile({ label, value, variant = 'count', color, flex = 1 }: StatTileProps) {
+  const isLargeText = useIsLargeText();
   const amountVariant = useIsCompactWindow() ? 'strong' : 'heading';
 
   return (
@@ -23,7 +35,11 @@ export function StatTile({ label, value, variant = 'count', color, flex = 1 }: S
       variant="filled"
       accessible
       aria-label={`${label}: ${value}`}
-      style={[styles.tile, variant === 'count' && styles.valueFirst, { flex }]}
+      style={[
+        styles.tile,
+        variant === 'count' && (isLargeText ? styles.valueLast : styles.valueFirst),
+        isLargeText ? styles.fullWidth : { flex },
+      ]}
     >
       <Text variant="small" color="textMuted">
         {label}
@@ -43,4 +59,6 @@ export function StatTile({ label, value, variant = 'count', color, flex = 1 }: S
 const styles = StyleSheet.create({
   tile: { alignSelf: 'stretch', gap: 0, padding: 14, paddingRight: 4 },
   valueFirst: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
+  valueLast: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  fullWidth: { width: '100%', paddingRight: 14 },
 });

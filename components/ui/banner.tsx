@@ -7,6 +7,7 @@ import { useVoiceOverAnnouncement } from '@/hooks/use-voice-over-announcement';
 import { Icon, type IconName } from './icon';
 import { type LabeledAction, Pressable } from './pressable';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 interface BannerProps {
   message: string;
@@ -22,6 +23,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
   useVoiceOverAnnouncement(tone === 'danger' ? message : null);
 
@@ -33,12 +35,15 @@ export function Banner({
         aria-live="polite"
         variant="label"
         color={foreground}
-        style={styles.message}
+        style={[styles.message, isLargeText && styles.wideMessage]}
       >
         {message}
       </Text>
       {action && (
-        <Pressable onPress={action.onPress} style={styles.action}>
+        <Pressable
+          onPress={action.onPress}
+          style={[styles.action, !isLargeText && styles.narrowAction]}
+        >
           <Text variant="label" color={foreground} align="center" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -51,17 +56,16 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radius.field,
   },
   message: { flex: 1, paddingVertical: 10 },
-  action: {
-    minWidth: sizes.tapTarget,
-    maxWidth: '40%',
-    minHeight: sizes.tapTarget,
-    justifyContent: 'center',
-  },
+  wideMessage: { minWidth: '80%' },
+  action: { minWidth: sizes.tapTarget, minHeight: sizes.tapTarget, justifyContent: 'center' },
+  narrowAction: { maxWidth: '40%', marginLeft: spacing.xs },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -7,13 +7,14 @@ import { Icon, type IconName } from './icon';
 import { type LabeledAction, Pressable } from './pressable';
 import { Spinner } from './spinner';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 const labelColors = {
   primary: 'onPrimary',
   secondary: 'text',
   outline: 'primary',
   tinted: 'primary',
-  danger: 'background',
+  danger: 'onImage',
   text: 'primary',
   dangerText: 'danger',
 } satisfies Record<string, ColorName>;
@@ -21,6 +22,7 @@ const labelColors = {
 export interface ButtonProps extends LabeledAction {
   variant?: keyof typeof labelColors;
   size?: 'large' | 'medium' | 'small';
+  /** Large text takes its room. */
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -44,6 +46,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = labelColors[variant];
   const isSmall = size === 'small';
 
@@ -58,7 +61,7 @@ export function Button({
     >
       <View style={[styles.shape, styles[size], styles[variant], isDisabled && styles.disabled]}>
         <View style={[styles.content, isLoading && styles.hidden]}>
-          {icon && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />}
+          {icon && !isLargeText && <Icon name={icon} size={isSmall ? 16 : 19} color={color} />}
           <Text
             variant={isSmall ? 'control' : 'strong'}
             color={color}
@@ -90,7 +93,7 @@ const useStyles = createStyles((colors) => ({
   secondary: { backgroundColor: colors.surface },
   outline: { borderWidth: 1, borderColor: colors.primary },
   tinted: { borderWidth: 1, borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  danger: { backgroundColor: colors.danger },
+  danger: { backgroundColor: colors.dangerButton },
   text: { paddingHorizontal: 0 },
   dangerText: { paddingHorizontal: 0 },
 }));

@@ -72,7 +72,7 @@ interface ChoiceChipsProps<Value> {
   onChange: (value: NoInfer<Value>) => void;
 }
 
-/** One chip per option, for a `ChipRow` or an `HStack`. */
+/** One chip per option, for a `ChipRow` or a `ChipGroup`. */
 export function ChoiceChips<Value>({ options, value, onChange }: ChoiceChipsProps<Value>) {
   return options.map((option) => (
     <Chip
@@ -82,6 +82,16 @@ export function ChoiceChips<Value>({ options, value, onChange }: ChoiceChipsProp
       onPress={() => onChange(option.value)}
     />
   ));
+}
+
+/** Wraps chips onto as many lines as they need. */
+export function ChipGroup({ role, children }: PropsWithChildren<{ role?: Role }>) {
+  const styles = useStyles();
+  return (
+    <View role={role} style={styles.group}>
+      {children}
+    </View>
+  );
 }
 
 /** Scrolls chips horizontally. It extends through the gutter of its parent to the screen's edges. */
@@ -120,6 +130,7 @@ const useStyles = createStyles((colors) => ({
   disabled: { opacity: 0.4 },
   removable: { paddingRight: spacing.md, backgroundColor: colors.primaryTint },
   removableLabel: { maxWidth: 160 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
   rowContent: { gap: spacing.sm, paddingHorizontal: GUTTER },
 }));

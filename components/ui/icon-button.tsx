@@ -68,5 +68,5 @@ const useStyles = createStyles((colors) => ({
   outline: { borderWidth: 1, borderColor: colors.border },
   primary: { backgroundColor: colors.primary },
   plain: {},
-  onImage: { backgroundColor: colors.imageOverlay },
+  onImage: { backgroundColor: colors.imageButton },
 }));

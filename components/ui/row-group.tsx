@@ -10,15 +10,22 @@ import { Icon, type IconName } from './icon';
 import { Pressable, type PressHandler } from './pressable';
 import { SectionTitle } from './section-title';
 import { VStack } from './stack';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
-export function RowGroup({ title, children }: PropsWithChildren<{ title?: string }>) {
+interface RowGroupProps extends PropsWithChildren {
+  title?: string;
+  /** Uses a fill that differs from a card's in the dark theme too. */
+  isInCard?: boolean;
+}
+
+export function RowGroup({ title, isInCard, children }: RowGroupProps) {
   const styles = useStyles();
 
   return (
     <VStack gap="sm">
       {!!title && <SectionTitle>{title}</SectionTitle>}
-      <View style={styles.group}>
+      <View style={[styles.group, isInCard && styles.groupInCard]}>
         <View style={styles.rows}>{children}</View>
       </View>
     </VStack>
@@ -88,28 +95,32 @@ function GroupRowContent({
 }: GroupRowProps) {
   const styles = useStyles();
   const valueText = value || placeholder;
-  const needsRoomForValue = useIsCompactWindow() && !!valueText;
+  const isLargeText = useIsLargeText();
+  const isValueBesideLabel = !!valueText && !isLargeText;
+  const needsRoomForValue = useIsCompactWindow() && isValueBesideLabel;
   const isValueMuted = hasChevron || !value;
   const valueColor = isValueMuted ? 'textMuted' : 'text';
+  const valueProps: TextProps = {
+    weight: isValueMuted ? 'medium' : 'bold',
+    color: error ? 'danger' : valueColor,
+  };
 
   return (
     <View style={[styles.row, isDisabled && styles.disabled]}>
-      {icon && <Icon name={icon} size={20} color={isDestructive ? 'danger' : 'textMuted'} />}
-      <View style={valueText ? styles.labelBesideValue : styles.fill}>
+      {icon && !isLargeText && (
+        <Icon name={icon} size={20} color={isDestructive ? 'danger' : 'textMuted'} />
+      )}
+      <View style={isValueBesideLabel ? styles.labelBesideValue : styles.fill}>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {!!description && (
           <Text variant="small" color="textMuted">
             {description}
           </Text>
         )}
+        {!!valueText && isLargeText && <Text {...valueProps}>{valueText}</Text>}
       </View>
-      {!!valueText && (
-        <Text
-          weight={isValueMuted ? 'medium' : 'bold'}
-          color={error ? 'danger' : valueColor}
-          align="right"
-          style={styles.fill}
-        >
+      {isValueBesideLabel && (
+        <Text {...valueProps} align="right" style={styles.fill}>
           {valueText}
         </Text>
       )}
@@ -128,6 +139,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  groupInCard: { backgroundColor: colors.chip },
   // Every row draws a top border, and the negative margin clips the first one. So a child can
   // render any number of rows, or none.
   rows: { marginTop: -1 },

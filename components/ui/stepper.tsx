@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from './icon-button';
 import { HStack } from './stack';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 interface StepperProps {
   label: string;
@@ -24,10 +25,11 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <HStack gap="sm">
-      <Text style={styles.label}>{label}</Text>
+    <HStack gap="sm" wrap={isLargeText}>
+      <Text style={isLargeText ? styles.wideLabel : styles.label}>{label}</Text>
       <IconButton
         icon="remove"
         accessibilityLabel={t('actions.decrease', { label })}
@@ -49,5 +51,6 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
+  wideLabel: { width: '100%' },
   value: { minWidth: 36 },
 });

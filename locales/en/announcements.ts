@@ -26,12 +26,12 @@ export const announcements = {
     noGuests: 'No guests will be notified.',
     overLimit:
       'This would exceed today’s text limit by {{excessCount, number}}. Choose fewer guests, or send it tomorrow.',
-    members_one: '{{count, number}} guest is notified in the app',
-    members_other: '{{count, number}} guests are notified in the app',
+    members_one: '{{count, number}} guest will be told in the app',
+    members_other: '{{count, number}} guests will be told in the app',
     fallback_one: 'A text follows if they miss it.',
     fallback_other: 'Up to {{count, number}} texts follow if they miss it.',
-    texts_one: '{{count, number}} text message is sent',
-    texts_other: '{{count, number}} text messages are sent',
+    texts_one: '{{count, number}} text will be sent',
+    texts_other: '{{count, number}} texts will be sent',
     delayed: '{{delayedCount, number}} will wait for your daily text limit.',
     delayedUntil:
       '{{delayedCount, number}} will wait for your daily text limit, until {{time}} or later.',

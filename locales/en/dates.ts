@@ -10,6 +10,7 @@ export const dates = {
     longDateWithYear: 'EEEE, MMMM d, yyyy',
     dateTime: 'EEE, MMM d · h:mm a',
     dateTimeWithYear: 'MMM d, yyyy · h:mm a',
+    shortMonth: 'MMM',
     month: 'MMMM',
     monthWithYear: 'MMMM yyyy',
     samePeriodStart: 'h:mm',

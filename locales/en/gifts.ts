@@ -55,7 +55,7 @@ export const gifts = {
     people: 'People',
     records: 'Records',
     emptyTitle: 'No matches',
-    emptyMessage: 'Check the spelling, or try a part of the name.',
+    emptyMessage: 'Check the spelling, or try fewer letters.',
   },
   sync: {
     unsynced: 'Not synced',
@@ -161,7 +161,7 @@ export const gifts = {
     highest: 'Highest {{amount}}',
     showAmounts: 'Show amounts',
     hideAmounts: 'Hide amounts',
-    emptyMessage: 'Charts appear once this year has a record.',
+    emptyMessage: 'Add a gift to see this year’s charts.',
     download: 'Download {{year}} summary',
   },
   summary: {
@@ -187,6 +187,7 @@ export const gifts = {
     introMessage:
       'Any XLSX or CSV file with a name column and an amount column works. You check everything before it’s saved.',
     sampleNames: { first: 'Minsu Kim', second: 'Aunt Mina', third: 'Junho' },
+    sampleAmounts: { first: '₩100,000', second: '300000', third: '50,000 won' },
     limits: 'Up to 5 MB and 20,000 rows. Titles, totals and several sheets are fine.',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',

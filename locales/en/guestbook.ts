@@ -20,7 +20,7 @@ export const guestbook = {
     submit: 'Post',
   },
   suggestions: {
-    title: 'Need a start?',
+    title: 'Suggestions',
     first: 'Looking forward to it!',
     second: 'Thank you for putting this together.',
     first_birthday: 'Happy birthday! Wishing you a wonderful year.',

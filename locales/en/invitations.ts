@@ -22,6 +22,8 @@ export const invitations = {
     title_funeral: 'Send the notice',
     heading: 'What they’ll get',
     heading_funeral: 'What will be sent',
+    toNames: 'To {{names}}',
+    toNamesAndOthers: 'To {{names}} and {{otherCount, number}} more',
     smsSender: 'Text from Gibyeol’s number',
     personalLink: 'Each person’s own link',
     pushCount: '{{count, number}} in the app',

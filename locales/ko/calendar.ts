@@ -18,7 +18,7 @@ export const calendar: Translation<typeof english> = {
     title: '검색',
     placeholder: '제목, 장소, 주최자',
     promptTitle: '그 일정이 언제였더라?',
-    promptMessage: '내 일정, 받은 초대, 지인 소식을 한 번에 찾아요.',
+    promptMessage: '내 일정, 받은 초대, 지인 소식을\n한 번에 찾아요.',
     emptyTitle: '‘{{text}}’ 검색 결과가 없어요',
     emptyMessage: '검색어를 줄이거나 다른 말로 찾아보세요.',
   },

@@ -12,6 +12,7 @@ export const dates: Translation<typeof english> = {
     longDateWithYear: 'yyyy년 M월 d일 EEEE',
     dateTime: 'M월 d일 (EEE) aaaa h:mm',
     dateTimeWithYear: 'yyyy. M. d. (EEE) aaaa h:mm',
+    shortMonth: 'M월',
     month: 'M월',
     monthWithYear: 'yyyy년 M월',
     samePeriodStart: 'aaaa h:mm',

@@ -85,7 +85,7 @@ export const entry: Translation<typeof english> = {
     progress: '연락처 동기화 중',
     noAccess: '연락처에 접근할 수 없어요.',
     limited: '일부 연락처만 허용했어요.',
-    addMore: '더 허용',
+    addMore: '더 고르기',
     truncated: '번호가 많아 {{maxCount, number}}개까지만 동기화했어요.',
     failed: '연락처를 동기화하지 못했어요. {{reason}}',
   },

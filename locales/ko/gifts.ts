@@ -179,6 +179,7 @@ export const gifts: Translation<typeof english> = {
     introMessage:
       '이름과 금액 칸이 있는 XLSX나 CSV 파일이면 돼요. 저장하기 전에 먼저 확인할 수 있어요.',
     sampleNames: { first: '김민수', second: '미나 이모', third: '박준호' },
+    sampleAmounts: { first: '100,000원', second: '30만', third: '오만원' },
     limits:
       '5MB, 20,000행까지 가져올 수 있어요. 제목이나 합계 행이 있어도, 시트가 여러 개여도 괜찮아요.',
     chooseFile: '파일 선택',

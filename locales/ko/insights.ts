@@ -33,7 +33,7 @@ export const insights: Translation<typeof english> = {
   },
   empty: {
     title: '아직 응답이 없어요',
-    message: '초대하거나 일정을 공유하면 응답이 여기에 모여요.',
+    message: '초대하거나 일정을 공유하면\n응답이 여기에 모여요.',
     title_funeral: '아직 응답이 없습니다',
     message_funeral: '부고를 보내시면 조문 여부가 여기에 표시됩니다.',
   },

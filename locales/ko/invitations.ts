@@ -21,6 +21,8 @@ export const invitations: Translation<typeof english> = {
     title_funeral: '부고 보내기',
     heading: '이렇게 전달돼요',
     heading_funeral: '이렇게 전달됩니다',
+    toNames: '받는 분: {{names}}',
+    toNamesAndOthers: '받는 분: {{names}} 외 {{otherCount, number}}명',
     smsSender: '기별 대표번호로 보내는 문자',
     personalLink: '받는 분마다 다른 링크',
     pushCount: '앱 알림 {{count, number}}명',

@@ -36,16 +36,14 @@ export function ContactRow({ contact, list, isSelected, onPress }: ContactRowPro
       title={contact.name || phoneNumber || t('unknownPerson')}
       subtitle={contact.name && phoneNumber}
       trailing={
-        <>
-          {isMembershipKnown && (
-            <Pill
-              tone={isMember ? 'primary' : 'neutral'}
-              label={t(isMember ? 'member' : `nonMember.${nonMemberKey}`)}
-            />
-          )}
-          <SelectionMark isSelected={isSelected} />
-        </>
+        isMembershipKnown && (
+          <Pill
+            tone={isMember ? 'primary' : 'neutral'}
+            label={t(isMember ? 'member' : `nonMember.${nonMemberKey}`)}
+          />
+        )
       }
+      indicator={<SelectionMark isSelected={isSelected} />}
       onPress={onPress}
     />
   );

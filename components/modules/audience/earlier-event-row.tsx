@@ -86,11 +86,11 @@ function OwnEventList({ excludedEventId, loadingEventId, onSelect }: OwnEventLis
         <ListRow
           key={event.id}
           isCompact
-          leading={<EventThumbnail category={event.category} url={event.coverThumbnailUrl} />}
+          leading={<EventThumbnail event={event} />}
           title={event.title}
           subtitle={formatStart(event)}
           numberOfLines={2}
-          trailing={event.id === loadingEventId && <Spinner />}
+          indicator={event.id === loadingEventId && <Spinner />}
           onPress={() => onSelect(event.id)}
         />
       ))}

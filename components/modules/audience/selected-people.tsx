@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, RemovableChip } from '@/components/ui/chip';
 import { VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sizes } from '@/config/theme';
+import { MAX_HEADER_FONT_SCALE, sizes } from '@/config/theme';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 
 import type { AudienceSelection } from './use-audience-selection';
@@ -27,7 +27,9 @@ export function SelectedPeople({ selection, isFilterActive, onToggleFilter }: Se
     // The hint is as tall as the chips, so that the first selection does not move the list.
     return (
       <VStack justify="center" style={{ minHeight: sizes.tapTarget }}>
-        <Text color="textMuted">{t('selectionHint')}</Text>
+        <Text color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {t('selectionHint')}
+        </Text>
       </VStack>
     );
   }

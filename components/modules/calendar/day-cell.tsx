@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { EventThumbnail } from '@/components/common/event-cover';
 import { Pressable } from '@/components/ui/pressable';
+import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { type ColorName, radius, spacing } from '@/config/theme';
+import { type ColorName, radius, sizes, spacing } from '@/config/theme';
 import type { CalendarDayDetails } from '@/hooks/use-calendar';
 import { createStyles } from '@/hooks/use-theme';
 import { joinDetails } from '@/utils/text';
@@ -13,6 +14,10 @@ import { joinDetails } from '@/utils/text';
 import { useDayLabel } from './use-day-label';
 
 const THUMBNAIL_SIZE = 28;
+const DOT_SIZE = 6;
+const MAX_DOT_COUNT = 3;
+/** Two digits must fit a seventh of the window. */
+const MAX_NUMBER_FONT_SCALE = 1.5;
 /** The new moon and the full moon, which Korean wall calendars mark. */
 const LABELED_LUNAR_DAYS = [1, 15];
 
@@ -20,18 +25,21 @@ interface DayCellProps {
   date: string;
   today: string;
   details: CalendarDayDetails | undefined;
+  /** Marks events with dots, which need less height than a cover. */
+  isCompact: boolean;
   isSunday: boolean;
   isSelected: boolean;
   onSelect: (date: string) => void;
 }
 
 export const DayCell = memo(function DayCell(props: DayCellProps) {
-  const { date, today, details, isSelected, onSelect } = props;
+  const { date, today, details, isCompact, isSelected, onSelect } = props;
   const { t } = useTranslation(['calendar', 'dates']);
   const styles = useStyles();
   const dayLabel = useDayLabel(date, details?.lunarDate);
   const count = details?.events.length ?? 0;
   const isToday = date === today;
+  const Mark = isCompact ? EventDots : DayMark;
 
   return (
     <Pressable
@@ -42,18 +50,43 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       )}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
-      style={[styles.cell, isToday && styles.today, isSelected && styles.selected]}
+      style={[
+        styles.cell,
+        isCompact && styles.compactCell,
+        isToday && styles.today,
+        isSelected && styles.selected,
+      ]}
     >
-      <Text color={selectNumberColor(props)} weight={isToday || isSelected ? 'bold' : 'medium'}>
+      <Text
+        color={selectNumberColor(props)}
+        weight={isToday || isSelected ? 'bold' : 'medium'}
+        maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+      >
         {Number(date.slice(-2))}
       </Text>
-      {details && <DayMark details={details} isSelected={isSelected} />}
+      {details && <Mark details={details} isSelected={isSelected} />}
     </Pressable>
   );
 });
 
+interface DayMarkProps {
+  details: CalendarDayDetails;
+  isSelected: boolean;
+}
+
+function EventDots({ details, isSelected }: DayMarkProps) {
+  const styles = useStyles();
+  return (
+    <HStack style={styles.dots}>
+      {details.events.slice(0, MAX_DOT_COUNT).map(({ id }) => (
+        <View key={id} style={[styles.dot, isSelected && styles.selectedDot]} />
+      ))}
+    </HStack>
+  );
+}
+
 /** The cover of the day's first event, or else the lunar date. */
-function DayMark({ details, isSelected }: { details: CalendarDayDetails; isSelected: boolean }) {
+function DayMark({ details, isSelected }: DayMarkProps) {
   const { t } = useTranslation('calendar');
   const styles = useStyles();
   const { events, lunarDate } = details;
@@ -62,11 +95,7 @@ function DayMark({ details, isSelected }: { details: CalendarDayDetails; isSelec
   if (firstEvent) {
     return (
       <View>
-        <EventThumbnail
-          category={firstEvent.category}
-          url={firstEvent.coverThumbnailUrl}
-          size={THUMBNAIL_SIZE}
-        />
+        <EventThumbnail event={firstEvent} size={THUMBNAIL_SIZE} />
         {events.length > 1 && (
           <View style={styles.countBadge}>
             <Text variant="micro" maxFontSizeMultiplier={1.3}>
@@ -107,6 +136,15 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.tile,
   },
+  compactCell: { minHeight: sizes.tapTarget, paddingVertical: 7 },
+  dots: { height: DOT_SIZE, gap: 3 },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+  selectedDot: { backgroundColor: colors.onPrimary },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   countBadge: {

@@ -2,46 +2,43 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EventRow } from '@/components/common/event-row';
+import { EventRow, EventRowsSkeleton } from '@/components/common/event-row';
 import { List } from '@/components/common/list';
 import { QueryFallback, StaleDataBanner } from '@/components/common/query-state';
 import { ScreenBackground } from '@/components/common/screen';
-import { TabHeader } from '@/components/common/screen-header';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { SectionTitle } from '@/components/ui/section-title';
-import { SkeletonRows } from '@/components/ui/skeleton';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { sizes } from '@/config/theme';
 import { useCalendarMonth } from '@/hooks/use-calendar';
-import { useDateFormatter, useEventTimeFormatter, useToday } from '@/hooks/use-date-formatter';
+import { useEventTimeFormatter, useToday } from '@/hooks/use-date-formatter';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { MonthGrid } from './month-grid';
-import { SearchButton } from './search-button';
+import { MonthHeader } from './month-header';
 import { useDayLabel } from './use-day-label';
 
 /** Home as a month: the events of all three tabs, and those of the selected day as a list. */
 export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { formatMonthWithYear } = useDateFormatter();
   const { formatTimes } = useEventTimeFormatter();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const { query, daysByDate } = useCalendarMonth(selectedDate);
   const selectedDay = daysByDate.get(selectedDate);
   const dayLabel = useDayLabel(selectedDate, selectedDay?.lunarDate);
-  const skeleton = <SkeletonRows rowCount={1} leadingSize={sizes.eventThumbnail} />;
+  const skeleton = <EventRowsSkeleton rowCount={1} />;
 
   return (
     <ScreenBackground>
-      <TabHeader title={formatMonthWithYear(selectedDate)}>
-        <SearchButton />
-        <IconButton icon="list-outline" accessibilityLabel={t('showList')} onPress={onShowList} />
-      </TabHeader>
+      <MonthHeader
+        selectedDate={selectedDate}
+        today={today}
+        onSelect={setSelectedDate}
+        onShowList={onShowList}
+      />
       <List
         items={selectedDay?.events ?? []}
         getKey={(event) => event.id}
@@ -54,7 +51,7 @@ export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
               <Banner
                 icon="cloud-offline-outline"
                 message={getErrorMessage(query.error)}
-                action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+                action={{ label: t('actions.retry'), onPress: query.refetch }}
               />
             )}
             <MonthGrid

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { sizes, spacing } from '@/config/theme';
 import type { CalendarDayDetails } from '@/hooks/use-calendar';
 import { DAYS_PER_WEEK, listMonthWeeks, moveByMonths } from '@/utils/month-grid';
@@ -23,37 +23,19 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ selectedDate, today, daysByDate, onSelect }: MonthGridProps) {
-  const { t } = useTranslation(['calendar', 'dates']);
-  const changeMonth = (offset: number) => onSelect(moveByMonths(selectedDate, offset, today));
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .failOffsetY([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => changeMonth(translationX < 0 ? 1 : -1));
+    .onEnd(({ translationX }) =>
+      onSelect(moveByMonths(selectedDate, translationX < 0 ? 1 : -1, today)),
+    );
 
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.grid}>
-        <HStack justify="space-between">
-          <IconButton
-            variant="plain"
-            icon="chevron-back"
-            accessibilityLabel={t('previousMonth')}
-            onPress={() => changeMonth(-1)}
-          />
-          <Button
-            variant="text"
-            size="small"
-            label={t('dates:today')}
-            onPress={() => onSelect(today)}
-          />
-          <IconButton
-            variant="plain"
-            icon="chevron-forward"
-            accessibilityLabel={t('nextMonth')}
-            onPress={() => changeMonth(1)}
-          />
-        </HStack>
         <WeekdayHeader />
         {listMonthWeeks(selectedDate).map((week, weekIndex) => (
           <HStack key={weekIndex} align="stretch">
@@ -64,6 +46,7 @@ export function MonthGrid({ selectedDate, today, daysByDate, onSelect }: MonthGr
                   date={date}
                   today={today}
                   details={daysByDate.get(date)}
+                  isCompact={isShortWindow || isLargeText}
                   isSunday={weekday === 0}
                   isSelected={date === selectedDate}
                   onSelect={onSelect}
@@ -95,12 +78,7 @@ function WeekdayHeader() {
 
 const styles = StyleSheet.create({
   // On a narrow phone the grid extends into the gutter, so that every day is a full tap target.
-  grid: {
-    width: '100%',
-    minWidth: DAYS_PER_WEEK * sizes.tapTarget,
-    alignSelf: 'center',
-    marginTop: -spacing.sm,
-  },
+  grid: { width: '100%', minWidth: DAYS_PER_WEEK * sizes.tapTarget, alignSelf: 'center' },
   weekdays: { paddingBottom: spacing.xs },
   column: { flex: 1 },
 });

@@ -7,11 +7,14 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventCover } from '@/components/common/event-cover';
+import { isLongTitle } from '@/components/common/use-title-variant';
 import { FadeInView } from '@/components/ui/fade-in-view';
 import { IconButton, IconButtonVariantContext } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { lightCoverCategories } from '@/config/covers';
-import { GUTTER, radius, sizes, spacing } from '@/config/theme';
+import { GUTTER, MAX_HEADER_FONT_SCALE, radius, sizes, spacing } from '@/config/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import { useServices } from '@/providers/services-provider';
@@ -19,6 +22,7 @@ import type { Event } from '@/types/generated';
 
 /** The share of the window's height that the cover takes below the status bar. */
 const COVER_HEIGHT_RATIO = 1 / 3;
+const COMPACT_COVER_HEIGHT_RATIO = 1 / 4;
 const HEADER_HEIGHT = sizes.tapTarget + 2 * spacing.md;
 
 interface EventDetailLayoutProps extends PropsWithChildren {
@@ -40,7 +44,7 @@ export function EventDetailLayout({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const coverHeight = useWindowDimensions().height * COVER_HEIGHT_RATIO;
+  const coverHeight = useCoverHeight(event.title);
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { queryClient } = useServices();
@@ -67,7 +71,11 @@ export function EventDetailLayout({
           />
           <View style={styles.headerTitle}>
             {!isCoverVisible && (
-              <Text variant="strong" numberOfLines={1}>
+              <Text
+                variant="strong"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {event.title}
               </Text>
             )}
@@ -85,6 +93,7 @@ export function EventDetailLayout({
         }
       >
         <EventCover
+          eventId={event.id}
           category={event.category}
           url={event.coverUrl}
           style={{ height: insets.top + coverHeight }}
@@ -103,6 +112,15 @@ export function EventDetailLayout({
       {footer}
     </View>
   );
+}
+
+/** The cover shrinks where the title would otherwise push the time off the first screen. */
+function useCoverHeight(title: string): number {
+  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const needsRoom = isLargeText || (isShortWindow && isLongTitle(title));
+  return height * (needsRoom ? COMPACT_COVER_HEIGHT_RATIO : COVER_HEIGHT_RATIO);
 }
 
 const useStyles = createStyles((colors) => ({

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useTitleVariant } from '@/components/common/use-title-variant';
 import { Banner } from '@/components/ui/banner';
 import { Icon } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
@@ -12,13 +13,11 @@ import { hasCountdown } from '@/utils/event-time-formatter';
 import { joinDetails } from '@/utils/text';
 import { formatVisibility } from '@/utils/visibility';
 
-/** A longer title is set smaller, so that the time and place stay on the first screen. */
-const MAX_LARGE_TITLE_LENGTH = 36;
-
 export function EventHeading({ event }: { event: Event }) {
   const { t, i18n } = useTranslation(['eventDetail', 'common']);
   const { formatCountdown } = useEventTimeFormatter();
   const hostName = useHostName(event);
+  const titleVariant = useTitleVariant(event.title);
   const wording = event.category === 'funeral' ? 'funeral' : 'standard';
   const { verified } = event.host;
   const hostLine = event.isHost
@@ -32,10 +31,7 @@ export function EventHeading({ event }: { event: Event }) {
         {hasCountdown(event) && <Pill label={formatCountdown(event)} />}
         {event.isHost && <Pill label={formatVisibility(i18n, event)} />}
       </HStack>
-      <Text
-        role="heading"
-        variant={event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-      >
+      <Text role="heading" variant={titleVariant}>
         {event.title}
       </Text>
       <HStack gap="xs">

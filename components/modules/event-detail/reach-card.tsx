@@ -46,7 +46,7 @@ export function ReachCard({
         }
       />
       {recipients.length > 0 && (
-        <RowGroup>
+        <RowGroup isInCard>
           <GroupRow
             label={t('shareResults.title')}
             value={t('reach.recipientSummary', { sharedCount, totalCount: recipients.length })}

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { AddToCalendarButton } from '@/components/modules/calendar/add-to-calendar-button';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import type { Event } from '@/types/generated';
 import { formatRecurrence } from '@/utils/recurrence';
 
+import { DateTile } from './date-tile';
+
 export function TimeRow({ event }: { event: Event }) {
   const { i18n } = useTranslation();
-  const { formatDates, formatTimes, formatStartInEventZone } = useEventTimeFormatter();
+  const { formatDates, formatTimes, formatStartInEventZone, getCalendarDates } =
+    useEventTimeFormatter();
   const subtitleLines = [
     formatTimes(event),
     formatStartInEventZone(event),
@@ -18,7 +20,7 @@ export function TimeRow({ event }: { event: Event }) {
 
   return (
     <ListRow
-      leading={<IconTile icon="calendar-outline" />}
+      leading={<DateTile date={getCalendarDates(event).startDate} />}
       title={formatDates(event)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       action={<AddToCalendarButton event={event} />}

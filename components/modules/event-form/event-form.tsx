@@ -10,6 +10,7 @@ import { FuneralFields } from '@/components/modules/occasions/funeral-fields';
 import { OccasionFields } from '@/components/modules/occasions/occasion-fields';
 import { Button } from '@/components/ui/button';
 import { useIsUploadingImage } from '@/hooks/use-image-upload';
+import { useServices } from '@/providers/services-provider';
 import { ThemeScope } from '@/providers/theme-provider';
 import { createEventSchema } from '@/schema/event';
 import { type EventFormValues, isSharedEvent, toEventInput } from '@/schema/event-form-values';
@@ -32,7 +33,10 @@ interface EventFormProps {
 export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
   const { t, i18n } = useTranslation(['eventForm', 'eventDetail', 'occasions']);
   const [initialValues] = useState(() => prepareFuneralValues(i18n, defaultValues));
-  const submitEvent = useSubmitEvent(editedEvent);
+  const { crypto } = useServices().gateways;
+  // A fixed ID makes a repeated request harmless, and selects the default cover before the save.
+  const [eventId] = useState(() => editedEvent?.id ?? crypto.createUuid());
+  const submitEvent = useSubmitEvent(eventId, editedEvent);
   const { deleteEvent, isDeleting } = useEventCommands();
   const isUploadingImage = useIsUploadingImage();
   const titleKey = editedEvent ? 'editTitle' : 'createTitle';
@@ -66,7 +70,7 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
               <FuneralFields editedEvent={editedEvent} />
             ) : (
               <>
-                <CoverPicker name="coverUrl" category={values.category} />
+                <CoverPicker name="coverUrl" eventId={eventId} category={values.category} />
                 <TitleField />
                 <BasicsSection />
                 <AudienceSection editedEvent={editedEvent} />

@@ -16,15 +16,16 @@ import { useEditConfirmations } from './use-edit-confirmations';
  * Returns the `onSubmit` of an event form. It prompts for verification if needed, creates an event
  * or updates `editedEvent`, resolves a version conflict with the user, and opens Event detail.
  */
-export function useSubmitEvent(editedEvent?: Event): (input: EventInput) => Promise<void> {
+export function useSubmitEvent(
+  id: string,
+  editedEvent?: Event,
+): (input: EventInput) => Promise<void> {
   const services = useServices();
   const navigation = useNavigation();
   const { confirmEdit, confirmOverwrite } = useEditConfirmations();
   const requireVerification = useRequireVerification();
   const saveMutation = useSaveEventMutation();
-  // Both are fixed when the form opens. The ID makes a repeated request harmless, and the version
-  // must stay the one that the form's values came from, also after a refetch.
-  const [id] = useState(() => editedEvent?.id ?? services.gateways.crypto.createUuid());
+  // The version must stay the one that the form's values came from, also after a refetch.
   const [initialEvent] = useState(editedEvent);
 
   function openEventDetail(saveResult?: SaveResult) {

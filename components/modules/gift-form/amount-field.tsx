@@ -21,11 +21,12 @@ import {
 const INCREMENTS_KRW = [10_000, 50_000, 100_000];
 const PLACEHOLDER = '0';
 
-/** The large amount of the gift form, with its Korean reading and chips that add to it. */
+/** The large amount of the gift form, with chips that add to it and, in Korean, its reading. */
 export function AmountField({ inputRef }: { inputRef: RefObject<TextInputHandle | null> }) {
   const { t, i18n } = useTranslation('gifts');
   const { value, error, setValue, markTouched } = useFormField<string>('amountKRW');
   const amountKRW = parseAmountInput(value) ?? 0;
+  const hasReading = amountKRW > 0 && i18n.language === 'ko';
   const figureProps: TextProps = {
     variant: 'display',
     color: value ? 'text' : 'textMuted',
@@ -64,7 +65,7 @@ export function AmountField({ inputRef }: { inputRef: RefObject<TextInputHandle 
         <FieldError message={error} />
       ) : (
         <Text variant="small" color="textMuted" aria-live="polite">
-          {amountKRW > 0 ? formatKoreanAmount(amountKRW) : t('fields.amountKRW')}
+          {hasReading ? formatKoreanAmount(amountKRW) : t('fields.amountKRW')}
         </Text>
       )}
       <HStack gap="sm" justify="center" wrap>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { FormTextField } from '@/components/common/form';
 import { HStack } from '@/components/ui/stack';
 import type { TextInputHandle } from '@/components/ui/text-input';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 
 interface CounterpartFieldsProps {
   nameRef?: Ref<TextInputHandle>;
@@ -14,9 +15,10 @@ interface CounterpartFieldsProps {
 
 export function CounterpartFields({ nameRef, onNext }: CounterpartFieldsProps) {
   const { t } = useTranslation('gifts');
+  const isLargeText = useIsLargeText();
 
   return (
-    <HStack gap="sm" align="flex-start">
+    <HStack gap="sm" align="flex-start" wrap={isLargeText}>
       {(['counterpartName', 'affiliation'] as const).map((name) => (
         <FormTextField
           key={name}
@@ -30,11 +32,11 @@ export function CounterpartFields({ nameRef, onNext }: CounterpartFieldsProps) {
           autoCorrect={false}
           returnKeyType="next"
           onSubmitEditing={onNext}
-          style={styles.field}
+          style={isLargeText ? styles.wideField : styles.field}
         />
       ))}
     </HStack>
   );
 }
 
-const styles = StyleSheet.create({ field: { flex: 1 } });
+const styles = StyleSheet.create({ field: { flex: 1 }, wideField: { width: '100%' } });

@@ -1,9 +1,7 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/common/form';
-import { Button } from '@/components/ui/button';
 import { PickerRow } from '@/components/ui/picker-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Stepper } from '@/components/ui/stepper';
@@ -13,24 +11,11 @@ import { useFormField } from '@/hooks/use-form-field';
 import { type GiftFormValues, MAX_MEAL_TICKET_COUNT, MAX_NOTE_LENGTH } from '@/schema/gift-form';
 import type { GiftDirection } from '@/types/generated';
 
-/** The optional fields. They start collapsed unless the record has a note or is an expense. */
+/** The optional fields of the gift form. */
 export function DetailFields({ direction }: { direction: GiftDirection }) {
   const { t } = useTranslation('gifts');
-  const note = useFormField<string>('note');
   const businessExpense = useFormField<boolean>('isBusinessExpense');
-  const [isExpanded, setIsExpanded] = useState(note.value !== '' || businessExpense.value);
 
-  if (!isExpanded) {
-    return (
-      <Button
-        variant="text"
-        size="small"
-        icon="chevron-down"
-        label={t('form.moreDetails')}
-        onPress={() => setIsExpanded(true)}
-      />
-    );
-  }
   return (
     <>
       <RowGroup>

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/common/form';
 import { FormSheet } from '@/components/common/form-sheet';
 import { Button } from '@/components/ui/button';
-import { ChoiceChips } from '@/components/ui/chip';
+import { ChipGroup, ChoiceChips } from '@/components/ui/chip';
 import { HStack } from '@/components/ui/stack';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useToday } from '@/hooks/use-date-formatter';
 import { useDeleteGifts } from '@/hooks/use-gifts';
 import { useToast } from '@/hooks/use-toast';
@@ -38,6 +39,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
   const { gifts } = useServices();
   const { showErrorToast, showToast } = useToast();
   const deleteGifts = useDeleteGifts();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const [direction, setDirection] = useState(initialContent.direction ?? 'given');
   const isDirectionEdited = !!original && direction !== original.direction;
@@ -56,18 +58,20 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
     navigation.navigate('Counterpart', { counterpartName, affiliation });
   }
 
+  const directionChips = (
+    <ChoiceChips
+      options={DIRECTIONS.map((value) => ({ value, label: t(`directions.${value}`) }))}
+      value={direction}
+      onChange={setDirection}
+    />
+  );
+
   return (
     <FormSheet
       isOpen
       onClose={onClose}
       title={t(original ? 'form.editTitle' : 'form.addTitle')}
-      titleAccessory={
-        <ChoiceChips
-          options={DIRECTIONS.map((value) => ({ value, label: t(`directions.${value}`) }))}
-          value={direction}
-          onChange={setDirection}
-        />
-      }
+      titleAccessory={isLargeText ? undefined : directionChips}
       hasUnsavedChanges={isDirectionEdited}
       initialValues={toGiftFormValues({ date: today, ...initialContent })}
       validationSchema={createGiftSchema(i18n)}
@@ -75,6 +79,7 @@ export function GiftFormSheet({ initialContent, original, onSaved, onClose }: Gi
     >
       {({ dirty }) => (
         <>
+          {isLargeText && <ChipGroup>{directionChips}</ChipGroup>}
           <GiftFields direction={direction} editedGiftId={original?.id} />
           <SubmitButton label={t('common:actions.save')} />
           {original && (

@@ -20,7 +20,7 @@ export function ImportButton({ rows, onImported }: { rows: ImportRow[]; onImport
   const contents = useMemo(() => rows.flatMap(({ content }) => content ?? []), [rows]);
   const count = contents.length;
   const isReady = count > 0 && count === rows.length;
-  const disabledLabel = t(rows.length === 0 ? 'import.nothingToImport' : 'import.answerFirst');
+  const disabledReason = t(rows.length === 0 ? 'import.nothingToImport' : 'import.answerFirst');
 
   async function importRows() {
     setIsSaving(true);
@@ -40,13 +40,11 @@ export function ImportButton({ rows, onImported }: { rows: ImportRow[]; onImport
 
   return (
     <>
-      {isReady && (
-        <Text variant="small" color="textMuted" align="center">
-          {formatTotals(sumByDirection(contents))}
-        </Text>
-      )}
+      <Text variant="small" color="textMuted" align="center">
+        {isReady ? formatTotals(sumByDirection(contents)) : disabledReason}
+      </Text>
       <Button
-        label={isReady ? t('import.confirm', { count }) : disabledLabel}
+        label={isReady ? t('import.confirm', { count }) : t('ledger.import')}
         isDisabled={!isReady}
         isLoading={isSaving}
         onPress={importRows}

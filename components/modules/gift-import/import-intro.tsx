@@ -7,15 +7,17 @@ import { Text } from '@/components/ui/text';
 import { radius, shadows, spacing } from '@/config/theme';
 import { createStyles } from '@/hooks/use-theme';
 
+const MAX_CELL_FONT_SCALE = 1.3;
+
 /** Shows by example which files the import reads. */
 export function ImportIntro() {
   const { t } = useTranslation('gifts');
   const styles = useStyles();
   const rows = [
     [t('fields.counterpartName'), t('fields.amountKRW'), t('fields.date')],
-    [t('import.sampleNames.first'), '100,000원', '2024. 5. 18.'],
-    [t('import.sampleNames.second'), '30만', '2024-05-18'],
-    [t('import.sampleNames.third'), '오만원', ''],
+    [t('import.sampleNames.first'), t('import.sampleAmounts.first'), '2024. 5. 18.'],
+    [t('import.sampleNames.second'), t('import.sampleAmounts.second'), '2024-05-18'],
+    [t('import.sampleNames.third'), t('import.sampleAmounts.third'), ''],
   ];
 
   return (
@@ -33,6 +35,9 @@ export function ImportIntro() {
                 <Text
                   variant={rowIndex === 0 ? 'label' : 'small'}
                   color={rowIndex === 0 ? 'success' : 'text'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                 >
                   {text}
                 </Text>
@@ -60,6 +65,6 @@ const useStyles = createStyles((colors) => ({
   },
   header: { backgroundColor: colors.successTint },
   row: { borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 14 },
+  cell: { flex: 1, paddingLeft: spacing.md, paddingVertical: 14 },
   innerCell: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

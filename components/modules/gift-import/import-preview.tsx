@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/common/list';
 import { Screen } from '@/components/common/screen';
-import { StatTile } from '@/components/common/stat-tile';
+import { StatTile, StatTileRow } from '@/components/common/stat-tile';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { RowGroup } from '@/components/ui/row-group';
-import { HStack } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { DateOrder, PreviewedFile } from '@/hooks/use-gift-files';
 import { useServices } from '@/providers/services-provider';
@@ -73,7 +72,7 @@ export function ImportPreview({
         }
         header={
           <>
-            <HStack gap="sm">
+            <StatTileRow>
               <StatTile label={t('import.readable')} value={String(rows.length)} />
               <StatTile label={t('import.duplicates')} value={String(duplicateCount)} />
               <StatTile
@@ -81,7 +80,7 @@ export function ImportPreview({
                 value={String(rowErrors.length)}
                 color={rowErrors.length > 0 ? 'danger' : 'text'}
               />
-            </HStack>
+            </StatTileRow>
             {skippedSheetNames.length > 0 && (
               <Banner
                 message={t('import.skippedSheets', { names: skippedSheetNames.join(', ') })}

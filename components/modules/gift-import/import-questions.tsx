@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { GiftDateRow } from '@/components/modules/gift-form/gift-date-row';
 import { Card } from '@/components/ui/card';
-import { ChoiceChips } from '@/components/ui/chip';
+import { ChipGroup, ChoiceChips } from '@/components/ui/chip';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionTitle } from '@/components/ui/section-title';
-import { HStack, VStack } from '@/components/ui/stack';
+import { VStack } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/config/theme';
 import { useGiftCategoryOptions, useGiftFormatter } from '@/hooks/use-gift-formatter';
 import type { GiftImportItem } from '@/types/generated';
 import { TEN_THOUSAND } from '@/utils/gifts/amount';
@@ -118,7 +117,7 @@ function QuestionCard({ title, questions, answers, onChange }: QuestionCardProps
         />
       )}
       {questions.needsDate && (
-        <RowGroup>
+        <RowGroup isInCard>
           <GiftDateRow value={answers.date} onChange={(date) => onChange({ ...answers, date })} />
         </RowGroup>
       )}
@@ -137,9 +136,9 @@ export function ChoiceQuestion<Value>({ label, ...choiceProps }: ChoiceQuestionP
   return (
     <VStack gap="xs">
       <SectionTitle>{label}</SectionTitle>
-      <HStack wrap style={{ columnGap: spacing.sm }}>
+      <ChipGroup>
         <ChoiceChips<Value> {...choiceProps} />
-      </HStack>
+      </ChipGroup>
     </VStack>
   );
 }

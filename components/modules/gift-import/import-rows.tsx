@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DirectionTile, MAX_AMOUNT_FONT_SCALE } from '@/components/modules/gifts/gift-row';
+import { DirectionTile } from '@/components/modules/gifts/gift-row';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { VStack } from '@/components/ui/stack';
@@ -34,11 +34,7 @@ export function ReadableRow({ row: { item, isDuplicate } }: { row: ImportRow }) 
       }
       trailing={
         <VStack align="flex-end">
-          <Text
-            variant="strong"
-            color={isDuplicate ? 'textMuted' : 'text'}
-            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
-          >
+          <Text variant="strong" color={isDuplicate ? 'textMuted' : 'text'}>
             {item.isAmountUnitAmbiguous ? item.amountKRW : formatAmount(item.amountKRW)}
           </Text>
           {isDuplicate && (

@@ -26,6 +26,7 @@ export function CategoryChart({
   const { formatAmount } = useGiftFormatter();
   const totalKRW = statistics.totals[direction];
   if (totalKRW === 0) return null;
+  const toPercent = (amountKRW: number) => (100 * amountKRW) / totalKRW;
 
   return (
     <Card>
@@ -35,13 +36,19 @@ export function CategoryChart({
       {statistics.categoryTotals[direction].map(({ category, amountKRW }) => (
         <VStack key={category} accessible gap="xs">
           <HStack justify="space-between" wrap>
-            <Text>{t(`categories.${category}`)}</Text>
+            <HStack gap="sm" align="baseline">
+              <Text>{t(`categories.${category}`)}</Text>
+              <Text
+                variant="small"
+                color="textMuted"
+              >{`${Math.round(toPercent(amountKRW))}%`}</Text>
+            </HStack>
             <Text weight="bold">{formatAmount(amountKRW)}</Text>
           </HStack>
           <Svg width="100%" height={BAR_HEIGHT}>
             <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.border} />
             <Rect
-              width={`${Math.max(MIN_BAR_PERCENT, (100 * amountKRW) / totalKRW)}%`}
+              width={`${Math.max(MIN_BAR_PERCENT, toPercent(amountKRW))}%`}
               height={BAR_HEIGHT}
               rx={BAR_HEIGHT / 2}
               fill={colors[DIRECTION_COLORS[direction]]}

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatTile } from '@/components/common/stat-tile';
-import { HStack } from '@/components/ui/stack';
+import { StatTile, StatTileRow } from '@/components/common/stat-tile';
+import { Skeleton } from '@/components/ui/skeleton';
 import { DIRECTION_COLORS } from '@/config/gifts';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useGiftFormatter } from '@/hooks/use-gift-formatter';
@@ -44,7 +44,7 @@ export function YearStatistics({
 
   return (
     <>
-      <HStack gap="sm">
+      <StatTileRow>
         {GIFT_DIRECTIONS.map((direction) => (
           <StatTile
             key={direction}
@@ -54,11 +54,21 @@ export function YearStatistics({
             color={DIRECTION_COLORS[direction]}
           />
         ))}
-      </HStack>
-      <TotalsChart title={t('stats.byMonth')} columns={monthColumns} barWidth={8} />
+      </StatTileRow>
+      <TotalsChart title={t('stats.byMonth')} columns={monthColumns} />
       <CategoryChart direction="given" statistics={statistics} />
       <CategoryChart direction="received" statistics={statistics} />
-      <TotalsChart title={t('stats.byYear')} columns={yearColumns} barWidth={16} />
+      <TotalsChart title={t('stats.byYear')} columns={yearColumns} />
+    </>
+  );
+}
+
+export function YearStatisticsSkeleton() {
+  return (
+    <>
+      <Skeleton height={72} />
+      <Skeleton height={250} />
+      <Skeleton height={196} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { SegmentedBar } from '@/components/ui/progress-bar';
 import { HStack, VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { DIRECTION_COLORS } from '@/config/gifts';
 import { useGiftFormatter } from '@/hooks/use-gift-formatter';
 import type { CounterpartIdentity, DirectionTotals } from '@/types/gifts';
@@ -21,12 +22,14 @@ export function CounterpartSummary({
 }: CounterpartSummaryProps) {
   const { t } = useTranslation('gifts');
   const { formatAmount, formatTotals } = useGiftFormatter();
+  const avatarSize = useIsShortWindow() ? 56 : 84;
 
   return (
     <VStack gap="lg">
       <VStack align="center" gap="sm">
-        <Avatar name={counterpartName} size={84} />
-        <VStack>
+        <Avatar name={counterpartName} size={avatarSize} />
+        <VStack style={{ alignSelf: 'stretch' }}>
+          {' '}
           <Text role="heading" variant="title" align="center">
             {counterpartName}
           </Text>

@@ -12,9 +12,6 @@ import type { DirectionTotals, LedgerEntry } from '@/types/gifts';
 import { GIFT_DIRECTIONS } from '@/utils/gifts/statistics';
 import { joinDetails } from '@/utils/text';
 
-/** Keeps room for the name beside the amount at the largest font scale. */
-export const MAX_AMOUNT_FONT_SCALE = 1.3;
-
 interface GiftRowProps {
   entry: LedgerEntry;
   /** In one person's history, the occasion replaces the name. */
@@ -73,11 +70,7 @@ export function SignedAmount({
 }) {
   const { formatSignedAmount } = useGiftFormatter();
   return (
-    <Text
-      variant="strong"
-      color={direction === 'received' ? 'success' : 'text'}
-      maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
-    >
+    <Text variant="strong" color={direction === 'received' ? 'success' : 'text'}>
       {formatSignedAmount(direction, amountKRW)}
     </Text>
   );

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '@/components/ui/chip';
+import { ChipGroup, ChoiceChips } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
@@ -108,9 +108,9 @@ function YearButton({ year, years, onChangeYear }: YearButtonProps) {
         </HStack>
       </Pressable>
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('ledger.chooseYear')}>
-        <HStack gap="sm" wrap>
+        <ChipGroup>
           <ChoiceChips options={options} value={year} onChange={selectYear} />
-        </HStack>
+        </ChipGroup>
       </Sheet>
     </>
   );

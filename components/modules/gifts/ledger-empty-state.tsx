@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
@@ -8,8 +9,18 @@ import { useGiftsState, useIsLedgerComplete } from '@/hooks/use-gifts';
 import { useIsOnline } from '@/hooks/use-network';
 import { useServices } from '@/providers/services-provider';
 
+interface LedgerEmptyStateProps {
+  icon: IconName;
+  message: string;
+  skeleton?: ReactNode;
+}
+
 /** Says "No records" only once the server has confirmed that, and until then why it is unknown. */
-export function LedgerEmptyState({ icon, message }: { icon: IconName; message: string }) {
+export function LedgerEmptyState({
+  icon,
+  message,
+  skeleton = <SkeletonRows />,
+}: LedgerEmptyStateProps) {
   const { t } = useTranslation('gifts');
   const { gifts } = useServices();
   const isOnline = useIsOnline();
@@ -27,9 +38,5 @@ export function LedgerEmptyState({ icon, message }: { icon: IconName; message: s
   }
   if (!isOnline) return <OfflineState />;
   if (syncError) return <ErrorState error={syncError} onRetry={gifts.sync} />;
-  return (
-    <SkeletonGroup>
-      <SkeletonRows />
-    </SkeletonGroup>
-  );
+  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { HStack } from '@/components/ui/stack';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 
 interface ChoiceButtonsProps<Value> extends Pick<ButtonProps, 'size'> {
   options: readonly { value: Value; label: string }[];
@@ -18,10 +19,16 @@ export function ChoiceButtons<Value>({
 }: ChoiceButtonsProps<Value>) {
   // Smaller buttons are part of a form, whose submit button is the primary one.
   const selectedVariant = size === 'large' ? 'primary' : 'tinted';
-  const needsRoomForIcon = options.length > 2;
+  const isLargeText = useIsLargeText();
+
+  function selectStyle(isSelected: boolean) {
+    if (isLargeText) return styles.wrappingButton;
+    const needsRoomForIcon = isSelected && options.length > 2;
+    return needsRoomForIcon ? styles.wideButton : styles.button;
+  }
 
   return (
-    <HStack gap="sm">
+    <HStack gap="sm" wrap={isLargeText}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,7 +40,7 @@ export function ChoiceButtons<Value>({
             icon={isSelected ? 'checkmark' : undefined}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            style={isSelected && needsRoomForIcon ? styles.wideButton : styles.button}
+            style={selectStyle(isSelected)}
           />
         );
       })}
@@ -44,4 +51,5 @@ export function ChoiceButtons<Value>({
 const styles = StyleSheet.create({
   button: { flex: 1 },
   wideButton: { flex: 1.25 },
+  wrappingButton: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatTile } from '@/components/common/stat-tile';
-import { HStack } from '@/components/ui/stack';
+import { StatTile, StatTileRow } from '@/components/common/stat-tile';
 import { Text } from '@/components/ui/text';
 import type { Category, Insights } from '@/types/generated';
 
@@ -19,24 +18,24 @@ export function InsightsSummary({ category, insights }: InsightsSummaryProps) {
 
   return (
     <>
-      <HStack gap="sm">
+      <StatTileRow>
         <StatTile label={t('views')} value={String(insights.viewCount)} />
         <StatTile
           label={t('invited', { context: category })}
           value={String(insights.inviteeCount)}
         />
         <StatTile label={t('headcount', { context: category })} value={String(headcounts.total)} />
-      </HStack>
+      </StatTileRow>
       <Text variant="small" color="textMuted">
         {t('uniqueViewers', { count: insights.uniqueViewerCount, appViewerCount, webViewerCount })}
       </Text>
       {hasAttendees && <RepliesCard category={category} counts={insights.rsvpCounts} />}
       {hasAttendees && category === 'wedding' && (
-        <HStack gap="sm">
+        <StatTileRow>
           <StatTile label={t('rsvp:side.groom')} value={String(headcounts.groomSide)} />
           <StatTile label={t('rsvp:side.bride')} value={String(headcounts.brideSide)} />
           <StatTile label={t('meals')} value={String(headcounts.meal)} />
-        </HStack>
+        </StatTileRow>
       )}
     </>
   );

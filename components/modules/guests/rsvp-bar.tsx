@@ -78,7 +78,7 @@ function DetailsLine({ rsvp, onEdit }: { rsvp: Rsvp; onEdit: () => void }) {
 
   return (
     <HStack gap="md" style={styles.detailsLine}>
-      <Text variant="small" color="textMuted" style={styles.details}>
+      <Text variant="small" color="textMuted" numberOfLines={1} style={styles.details}>
         {details || t('comingAlone')}
       </Text>
       <Button

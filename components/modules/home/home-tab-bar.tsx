@@ -2,7 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { Gutter } from '@/components/common/screen';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip, ChipGroup, ChipRow } from '@/components/ui/chip';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useEventCountsQuery } from '@/hooks/use-events';
 import type { HomeTab } from '@/types/navigation/main';
 import { selectTab } from '@/utils/select-tab';
@@ -11,6 +12,8 @@ import { joinDetails } from '@/utils/text';
 export function HomeTabBar(barProps: BottomTabBarProps) {
   const { t } = useTranslation('home');
   const invitedCount = useEventCountsQuery().data?.invitedCount ?? 0;
+  // With large text, a scrolling row would hide the selected tab.
+  const TabList = useIsLargeText() ? ChipGroup : ChipRow;
 
   function formatLabel(tab: HomeTab): string {
     return joinDetails(
@@ -21,7 +24,7 @@ export function HomeTabBar(barProps: BottomTabBarProps) {
 
   return (
     <Gutter>
-      <ChipRow role="tablist">
+      <TabList role="tablist">
         {barProps.state.routes.map((route, index) => (
           <Chip
             key={route.key}
@@ -31,7 +34,7 @@ export function HomeTabBar(barProps: BottomTabBarProps) {
             onPress={() => selectTab(barProps, route)}
           />
         ))}
-      </ChipRow>
+      </TabList>
     </Gutter>
   );
 }

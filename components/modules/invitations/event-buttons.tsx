@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenFooter } from '@/components/common/screen';
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
 import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -19,9 +20,12 @@ export function SendInvitationsFooter({ event }: { event: Event }) {
 
   if (!count || event.status === 'cancelled' || isPast(event.endAt)) return null;
   return (
-    <ScreenFooter>
-      <SendInvitationsButton event={event} count={count} />
-    </ScreenFooter>
+    <>
+      <Divider />
+      <ScreenFooter>
+        <SendInvitationsButton event={event} count={count} />
+      </ScreenFooter>
+    </>
   );
 }
 

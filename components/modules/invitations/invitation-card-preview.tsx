@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EventCover } from '@/components/common/event-cover';
+import { isLongTitle } from '@/components/common/use-title-variant';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { radius, spacing } from '@/config/theme';
+import { COVER_ASPECT_RATIO, radius, spacing } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import type { Event, InvitationCard } from '@/types/generated';
 import { joinDetails } from '@/utils/text';
@@ -33,6 +34,7 @@ export function InvitationCardPreview({
   return (
     <Card style={styles.card}>
       <EventCover
+        eventId={event.id}
         category={event.category}
         url={card.imageUrl ?? event.coverUrl}
         style={styles.cover}
@@ -45,7 +47,7 @@ export function InvitationCardPreview({
         />
       </EventCover>
       <VStack style={styles.texts}>
-        <Text variant="heading" align="center">
+        <Text variant={isLongTitle(event.title) ? 'strong' : 'heading'} align="center">
           {event.title}
         </Text>
         <Text variant="small" color="textMuted" align="center">
@@ -82,7 +84,12 @@ export function InvitationSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden', borderRadius: radius.cover },
-  cover: { aspectRatio: 2, alignItems: 'flex-end', justifyContent: 'flex-end', padding: 10 },
+  cover: {
+    aspectRatio: COVER_ASPECT_RATIO,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: 10,
+  },
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   messagePrompt: { marginBottom: -spacing.md },
   message: { paddingTop: spacing.sm, paddingBottom: spacing.xs },

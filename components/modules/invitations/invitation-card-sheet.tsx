@@ -37,7 +37,12 @@ export function InvitationCardSheet({ event, card, isOpen, onClose }: Invitation
       validationSchema={createInvitationCardSchema(i18n)}
       onSubmit={(values) => updateCard.mutateAsync(values).then(onClose)}
     >
-      <CoverPicker name="imageUrl" category={category} fallbackUrl={event.coverUrl} />
+      <CoverPicker
+        name="imageUrl"
+        eventId={event.id}
+        category={category}
+        fallbackUrl={event.coverUrl}
+      />
       <FormTextField
         name="message"
         label={t('card.message')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
 import { Banner } from '@/components/ui/banner';
+import { VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useContactsState } from '@/hooks/use-contacts';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -13,6 +14,7 @@ import { type InvitationPlan, planInvitations } from '@/utils/invitation-plan';
 import { ChannelSummary } from './channel-summary';
 import { InvitationCardPreview } from './invitation-card-preview';
 import { InvitationCardSheet } from './invitation-card-sheet';
+import { RecipientSummary } from './recipient-summary';
 import { RelationChips } from './relation-chips';
 import { SendActions } from './send-actions';
 import { ShareLinkSheet } from './share-link-sheet';
@@ -38,10 +40,19 @@ export function InvitationComposer({ header, event, draft }: InvitationComposerP
   const isFuneral = event.category === 'funeral';
 
   return (
-    <ScrollScreen header={header} footer={<ComposerFooter event={event} plan={plan} />}>
-      <Text role="heading" variant="title">
-        {t('send.heading', { context: event.category })}
-      </Text>
+    <ScrollScreen
+      header={header}
+      footer={
+        plan.recipients.length > 0 && <SendActions event={event} recipients={plan.recipients} />
+      }
+    >
+      <VStack gap="xs">
+        <Text role="heading" variant="title">
+          {t('send.heading', { context: event.category })}
+        </Text>
+        <RecipientSummary recipients={plan.recipients} />
+      </VStack>
+      <PlanBanners event={event} plan={plan} />
       {!isFuneral && cardPreview}
       <SmsPreview draft={draft} />
       <RelationChips {...cardProps} onEnterOther={cardSheet.open} />
@@ -52,7 +63,8 @@ export function InvitationComposer({ header, event, draft }: InvitationComposerP
   );
 }
 
-function ComposerFooter({ event, plan }: { event: Event; plan: InvitationPlan }) {
+/** Explains why people on the invite list get nothing now. */
+function PlanBanners({ event, plan }: { event: Event; plan: InvitationPlan }) {
   const { t } = useTranslation('invitations');
   const shareLinkSheet = useDisclosure();
   const { pickInvitees } = usePickInvitees(event);
@@ -78,7 +90,6 @@ function ComposerFooter({ event, plan }: { event: Event; plan: InvitationPlan })
       {recipients.length + overQuotaCount + missingNumberCount === 0 && (
         <Banner tone="neutral" message={t('send.nobodyLeft')} />
       )}
-      {recipients.length > 0 && <SendActions event={event} recipients={recipients} />}
       <ShareLinkSheet
         eventId={event.id}
         isOpen={shareLinkSheet.isOpen}

@@ -4,6 +4,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Tone } from '@/config/theme';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import type { Invitation } from '@/types/generated';
@@ -29,6 +30,7 @@ interface InviteeRowProps {
 export function InviteeRow({ result, onAction }: InviteeRowProps) {
   const { t } = useTranslation('invitations', { keyPrefix: 'results' });
   const { countDaysFromToday, formatShortDate, formatTime } = useDateFormatter();
+  const isLargeText = useIsLargeText();
   const { name, status, channel, invitation } = result;
   const statusText = t(`statuses.${status}`);
   const pillTone = PILL_TONES[status];
@@ -56,7 +58,7 @@ export function InviteeRow({ result, onAction }: InviteeRowProps) {
             label={actionLabel}
             accessibilityLabel={t('actionFor', { action: actionLabel, name })}
             onPress={() => onAction(invitation)}
-            style={{ maxWidth: '42%' }}
+            style={{ maxWidth: isLargeText ? '100%' : '42%' }}
           />
         )
       }

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionNeededBanner } from '@/components/common/connection-needed-banner';
 import { ErrorBanner } from '@/components/common/error-banner';
-import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { HStack } from '@/components/ui/stack';
@@ -66,13 +66,5 @@ export function SendActions({ event, recipients }: SendActionsProps) {
         />
       )}
     </>
-  );
-}
-
-export function ConnectionNeededBanner() {
-  const { t } = useTranslation('errors');
-  const isOnline = useIsOnline();
-  return (
-    !isOnline && <Banner icon="cloud-offline-outline" message={t('codes.network_unavailable')} />
   );
 }

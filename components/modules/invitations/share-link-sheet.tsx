@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionNeededBanner } from '@/components/common/connection-needed-banner';
 import { EmptyState, IconIllustration } from '@/components/common/empty-state';
 import { ErrorBanner } from '@/components/common/error-banner';
 import { QueryFallback } from '@/components/common/query-state';
@@ -9,6 +10,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useEventQuery } from '@/hooks/use-events';
 import { useSetShareLinkMutation, useShareLinkQuery } from '@/hooks/use-links';
+import { useIsOnline } from '@/hooks/use-network';
 import { useRequireVerification } from '@/hooks/use-verification';
 
 import { ShareLinkDetails } from './share-link-details';
@@ -31,6 +33,7 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
   const { t } = useTranslation('invitations', { keyPrefix: 'shareLink' });
   const confirm = useConfirm();
   const requireVerification = useRequireVerification();
+  const isOnline = useIsOnline();
   const event = useEventQuery(eventId).data;
   const query = useShareLinkQuery(eventId);
   const { mutate: setShareLink, isPending, error } = useSetShareLinkMutation(eventId);
@@ -64,8 +67,14 @@ function ShareLinkContent({ eventId, onClose }: Omit<ShareLinkSheetProps, 'isOpe
           title={t('introTitle')}
           message={t('intro', { context: event.category })}
         />
-        <ErrorBanner error={error} />
-        <Button label={t('create')} isLoading={isPending} onPress={createLink} />
+        <ConnectionNeededBanner />
+        {isOnline && <ErrorBanner error={error} />}
+        <Button
+          label={t('create')}
+          isDisabled={!isOnline}
+          isLoading={isPending}
+          onPress={createLink}
+        />
       </>
     );
   }

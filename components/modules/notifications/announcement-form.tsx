@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionNeededBanner } from '@/components/common/connection-needed-banner';
 import { EventSummary } from '@/components/common/event-row';
 import { Form, FormTextField, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
@@ -10,6 +11,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { VStack } from '@/components/ui/stack';
 import { useNoticePreviewQuery, useSendAnnouncementMutation } from '@/hooks/use-announcements';
 import { useFormField } from '@/hooks/use-form-field';
+import { useIsOnline } from '@/hooks/use-network';
 import { useToast } from '@/hooks/use-toast';
 import { useRequireVerification } from '@/hooks/use-verification';
 import { useServices } from '@/providers/services-provider';
@@ -57,6 +59,7 @@ function AnnouncementFields({ event }: { event: Event }) {
   const { t, i18n } = useTranslation('announcements');
   const { value: audience, setValue: setAudience } = useFormField<AnnouncementAudience>('audience');
   const { data: preview, isLoading } = useNoticePreviewQuery(event.id, audience);
+  const isOnline = useIsOnline();
   const count = preview && preview.memberCount + preview.textCount;
   const options = ANNOUNCEMENT_AUDIENCES.map((value) => ({
     value,
@@ -67,11 +70,14 @@ function AnnouncementFields({ event }: { event: Event }) {
     <ScrollScreen
       header={<ScreenHeader title={getAnnouncementTitle(i18n, event)} backButton="close" />}
       footer={
-        <SubmitButton
-          icon="paper-plane-outline"
-          label={count ? t('sendTo', { count }) : t('send')}
-          isDisabled={isLoading || count === 0}
-        />
+        <>
+          <ConnectionNeededBanner />
+          <SubmitButton
+            icon="paper-plane-outline"
+            label={count ? t('sendTo', { count }) : t('send')}
+            isDisabled={!isOnline || isLoading || count === 0}
+          />
+        </>
       }
     >
       <EventSummary event={event} />

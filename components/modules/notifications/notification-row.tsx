@@ -8,14 +8,12 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
-import { radius, spacing, type Tone, tones } from '@/config/theme';
+import { radius, sizes, spacing, type Tone, tones } from '@/config/theme';
 import { useContactName } from '@/hooks/use-contacts';
 import { createStyles, useTheme } from '@/hooks/use-theme';
 import type { PushMessage, PushResponse } from '@/types/gateways';
 import type { Notification, NotificationKind } from '@/types/generated';
 import type { SafetyTarget } from '@/types/safety';
-
-const THUMBNAIL_SIZE = 52;
 
 const KIND_MARKS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   reminder: { icon: 'alarm', tone: 'primary' },
@@ -58,7 +56,7 @@ export function NotificationRow({
       subtitle={body}
       aria-label={[...(isRead ? [] : [t('unread')]), title, body].join(', ')}
       leading={<NotificationThumbnail notification={notification} />}
-      trailing={!isRead && <View style={styles.dot} />}
+      indicator={!isRead && <View style={styles.dot} />}
       action={
         kind === 'invitation' &&
         !!eventId && (
@@ -88,20 +86,17 @@ export function NotificationRow({
   );
 }
 
-function NotificationThumbnail({ notification: { kind, event } }: { notification: Notification }) {
+function NotificationThumbnail({ notification }: { notification: Notification }) {
+  const { kind, event, eventId } = notification;
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon, tone } = KIND_MARKS[kind];
-  if (!event) return <IconTile icon={icon} tone={tone} size={THUMBNAIL_SIZE} />;
+  if (!event) return <IconTile icon={icon} tone={tone} size={sizes.smallThumbnail} />;
 
   const { foreground, background } = tones[event.category === 'funeral' ? 'neutral' : tone];
   return (
     <View>
-      <EventThumbnail
-        category={event.category}
-        url={event.coverThumbnailUrl}
-        size={THUMBNAIL_SIZE}
-      />
+      <EventThumbnail event={{ ...event, id: eventId ?? undefined }} />
       <View style={[styles.mark, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={12} color={foreground} />
       </View>

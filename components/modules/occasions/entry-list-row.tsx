@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { GroupRow } from '@/components/ui/row-group';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { spacing } from '@/config/theme';
 import { useFormField } from '@/hooks/use-form-field';
 
@@ -49,6 +50,7 @@ export function EntryListRow<Entry, Values extends FormikValues>({
   const { value: entries, error, setValue: setEntries } = useFormField<Entry[]>(name);
   // The index of a new entry is the length of the list.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const isLargeText = useIsLargeText();
   const isFull = entries.length >= maxCount;
 
   function replaceEntry(index: number, replacements: Entry[]) {
@@ -65,7 +67,7 @@ export function EntryListRow<Entry, Values extends FormikValues>({
       onPress={isFull ? undefined : () => setEditedIndex(entries.length)}
     >
       {entries.map((entry, index) => (
-        <View key={index} style={styles.entry}>
+        <View key={index} style={[styles.entry, !isLargeText && styles.indented]}>
           <ListRow
             {...describeEntry(entry)}
             isCompact
@@ -99,5 +101,6 @@ export function EntryListRow<Entry, Values extends FormikValues>({
 }
 
 const styles = StyleSheet.create({
-  entry: { paddingLeft: ENTRY_INDENT, paddingBottom: spacing.md },
+  entry: { paddingBottom: spacing.md },
+  indented: { paddingLeft: ENTRY_INDENT },
 });

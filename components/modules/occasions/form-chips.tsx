@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '@/components/ui/chip';
-import { HStack } from '@/components/ui/stack';
-import { spacing } from '@/config/theme';
+import { ChipGroup, ChoiceChips } from '@/components/ui/chip';
 import { useFormField } from '@/hooks/use-form-field';
 import { WeddingSideSchema } from '@/types/generated/schemas.gen';
 
@@ -15,9 +13,9 @@ function FormChips({ name, options }: FormChipsProps) {
   const { value, setValue } = useFormField<string>(name);
 
   return (
-    <HStack wrap style={{ columnGap: spacing.sm }}>
+    <ChipGroup>
       <ChoiceChips options={options} value={value} onChange={setValue} />
-    </HStack>
+    </ChipGroup>
   );
 }
 

@@ -33,7 +33,10 @@ export function FuneralFields({ editedEvent }: { editedEvent?: Event }) {
   return (
     <>
       <HStack gap="md">
-        <EventThumbnail category="funeral" url={coverUrl} size={sizes.eventThumbnail} />
+        <EventThumbnail
+          event={{ category: 'funeral', coverThumbnailUrl: coverUrl }}
+          size={sizes.eventThumbnail}
+        />
         <VStack flex={1}>
           <Text variant="heading">{t('heading')}</Text>
           <Text variant="small" color="textMuted">

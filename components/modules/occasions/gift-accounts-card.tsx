@@ -25,7 +25,7 @@ export function GiftAccountsCard({ event: { category, giftAccounts } }: { event:
         leading={<IconTile icon="mail-outline" />}
         title={t(category === 'funeral' ? 'funeralLabel' : 'label')}
         subtitle={t('count', { count: giftAccounts.length })}
-        trailing={
+        indicator={
           <Icon name={list.isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
         }
         onPress={list.toggle}

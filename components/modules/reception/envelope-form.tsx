@@ -124,7 +124,7 @@ function EnvelopeAmountField({ inputRef }: { inputRef: Ref<TextInputHandle> }) {
         trailing={
           amountKRW > 0 && (
             <Text variant="label" color="textMuted">
-              {formatKoreanAmount(amountKRW)}
+              {i18n.language === 'ko' ? formatKoreanAmount(amountKRW) : 'KRW'}
             </Text>
           )
         }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountWithSyncState, MAX_AMOUNT_FONT_SCALE } from '@/components/modules/gifts/gift-row';
+import { AmountWithSyncState } from '@/components/modules/gifts/gift-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing } from '@/config/theme';
@@ -39,9 +39,7 @@ export function EnvelopeRow({
       }
       trailing={
         <AmountWithSyncState entry={envelope}>
-          <Text variant="strong" maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
-            {formatAmount(envelope.amountKRW)}
-          </Text>
+          <Text variant="strong">{formatAmount(envelope.amountKRW)}</Text>
         </AmountWithSyncState>
       }
       onPress={() => onPress(envelope)}

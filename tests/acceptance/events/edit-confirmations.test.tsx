@@ -42,7 +42,7 @@ describe('saving an edit', () => {
 
     await pressButton(/^Save/);
 
-    expect(await screen.findByText('1 guest is notified in the app')).toBeOnTheScreen();
+    expect(await screen.findByText('1 guest will be told in the app')).toBeOnTheScreen();
   });
 
   it('names the unreachable guests of a private event without invitees', async () => {
@@ -78,7 +78,7 @@ describe('overwriting the edit of another device', () => {
     await pressButton(/^Save/);
 
     await screen.findByText('Changed on another device');
-    expect(screen.getByText('1 guest is notified in the app')).toBeOnTheScreen();
+    expect(screen.getByText('1 guest will be told in the app')).toBeOnTheScreen();
   });
 
   it('keeps the invitees that each device added', async () => {

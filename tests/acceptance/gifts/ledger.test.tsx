@@ -11,7 +11,7 @@ import {
   saveGiftForm,
 } from '@/tests/support/gifts';
 import { changeDeviceState, fillField, pickDate, pressButton } from '@/tests/support/interactions';
-import { renderEventDetail } from '@/tests/support/render-app';
+import { renderApp, renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
 import { createGift, updateGift } from '@/types/generated';
@@ -44,13 +44,34 @@ describe('the gift form', () => {
     expect(services.gifts.store.getState().entries).toEqual([]);
   });
 
-  it('adds a chip to the amount and reads the result back in Korean', async () => {
+  it('adds a chip to the amount', async () => {
     await openLedger(server, { user: await createUser(server) });
     await fillNewGift('Given', 'Mina', '50000');
 
     await pressButton('+50,000');
 
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('100,000');
+  });
+
+  it('reads the amount back in Korean', async () => {
+    await renderApp(server, {
+      user: await createUser(server),
+      deviceState: { languageCodes: ['ko'] },
+    });
+    await pressButton('경조사비', 'tab');
+    await pressButton('추가');
+
+    await fillField('금액', '100000');
+
     expect(await screen.findByText('10만 원')).toBeOnTheScreen();
+  });
+
+  it('shows no Korean reading in English', async () => {
+    await openLedger(server, { user: await createUser(server) });
+
+    await fillNewGift('Given', 'Mina', '100000');
+
+    expect(screen.queryByText('10만 원')).not.toBeOnTheScreen();
   });
 
   it('shows what the suggested person gave before', async () => {

@@ -39,6 +39,14 @@ it('sends the previewed text to a non-member and a push to a member', async () =
   expect(message?.body).toBe(`${smsText}\n\n${await server.readLink(grandma.phoneE164)}`);
 });
 
+it('names the recipients before sending', async () => {
+  await openEvent();
+
+  await pressButton('Send 2 invitations');
+
+  expect(await screen.findByText('To Junho, Grandma')).toBeOnTheScreen();
+});
+
 it('shows how many texts remain after this send', async () => {
   await openEvent();
 

@@ -48,7 +48,7 @@ async function announceDeparture() {
   await pressButton('Edit');
   await pickDate(/^Departure/, '2080-05-03 06:30');
   await pressButton(/^Save/);
-  await screen.findByText('2 text messages are sent');
+  await screen.findByText('2 texts will be sent');
   await saveEventForm();
 
   expect(await readLastText()).toMatch(/Departure: .*May 3.*6:30/);

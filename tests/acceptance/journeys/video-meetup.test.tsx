@@ -58,7 +58,7 @@ async function moveMeetup(device: StandInDevice) {
   await pressButton('Edit');
   await pickDate(/Starts/, '2080-05-09 21:00');
   await pressButton('Save and share');
-  await screen.findByText('1 guest is notified in the app');
+  await screen.findByText('1 guest will be told in the app');
   await saveEventForm();
   await close();
 }
@@ -66,7 +66,7 @@ async function moveMeetup(device: StandInDevice) {
 async function cancelMeetup(device: StandInDevice) {
   const { close } = await openAsHost(device);
   await selectMenuAction('Cancel event');
-  await screen.findByText('1 guest is notified in the app');
+  await screen.findByText('1 guest will be told in the app');
   await pressButton('Cancel event');
   await screen.findByText('This event has been cancelled.');
   await close();

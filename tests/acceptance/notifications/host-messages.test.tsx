@@ -38,8 +38,8 @@ describe('the confirmation of a notice', () => {
 
     await selectMenuAction(label);
 
-    expect(await screen.findByText('1 text message is sent')).toBeOnTheScreen();
-    expect(screen.getByText('1 guest is notified in the app')).toBeOnTheScreen();
+    expect(await screen.findByText('1 text will be sent')).toBeOnTheScreen();
+    expect(screen.getByText('1 guest will be told in the app')).toBeOnTheScreen();
     expect(screen.getByText('Please tell them yourself: Grandma')).toBeOnTheScreen();
   });
 
@@ -50,7 +50,7 @@ describe('the confirmation of a notice', () => {
     await fillTextRow('Place', 'Raon Hall');
     await pressButton(/^Save/);
 
-    expect(await screen.findByText('1 text message is sent')).toBeOnTheScreen();
+    expect(await screen.findByText('1 text will be sent')).toBeOnTheScreen();
   });
 });
 
@@ -90,16 +90,16 @@ describe('an announcement', () => {
     expect(await screen.findByText('Write a message first.')).toBeOnTheScreen();
   });
 
-  it('keeps its text when sending fails', async () => {
+  it('keeps its text and disables sending while offline', async () => {
     const { device } = await openHostedEvent();
     await selectMenuAction('Message guests');
     await fillField('Message', 'Parking is on level B2');
     await screen.findByText('Send to 2 guests');
+
     await changeDeviceState(device, { isOnline: false });
 
-    await pressButton('Send to 2 guests');
-
     expect(await screen.findByText(/Connection needed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send to 2 guests' })).toBeDisabled();
     expect(screen.getByDisplayValue('Parking is on level B2')).toBeOnTheScreen();
   });
 
