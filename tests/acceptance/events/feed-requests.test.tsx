@@ -2,10 +2,11 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import { createTestEvent } from '@/tests/support/events';
 import { cacheFeed } from '@/tests/support/feed';
+import { createEventWithViewer } from '@/tests/support/guests';
 import { changeDeviceState, pressButton } from '@/tests/support/interactions';
 import { renderApp, type RenderedApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser } from '@/tests/support/users';
+import { createVerifiedUser, saveContacts } from '@/tests/support/users';
 
 const FEED_TABS = ['contacts', 'invited', 'mine'];
 
@@ -95,6 +96,18 @@ describe('The feeds of Home', () => {
     await act(async () => device.setState({ contacts }));
 
     expect(await screen.findByText('Concert')).toBeOnTheScreen();
+  });
+
+  it('show an event again when a sync restores a contact that another device removed', async () => {
+    const { event, viewer } = await createEventWithViewer(server);
+    const app = await renderApp(server, { user: viewer });
+    await screen.findByText(event.title);
+    await act(() => saveContacts(viewer, []));
+    await waitFor(() => expect(screen.queryByText(event.title)).not.toBeOnTheScreen());
+
+    await act(app.services.contacts.sync);
+
+    expect(await screen.findByText(event.title)).toBeOnTheScreen();
   });
 
   it('need one request for the next page and none for its rows', async () => {
