@@ -17,6 +17,8 @@ pub enum ApiError {
     Rejected { body: ErrorBody, retry_after: Option<TimeDelta> },
     #[error(transparent)]
     Database(#[from] sqlx::Error),
+    #[error(transparent)]
+    MediaStorage(#[from] object_store::Error),
     #[error("{0:#}")]
     Internal(#[from] anyhow::Error),
 }
@@ -76,6 +78,9 @@ impl ApiError {
             // A concurrent request deleted the event or account after it was authorized.
             Self::Database(sqlx::Error::Database(error)) if error.is_foreign_key_violation() => {
                 ErrorBody::new(ErrorCode::NotFound, "a referenced resource no longer exists")
+            }
+            Self::MediaStorage(_) => {
+                ErrorBody::new(ErrorCode::ServiceUnavailable, "the media storage is unavailable")
             }
             Self::Database(_) | Self::Internal(_) => {
                 ErrorBody::new(ErrorCode::InternalError, "internal server error")

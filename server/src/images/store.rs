@@ -44,7 +44,7 @@ impl ImageStore {
         self.conversion_pool.run_task(move || convert_upload(file)).await?
     }
 
-    pub(super) async fn write_image(&self, id: ImageId, image: EncodedImage) -> anyhow::Result<()> {
+    pub(super) async fn write_image(&self, id: ImageId, image: EncodedImage) -> ApiResult<()> {
         for (size, jpeg) in [(ImageSize::Full, image.full), (ImageSize::Thumbnail, image.thumbnail)]
         {
             self.objects.put(&build_object_path(id, size), jpeg.into()).await?;
@@ -56,7 +56,7 @@ impl ImageStore {
         &self,
         id: ImageId,
         size: ImageSize,
-    ) -> anyhow::Result<Option<Bytes>> {
+    ) -> ApiResult<Option<Bytes>> {
         match self.objects.get(&build_object_path(id, size)).await {
             Ok(object) => Ok(Some(object.bytes().await?)),
             Err(object_store::Error::NotFound { .. }) => Ok(None),
@@ -64,7 +64,7 @@ impl ImageStore {
         }
     }
 
-    pub(super) async fn delete_image(&self, id: ImageId) -> anyhow::Result<()> {
+    pub(super) async fn delete_image(&self, id: ImageId) -> ApiResult<()> {
         for size in [ImageSize::Full, ImageSize::Thumbnail] {
             match self.objects.delete(&build_object_path(id, size)).await {
                 Ok(()) | Err(object_store::Error::NotFound { .. }) => {}

@@ -52,6 +52,18 @@ async fn rotated_photo_with_gps_data_is_served_upright_and_without_it() {
 }
 
 #[tokio::test]
+async fn upload_returns_503_when_the_media_location_is_not_writable() {
+    let regular_file = tempfile::NamedTempFile::new().unwrap();
+    let storage_url = url::Url::from_file_path(regular_file.path()).unwrap();
+    let server = spawn_test_server_with(&[("MEDIA_STORAGE_URL", storage_url.as_str())]).await;
+    let user = create_user(&server, "user").await;
+
+    let response = upload_image_file(&user, create_jpeg(8, 8)).await;
+
+    response.assert_error(503, "service_unavailable");
+}
+
+#[tokio::test]
 async fn large_image_is_stored_in_two_reduced_sizes() {
     let server = spawn_test_server().await;
     let user = create_user(&server, "user").await;
