@@ -4,7 +4,8 @@ use std::time::Duration;
 
 use actix_web::body::MessageBody;
 use actix_web::dev::{Server, ServiceFactory, ServiceRequest, ServiceResponse};
-use actix_web::middleware::{Next, from_fn};
+use actix_web::http::header::CACHE_CONTROL;
+use actix_web::middleware::{DefaultHeaders, Next, from_fn};
 use actix_web::web::{self, Data, PathConfig};
 use actix_web::{App, Error, HttpResponse};
 use tokio::time::timeout;
@@ -43,6 +44,8 @@ pub fn create_app(
         .wrap(from_fn(track_request))
         .wrap(from_fn(log_request))
         .wrap(from_fn(render_page_errors))
+        // A phone's HTTP cache would otherwise keep responses on disk after sign-out.
+        .wrap(DefaultHeaders::new().add((CACHE_CONTROL, "no-store")))
 }
 
 /// Serves until SIGTERM or Ctrl-C, then waits for the requests and job steps in progress.

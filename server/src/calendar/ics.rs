@@ -1,5 +1,5 @@
 use actix_web::HttpResponse;
-use actix_web::http::header::{self, ContentDisposition};
+use actix_web::http::header::ContentDisposition;
 use chrono::TimeDelta;
 use icalendar::{Calendar, Component, EventLike};
 
@@ -15,7 +15,6 @@ pub fn build_ics_response(content: &EventContent) -> HttpResponse {
     HttpResponse::Ok()
         .content_type("text/calendar; charset=utf-8")
         .insert_header(ContentDisposition::attachment("event.ics"))
-        .insert_header((header::CACHE_CONTROL, "no-store"))
         .body(calendar.to_string())
 }
 

@@ -76,7 +76,6 @@ impl PageContext {
         response
             .insert_header(ContentType::html())
             // A stored page could outlive its link.
-            .insert_header((header::CACHE_CONTROL, "no-store"))
             .insert_header((header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY))
             .insert_header((header::REFERRER_POLICY, "no-referrer"))
             .insert_header((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))

@@ -3,13 +3,21 @@ use regex::Regex;
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use crate::support::{PASSWORD, send_request, spawn_test_server};
+use crate::support::{PASSWORD, create_user, send_request, spawn_test_server};
 
 #[tokio::test]
 async fn get_health_returns_200() {
     let server = spawn_test_server().await;
 
     assert_eq!(server.anonymous.get("/health").await.status, 200);
+}
+
+#[tokio::test]
+async fn api_response_forbids_caching() {
+    let server = spawn_test_server().await;
+    let user = create_user(&server, "minji").await;
+
+    assert_eq!(user.client.get("/gifts").await.headers["cache-control"], "no-store");
 }
 
 #[tokio::test]
