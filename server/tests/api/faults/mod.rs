@@ -3,6 +3,8 @@
 mod database_outage;
 mod instances;
 #[cfg(target_os = "linux")]
+mod memory;
+#[cfg(target_os = "linux")]
 mod overload;
 #[cfg(unix)]
 mod raw_request;

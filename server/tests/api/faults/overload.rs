@@ -1,4 +1,4 @@
-//! Bursts and oversized input. The server's peak memory comes from Linux's `/proc`.
+//! Bursts and oversized input, sent to a server whose memory is capped.
 
 use std::cell::Cell;
 
@@ -7,10 +7,12 @@ use reqwest::Method;
 use serde_json::json;
 use tokio::io::{AsyncReadExt, copy, repeat};
 
+use super::memory::{cap_memory_growth, get_peak_memory_mib};
 use super::raw_request::start_post_request;
 use crate::support::*;
 
 const FEED_PATH: &str = "/events?tab=contacts";
+const MEMORY_CAP_MIB: u64 = 512;
 const MAX_REFUSAL_MEMORY_MIB: u64 = 100;
 
 struct Fixture {
@@ -26,6 +28,7 @@ impl Fixture {
         let process = ServerProcess::spawn(&server, &[]).await;
         let host = process.connect_user(&create_verified_user(&server, "minji").await);
         host.client.get(FEED_PATH).await.expect_success();
+        cap_memory_growth(&process, MEMORY_CAP_MIB);
         Self { initial_memory_mib: get_peak_memory_mib(&process), process, host, _server: server }
     }
 
@@ -67,12 +70,6 @@ impl Fixture {
         let growth_mib = get_peak_memory_mib(&self.process).saturating_sub(self.initial_memory_mib);
         assert!(growth_mib < max_growth_mib, "the peak memory grew by {growth_mib} MiB");
     }
-}
-
-fn get_peak_memory_mib(process: &ServerProcess) -> u64 {
-    let status = std::fs::read_to_string(format!("/proc/{}/status", process.child.id())).unwrap();
-    let peak_kib = status.split_once("VmHWM:").unwrap().1.split_whitespace().next().unwrap();
-    peak_kib.parse::<u64>().unwrap() / 1024
 }
 
 #[tokio::test]
