@@ -77,6 +77,9 @@ async fn sync_contacts(
     let reminded_user_ids = refresh_feed_and_reminders(&mut transaction, user.id, now).await?;
     transaction.commit().await?;
     state.live.publish_feeds(reminded_user_ids);
+    if !changes.added_hashes.is_empty() || !changes.removed_hashes.is_empty() {
+        state.live.publish_feeds([user.id]);
+    }
 
     let member_hashes = if user.is_verified() {
         filter_member_hashes(&state.pool, &request.contact_hashes).await?

@@ -146,3 +146,22 @@ async fn unacknowledged_notice_is_pushed_again_after_four_minutes() {
 
     assert_eq!(record_topics(&fixture, &fixture.member, action).await, ["notifications"]);
 }
+
+#[tokio::test]
+async fn changed_contact_sync_updates_the_feed_of_its_user() {
+    let fixture = Fixture::create().await;
+
+    let action = sync_contacts(&fixture.member, &[]);
+
+    assert_eq!(record_topics(&fixture, &fixture.member, action).await, ["feed"]);
+}
+
+#[tokio::test]
+async fn unchanged_contact_sync_sends_nothing() {
+    let fixture = Fixture::create().await;
+    let contacts = [&fixture.host];
+
+    let action = sync_contacts(&fixture.member, &contacts);
+
+    assert_eq!(record_topics(&fixture, &fixture.member, action).await, NO_ITEMS);
+}
