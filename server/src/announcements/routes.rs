@@ -10,7 +10,7 @@ use super::queries::{
 use crate::error::ApiResult;
 use crate::events::{HostedEvent, lock_event};
 use crate::http::{Page, PageQuery, ValidJson, ValidQuery};
-use crate::notices::{HostMessage, list_recipients, notify_members, text_non_members};
+use crate::notices::{HostMessage, enqueue_non_member_sms, list_recipients, notify_members};
 use crate::notifications::NotificationKind;
 use crate::sms::{SmsTopic, enforce_sms_limits};
 use crate::state::AppState;
@@ -97,7 +97,7 @@ async fn send_announcement(
 
     // Most fallback texts are withdrawn, so they are queued after the check and wait for the limit.
     if recipients.iter().any(|recipient| recipient.user_id.is_none()) {
-        text_non_members(connection, state, &message).await?;
+        enqueue_non_member_sms(connection, state, &message).await?;
         enforce_sms_limits(connection, state, event.host_id).await?;
     }
     notify_members(connection, state, &message).await?;

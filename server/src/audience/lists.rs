@@ -69,6 +69,14 @@ pub async fn save_audience(
             "WITH removed AS (
                  DELETE FROM audience_entries
                  WHERE event_id = $1 AND list = $2 AND phone_hash = ANY($3)
+             ),
+             withdrawn_notifications AS (
+                 DELETE FROM notifications
+                 WHERE id IN (
+                     SELECT id FROM invitations
+                     WHERE event_id = $1 AND list = $2 AND recipient_hash = ANY($3)
+                       AND sent_at IS NULL
+                 )
              )
              INSERT INTO audience_entries (event_id, list, phone_hash, user_id, bound_at)
              SELECT $1, $2, added.phone_hash, u.id,

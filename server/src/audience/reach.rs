@@ -35,15 +35,15 @@ pub enum ShareResult {
 pub async fn count_reached_members(
     db: impl PgExecutor<'_>,
     event_id: EventId,
+    host_id: UserId,
 ) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
-        r#"SELECT count(DISTINCT m.viewer_id) AS "member_count!"
-           FROM visibility_matches m
-           WHERE m.event_id = $1 AND m.access_reason <> 'host'
-             AND NOT EXISTS (
-                 SELECT FROM blocks b WHERE b.blocker_id = m.host_id AND b.blocked_id = m.viewer_id
-             )"#,
+        r#"SELECT count(DISTINCT viewer_id) AS "member_count!"
+           FROM visibility_matches
+           WHERE event_id = $1 AND access_reason <> 'host'
+             AND viewer_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $2)"#,
         event_id.0,
+        host_id.0,
     )
     .fetch_one(db)
     .await

@@ -13,7 +13,7 @@ use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::feed::{delete_event_feed_entries, fan_out_event};
 use crate::images::require_own_images;
-use crate::invitations::{delete_unsent_invitations, rewrite_queued_texts};
+use crate::invitations::{delete_unsent_invitations, rewrite_queued_sms};
 use crate::live::{LiveUpdate, list_viewer_ids};
 use crate::notices::{NoticeKind, send_notice};
 use crate::reminders::{ReminderScope, sync_reminders};
@@ -88,13 +88,13 @@ pub async fn edit_event(
 
     require_draft_images(&mut transaction, host.id, &draft).await?;
     let previous_viewer_ids = list_viewer_ids(&mut *transaction, event_id).await?;
-    save_event_version(&mut transaction, event_id, host.id, stored.version + 1, &draft, now)
-        .await?;
-    save_audience(&mut transaction, event_id, &stored_audience, &audience, now).await?;
-    rewrite_queued_texts(&mut transaction, state, event_id).await?;
     if draft.schedule != stored_draft.schedule || draft.visibility != stored.visibility {
         delete_event_feed_entries(&mut *transaction, event_id).await?;
     }
+    save_event_version(&mut transaction, event_id, host.id, stored.version + 1, &draft, now)
+        .await?;
+    save_audience(&mut transaction, event_id, &stored_audience, &audience, now).await?;
+    rewrite_queued_sms(&mut transaction, state, event_id).await?;
     fan_out_event(&mut *transaction, event_id, now).await?;
     sync_reminders(&mut transaction, ReminderScope::Event(event_id), now).await?;
     if let Some(notice_kind) = NoticeKind::from_edit(&stored_draft, &draft) {

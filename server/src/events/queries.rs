@@ -15,10 +15,20 @@ pub struct HostStatistics {
 
 /// Serializes the transactions that change the event or its audience. An RSVP waits for them too.
 pub async fn lock_event(connection: &mut PgConnection, event_id: EventId) -> ApiResult<()> {
-    sqlx::query!("SELECT id FROM events WHERE id = $1 FOR UPDATE", event_id.0)
-        .fetch_optional(connection)
-        .await?
-        .ok_or_else(|| ApiError::not_found("event"))?;
+    // The subquery locks the host first, the order in which verification and account deletion lock.
+    sqlx::query!(
+        "SELECT id FROM events
+         WHERE id = $1 AND host_id = (
+             SELECT host.id FROM events e JOIN users host ON host.id = e.host_id
+             WHERE e.id = $1
+             FOR KEY SHARE OF host
+         )
+         FOR UPDATE",
+        event_id.0,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("event"))?;
     Ok(())
 }
 

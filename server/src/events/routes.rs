@@ -120,7 +120,7 @@ async fn load_saved_event(
     host: &CurrentUser,
 ) -> ApiResult<SavedEvent> {
     let event = load_event(state, event_id, host).await?;
-    let member_count = count_reached_members(&state.pool, event_id).await?;
+    let member_count = count_reached_members(&state.pool, event_id, host.id).await?;
     // Only a verified user learns which hashes belong to members.
     let recipients = if event.visibility == Visibility::Selected && host.is_verified() {
         list_share_results(&state.pool, event_id, host.id).await?

@@ -17,10 +17,10 @@ pub async fn fan_out_event(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
-         SELECT viewer_id, start_at, event_id, end_at
-         FROM shared_event_access
+         SELECT user_id, start_at, event_id, end_at
+         FROM expected_feed_entries
          WHERE event_id = $1 AND end_at >= $2
-         ORDER BY viewer_id
+         ORDER BY user_id
          ON CONFLICT DO NOTHING",
         event_id.0,
         now,
@@ -39,15 +39,15 @@ pub async fn refresh_user_feed(
     // EXCEPT skips the user's existing entries in one index scan, where ON CONFLICT reads each row.
     sqlx::query!(
         "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
-         SELECT viewer_id, start_at, event_id, end_at
+         SELECT user_id, start_at, event_id, end_at
          FROM (
-             SELECT * FROM shared_event_access WHERE viewer_id = $1
+             SELECT * FROM expected_feed_entries WHERE user_id = $1
              UNION ALL
-             SELECT * FROM shared_event_access WHERE host_id = $1
-         ) a
+             SELECT * FROM expected_feed_entries WHERE host_id = $1
+         ) expected
          WHERE end_at >= $2
          EXCEPT SELECT user_id, start_at, event_id, end_at FROM feed_entries WHERE user_id = $1
-         ORDER BY viewer_id, start_at, event_id
+         ORDER BY user_id, start_at, event_id
          ON CONFLICT DO NOTHING",
         user_id.0,
         now,
@@ -57,11 +57,18 @@ pub async fn refresh_user_feed(
     Ok(())
 }
 
+/// Finds the entries by the event's stored `end_at`. Call it before changing or deleting the event.
 pub async fn delete_event_feed_entries(
     db: impl PgExecutor<'_>,
     event_id: EventId,
 ) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM feed_entries WHERE event_id = $1", event_id.0).execute(db).await?;
+    sqlx::query!(
+        "DELETE FROM feed_entries
+         WHERE event_id = $1 AND end_at = (SELECT end_at FROM events WHERE id = $1)",
+        event_id.0,
+    )
+    .execute(db)
+    .await?;
     Ok(())
 }
 
@@ -71,8 +78,9 @@ pub async fn delete_user_feed_entries(
     user_id: UserId,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM feed_entries
-         WHERE user_id = $1 OR event_id = ANY(ARRAY(SELECT id FROM events WHERE host_id = $1))",
+        "WITH own_feed AS (DELETE FROM feed_entries WHERE user_id = $1)
+         DELETE FROM feed_entries
+         WHERE (end_at, event_id) IN (SELECT end_at, id FROM events WHERE host_id = $1)",
         user_id.0,
     )
     .execute(db)

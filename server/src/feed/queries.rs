@@ -129,8 +129,8 @@ macro_rules! fetch_page_of_all_tabs {
     };
 }
 
-/// Runs `fetch_page` over the ended events in `$access_rows`. Each tab is its own statement: with
-/// the tab as a parameter, PostgreSQL would plan the statement again for every request.
+/// Runs `fetch_page` over the ended events in `$access_rows`. Each tab is its own statement, so that
+/// its plan holds only that tab's rules.
 macro_rules! fetch_past_page {
     ($reader:ident, $access_rows:tt) => {
         fetch_page!(
@@ -219,17 +219,15 @@ impl PageReader<'_> {
     }
 
     async fn list_containing(&self, words: &[String]) -> sqlx::Result<Vec<EventContent>> {
+        // After `***=`, a pattern is literal text. ILIKE would first lowercase every event's text.
+        let patterns: Vec<_> = words.iter().map(|word| format!("***={word}")).collect();
         fetch_page_of_all_tabs!(
             self,
             "",
-            "concat_ws(' ', e.title, e.place, e.description, host.display_name) ILIKE ALL($6)
+            "concat_ws(' ', e.title, e.place, e.description, host.display_name) ~* ALL($6)
              AND (e.start_at, e.id) < (coalesce($3, 'infinity'::timestamptz), $4)
              ORDER BY e.start_at DESC, e.id DESC",
-            &words.iter().map(|word| to_like_pattern(word)).collect::<Vec<_>>()
+            &patterns
         )
     }
-}
-
-fn to_like_pattern(word: &str) -> String {
-    format!("%{}%", word.replace('\\', r"\\").replace('%', r"\%").replace('_', r"\_"))
 }

@@ -15,7 +15,8 @@ pub async fn create_entry(
     author: &GuestIdentity,
     input: &NewGuestbookEntry,
 ) -> ApiResult<GuestbookEntry> {
-    let guest_id = find_or_create_guest(&state.pool, event_id, author).await?;
+    let guest_id =
+        find_or_create_guest(&mut *state.pool.acquire().await?, event_id, author).await?;
     let id = input.id.unwrap_or_else(GuestbookEntryId::generate);
     let now = state.clock.now();
 

@@ -1,4 +1,4 @@
-use sqlx::{PgExecutor, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 
 use super::web_guests::register_web_guest;
 use crate::error::{ApiError, ApiResult};
@@ -64,22 +64,22 @@ pub async fn find_guest_id(
 }
 
 pub async fn find_or_create_guest(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     event_id: EventId,
     identity: &GuestIdentity,
 ) -> ApiResult<GuestId> {
-    let guest_id = match find_guest_id(pool, event_id, identity).await? {
+    let guest_id = match find_guest_id(&mut *connection, event_id, identity).await? {
         Some(guest_id) => guest_id,
-        None => create_guest(pool, event_id, identity).await?,
+        None => create_guest(connection, event_id, identity).await?,
     };
     if let GuestIdentity::Browser { typed_phone_number: Some(phone_number), .. } = identity {
-        register_web_guest(pool, event_id, guest_id, phone_number).await?;
+        register_web_guest(connection, event_id, guest_id, phone_number).await?;
     }
     Ok(guest_id)
 }
 
 async fn create_guest(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     event_id: EventId,
     identity: &GuestIdentity,
 ) -> ApiResult<GuestId> {
@@ -96,11 +96,11 @@ async fn create_guest(
         identity.recipient_hash(),
         identity.browser_secret_hash(),
     )
-    .fetch_optional(pool)
+    .fetch_optional(&mut *connection)
     .await?;
     if let Some(guest_id) = inserted_id {
         return Ok(guest_id);
     }
     // A concurrent request inserted the row first.
-    find_guest_id(pool, event_id, identity).await?.ok_or_else(|| ApiError::not_found("event"))
+    find_guest_id(connection, event_id, identity).await?.ok_or_else(|| ApiError::not_found("event"))
 }

@@ -1,4 +1,4 @@
-use sqlx::PgPool;
+use sqlx::{Connection, PgConnection};
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::events::lock_event;
@@ -8,20 +8,20 @@ const MAX_WEB_GUESTS: i64 = 2_000;
 
 /// Stores the number that a browser submitted, within the event's limit of web guests.
 pub async fn register_web_guest(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     event_id: EventId,
     guest_id: GuestId,
     phone_number: &PhoneNumber,
 ) -> ApiResult<()> {
     let stored_number =
         sqlx::query_scalar!("SELECT typed_phone_e164 FROM guests WHERE id = $1", guest_id.0)
-            .fetch_optional(pool)
+            .fetch_optional(&mut *connection)
             .await?;
     if stored_number.flatten().as_ref() == Some(phone_number) {
         return Ok(());
     }
 
-    let mut transaction = pool.begin().await?;
+    let mut transaction = connection.begin().await?;
     lock_event(&mut transaction, event_id).await?;
     let result = sqlx::query!(
         "UPDATE guests SET typed_phone_e164 = $3

@@ -20,8 +20,8 @@ pub async fn insert_image(
     .await
 }
 
-/// Fails unless `owner_id` uploaded every image. Within a transaction, the lock keeps
-/// `delete_unused_images` away until the images are referenced.
+/// Fails unless `owner_id` uploaded every image. Within a transaction, the lock makes
+/// `delete_unused_images` skip the images until they are referenced.
 pub async fn require_own_images(
     db: impl PgExecutor<'_>,
     owner_id: UserId,

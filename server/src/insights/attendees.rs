@@ -7,6 +7,9 @@ use crate::values::{EventId, UserId};
 ///
 /// The answer of someone whom the host blocked reads as no reply. That of someone who blocked the
 /// host stays, because a guest has no other way to remove an answer and its loss would reveal that.
+///
+/// A display name is included only for a member who answered or who holds the host's number.
+/// Otherwise an invite list would look up the name behind any number.
 pub async fn list_attendees(
     db: impl PgExecutor<'_>,
     event_id: EventId,
@@ -44,7 +47,15 @@ pub async fn list_attendees(
                        WHERE owner_id = $2 AND contact_hash = u.phone_hash)
                   ) AS "phone_hash: _",
                   coalesce(a.typed_phone_e164, invitee.recipient_phone_e164) AS "phone_e164: _",
-                  coalesce(a.name, u.display_name) AS name,
+                  CASE
+                      WHEN a.name IS NOT NULL THEN a.name
+                      WHEN a.source <> 'host' OR EXISTS (
+                          SELECT FROM contact_links
+                          WHERE owner_id = u.id
+                            AND contact_hash = (SELECT phone_hash FROM users WHERE id = $2)
+                          OFFSET 0
+                      ) THEN u.display_name
+                  END AS name,
                   invitee.person_key IS NOT NULL AS "is_invited!",
                   a.typed_phone_e164 IS NOT NULL AS "is_web_guest!",
                   a.status AS "status?",

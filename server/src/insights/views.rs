@@ -30,7 +30,8 @@ pub async fn record_view(
     if viewer.user_id() == Some(host_id) {
         return Ok(());
     }
-    let guest_id = find_or_create_guest(&state.pool, event_id, viewer).await?;
+    let mut connection = state.pool.acquire().await?;
+    let guest_id = find_or_create_guest(&mut connection, event_id, viewer).await?;
     let result = sqlx::query!(
         "INSERT INTO views (guest_id, source, first_viewed_at) VALUES ($1, $2, $3)
          ON CONFLICT DO NOTHING",
@@ -38,7 +39,7 @@ pub async fn record_view(
         source,
         state.clock.now(),
     )
-    .execute(&state.pool)
+    .execute(&mut *connection)
     .await?;
     if result.rows_affected() > 0 {
         state.live.publish(LiveUpdate::Insights { event_id, host_id });

@@ -7,7 +7,7 @@ mod models;
 mod queries;
 mod routes;
 mod sending;
-mod texts;
+mod sms_delivery;
 
 pub use cards::get_card;
 pub use lifecycle::{
@@ -16,8 +16,8 @@ pub use lifecycle::{
 pub use links::{
     EventLink, LinkedInvitation, build_link_url, generate_token, is_well_formed_token, resolve_link,
 };
-pub use models::{FailureReason, InvitationChannel, InvitationState};
+pub use models::{FailureReason, InvitationChannel, InvitationState, MAX_RETRY_COUNT};
 pub use routes::configure_routes;
-pub use texts::{
-    SmsOutcome, convert_to_sms, lock_queued_texts, record_sms_outcome, rewrite_queued_texts,
+pub use sms_delivery::{
+    SmsOutcome, convert_to_sms, lock_queued_sms, record_sms_outcome, rewrite_queued_sms,
 };

@@ -11,9 +11,9 @@ use super::models::{
 };
 use super::queries::{InvitationRecord, list_invitation_records, list_pending_invitees};
 use super::sending::{
-    create_invitations, release_scheduled_invitations, retry_texts, send_as_texts,
+    create_invitations, release_scheduled_invitations, retry_failed_sms, send_as_sms,
 };
-use super::{build_link_url, rewrite_queued_texts};
+use super::{build_link_url, rewrite_queued_sms};
 use crate::error::{ApiError, ApiResult};
 use crate::events::{HostedEvent, find_event_content, lock_event};
 use crate::http::{Page, PageQuery, ValidJson, ValidQuery};
@@ -69,7 +69,7 @@ async fn update_invitation_card(
     let mut transaction = state.pool.begin().await?;
     lock_event(&mut transaction, event.id).await?;
     save_card(&mut *transaction, event.id, &card, image_id).await?;
-    rewrite_queued_texts(&mut transaction, &state, event.id).await?;
+    rewrite_queued_sms(&mut transaction, &state, event.id).await?;
     transaction.commit().await?;
     Ok(Json(load_draft(&state, &event).await?))
 }
@@ -130,7 +130,7 @@ async fn retry_invitations(
     ValidJson(selection): ValidJson<InvitationSelection>,
 ) -> ApiResult<HttpResponse> {
     event.viewer.require_verification()?;
-    retry_texts(&state, &event, &selection.invitation_ids).await?;
+    retry_failed_sms(&state, &event, &selection.invitation_ids).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -148,7 +148,7 @@ async fn send_invitations_as_text(
     ValidJson(selection): ValidJson<InvitationSelection>,
 ) -> ApiResult<HttpResponse> {
     event.viewer.require_verification()?;
-    send_as_texts(&state, &event, &selection.invitation_ids).await?;
+    send_as_sms(&state, &event, &selection.invitation_ids).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 

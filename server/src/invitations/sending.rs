@@ -11,7 +11,7 @@ use super::models::{
     SendInvitationsRequest,
 };
 use super::queries::{list_invitation_records, list_pending_invitees};
-use super::texts::{enqueue_invitation_texts, reset_for_retry, switch_to_sms_channel};
+use super::sms_delivery::{enqueue_invitation_sms, reset_for_retry, switch_to_sms_channel};
 use crate::audience::{Audience, add_invitees};
 use crate::contacts::consume_new_hash_quota;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -53,7 +53,7 @@ pub async fn create_invitations(
     let columns = build_invitation_columns(&request.recipients, invitees)?;
     insert_invitations(&mut transaction, event.id, &columns, send_at).await?;
     let user_ids = sync_reminders(&mut transaction, ReminderScope::Event(event.id), now).await?;
-    commit_texts(transaction, state, event, &columns.ids).await?;
+    commit_sms_messages(transaction, state, event, &columns.ids).await?;
 
     state.live.publish(LiveUpdate::Event(event.id));
     state.live.publish_feeds(user_ids);
@@ -61,7 +61,7 @@ pub async fn create_invitations(
 }
 
 /// Queues failed texts again. An invitation that has not failed is left as it is.
-pub async fn retry_texts(
+pub async fn retry_failed_sms(
     state: &AppState,
     event: &HostedEvent,
     invitation_ids: &[InvitationId],
@@ -83,11 +83,11 @@ pub async fn retry_texts(
         }
     }
     reset_for_retry(&mut transaction, &retry_ids).await?;
-    commit_texts(transaction, state, event, &retry_ids).await
+    commit_sms_messages(transaction, state, event, &retry_ids).await
 }
 
 /// Texts members whose push invitation has not arrived. Other invitations are left as they are.
-pub async fn send_as_texts(
+pub async fn send_as_sms(
     state: &AppState,
     event: &HostedEvent,
     invitation_ids: &[InvitationId],
@@ -101,7 +101,7 @@ pub async fn send_as_texts(
         .filter(|id| invitation_ids.contains(id))
         .collect();
     let sms_ids = switch_to_sms_channel(&mut transaction, &push_ids).await?;
-    commit_texts(transaction, state, event, &sms_ids).await
+    commit_sms_messages(transaction, state, event, &sms_ids).await
 }
 
 /// Makes the event's scheduled invitations due. The SMS limits have counted them since scheduling.
@@ -143,13 +143,13 @@ async fn begin_sending(state: &AppState, event: &HostedEvent) -> ApiResult<PgTra
 }
 
 /// Queues the texts of `invitation_ids` and commits, unless they exceed an SMS limit.
-async fn commit_texts(
+async fn commit_sms_messages(
     mut transaction: PgTransaction<'_>,
     state: &AppState,
     event: &HostedEvent,
     invitation_ids: &[InvitationId],
 ) -> ApiResult<()> {
-    if enqueue_invitation_texts(&mut transaction, state, invitation_ids).await? > 0 {
+    if enqueue_invitation_sms(&mut transaction, state, invitation_ids).await? > 0 {
         enforce_sms_limits(&mut transaction, state, event.host_id).await?;
     }
     transaction.commit().await?;

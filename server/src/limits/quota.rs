@@ -58,14 +58,15 @@ impl Quota<'_> {
         subject: &[u8],
         is_correct: bool,
     ) -> ApiResult<()> {
+        let now = state.clock.now();
         let mut transaction = state.pool.begin().await?;
-        self.consume(&mut transaction, subject, 1, state.clock.now()).await?;
         if is_correct {
-            transaction.rollback().await?;
+            lock_subject(&mut transaction, subject).await?;
+            self.check_windows(&mut transaction, subject, 1, now).await?;
         } else {
-            transaction.commit().await?;
+            self.consume(&mut transaction, subject, 1, now).await?;
         }
-        Ok(())
+        Ok(transaction.commit().await?)
     }
 
     async fn check_windows(

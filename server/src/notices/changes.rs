@@ -1,10 +1,12 @@
 use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 
-use super::{AnnouncementAudience, HostMessage, list_recipients, notify_members, text_non_members};
+use super::{
+    AnnouncementAudience, HostMessage, enqueue_non_member_sms, list_recipients, notify_members,
+};
 use crate::error::ApiResult;
 use crate::events::EventDraft;
-use crate::invitations::lock_queued_texts;
+use crate::invitations::lock_queued_sms;
 use crate::notifications::NotificationKind;
 use crate::sms::{SmsTopic, delete_queued_reminders};
 use crate::state::AppState;
@@ -73,7 +75,7 @@ pub async fn send_notice(
         NoticeKind::Deleted => (NotificationKind::Deleted, None, SmsTopic::Cancellation),
     };
     delete_queued_reminders(&mut *connection, event_id).await?;
-    lock_queued_texts(connection, event_id).await?;
+    lock_queued_sms(connection, event_id).await?;
     let mut recipients =
         list_recipients(&mut *connection, state, event_id, AnnouncementAudience::Everyone).await?;
     for recipient in &mut recipients {
@@ -89,7 +91,7 @@ pub async fn send_notice(
         sms_topic,
         sms_expires_at: Some(event.end_at),
     };
-    text_non_members(connection, state, &message).await?;
+    enqueue_non_member_sms(connection, state, &message).await?;
     notify_members(connection, state, &message).await
 }
 

@@ -20,7 +20,7 @@ pub struct HostMessage<'a> {
     pub sms_expires_at: Option<DateTime<Utc>>,
 }
 
-pub async fn text_non_members(
+pub async fn enqueue_non_member_sms(
     connection: &mut PgConnection,
     state: &AppState,
     message: &HostMessage<'_>,

@@ -7,6 +7,6 @@ mod preview;
 mod recipients;
 
 pub use changes::{NoticeKind, send_account_deletion_notices, send_notice};
-pub use dispatch::{HostMessage, notify_members, text_non_members};
+pub use dispatch::{HostMessage, enqueue_non_member_sms, notify_members};
 pub use preview::configure_routes;
 pub use recipients::{AnnouncementAudience, list_recipients};

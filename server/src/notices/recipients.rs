@@ -25,6 +25,7 @@ pub struct Recipient {
     pub is_invitation_sent: bool,
     /// The hash by which the host invited the guest.
     pub recipient_hash: Option<PhoneHash>,
+    /// `None` until the guest has answered.
     pub name: Option<String>,
     pub has_blocked_host: bool,
 }
@@ -48,62 +49,69 @@ pub async fn list_recipients(
     event_id: EventId,
     audience: AnnouncementAudience,
 ) -> sqlx::Result<Vec<Recipient>> {
+    // person_key matches an answer with an invitation: the account if any, else the hash.
+    // A subquery under IN runs once for the event, where EXISTS would run for each guest.
     let rows = sqlx::query!(
-        r#"WITH people AS (
-               (
-                   SELECT DISTINCT ON (user_id, recipient_hash)
-                       user_id, invitation_id, rsvp_status, recipient_hash, NULL AS name
-                   FROM participants
-                   WHERE event_id = $1
-                   ORDER BY user_id, recipient_hash, invitation_id
-               )
-               UNION ALL
-               SELECT NULL, NULL, r.status, g.recipient_hash, r.name
+        r#"WITH host AS (
+               SELECT u.id, u.verified_at IS NOT NULL AND u.suspended_at IS NULL AS can_send
+               FROM events e JOIN users u ON u.id = e.host_id
+               WHERE e.id = $1
+           ),
+           invitees AS (
+               SELECT DISTINCT ON (person_key)
+                   coalesce(uuid_send(entry.user_id), i.recipient_hash) AS person_key,
+                   entry.user_id, i.recipient_hash, i.recipient_phone_e164, i.token, i.state,
+                   i.send_at, i.sent_at IS NOT NULL OR EXISTS (
+                       SELECT FROM sms_messages m
+                       WHERE m.invitation_id = i.id AND m.lease_expires_at IS NOT NULL
+                   ) AS is_sent
+               FROM invitations i
+               JOIN audience_entries entry ON (entry.event_id, entry.list, entry.phone_hash)
+                   = (i.event_id, 'invite', i.recipient_hash)
+               WHERE i.event_id = $1 AND (entry.user_id IS NOT NULL OR entry.bound_at IS NULL)
+               ORDER BY person_key, is_sent DESC, i.id
+           ),
+           answers AS (
+               SELECT coalesce(uuid_send(g.user_id), g.recipient_hash) AS person_key,
+                   g.user_id, g.recipient_hash, r.name, r.status, r.source
                FROM guests g
                JOIN rsvps r ON r.guest_id = g.id
-               WHERE g.event_id = $1 AND g.user_id IS NULL AND NOT EXISTS (
-                   SELECT FROM invitations i
-                   WHERE i.event_id = $1 AND i.recipient_hash = g.recipient_hash
-               )
+               WHERE g.event_id = $1
            )
-           SELECT u.id AS "user_id?", u.phone_e164, i.recipient_phone_e164, i.token AS "token?",
-               coalesce(i.recipient_hash, p.recipient_hash) AS "recipient_hash: PhoneHash",
-               coalesce(u.display_name, p.name) AS name, is_invitation_sent AS "is_invitation_sent!",
-               host.verified_at IS NOT NULL AND host.suspended_at IS NULL AS "can_host_send!",
-               is_informed AND u.sms_fallback_enabled IS NOT FALSE AND NOT EXISTS (
-                   SELECT FROM sms_suppressions s
-                   WHERE s.recipient_hash = coalesce(u.phone_hash, p.recipient_hash)
-                       AND (s.host_id = host.id OR s.host_id IS NULL)
-               ) AS "accepts_sms!",
-               EXISTS (
-                   SELECT FROM blocks WHERE blocker_id = u.id AND blocked_id = host.id
-               ) AS "has_blocked_host!"
-           FROM people p
-           JOIN events e ON e.id = $1
-           JOIN users host ON host.id = e.host_id
-           LEFT JOIN users u ON u.id = p.user_id
-           LEFT JOIN invitations i ON i.id = p.invitation_id
-           CROSS JOIN LATERAL (
-               SELECT i.sent_at IS NOT NULL OR EXISTS (
-                   SELECT FROM sms_messages m
-                   WHERE m.invitation_id = i.id AND m.lease_expires_at IS NOT NULL
-               )
-           ) AS delivery (is_invitation_sent)
-           CROSS JOIN LATERAL (
-               SELECT is_invitation_sent OR (p.rsvp_status <> 'no') IS TRUE
-           ) AS computed (is_informed)
+           SELECT u.id AS "user_id?: UserId", i.token AS "token?",
+               coalesce(i.recipient_hash, a.recipient_hash) AS "recipient_hash: PhoneHash",
+               coalesce(CASE WHEN a.source <> 'host' THEN u.display_name END, a.name) AS name,
+               i.is_sent IS TRUE AS "is_invitation_sent!",
+               (SELECT can_send FROM host) AS "can_host_send!",
+               CASE
+                   WHEN NOT is_informed OR NOT u.sms_fallback_enabled THEN NULL
+                   WHEN EXISTS (
+                       SELECT FROM sms_opt_outs
+                       WHERE phone_hash = coalesce(u.phone_hash, i.recipient_hash)
+                           AND (host_id = (SELECT id FROM host) OR host_id IS NULL)
+                   ) THEN NULL
+                   WHEN u.id IS NULL THEN i.recipient_phone_e164
+                   ELSE u.phone_e164
+               END AS "phone_number: PhoneNumber",
+               u.id IN (SELECT blocker_id FROM blocks WHERE blocked_id = (SELECT id FROM host))
+                   IS TRUE AS "has_blocked_host!"
+           FROM invitees i
+           FULL JOIN answers a USING (person_key)
+           LEFT JOIN users u ON u.id = coalesce(i.user_id, a.user_id)
+           CROSS JOIN LATERAL (SELECT (i.is_sent OR a.status <> 'no') IS TRUE AS is_informed) computed
            WHERE (is_informed OR i.state = 'failed' OR (u.id IS NOT NULL AND i.send_at <= $3))
                AND CASE $2::announcement_audience
                    WHEN 'everyone' THEN true
-                   WHEN 'going' THEN p.rsvp_status = 'yes'
-                   WHEN 'no_reply' THEN p.rsvp_status IS NULL
+                   WHEN 'going' THEN a.status = 'yes'
+                   WHEN 'no_reply' THEN a.status IS NULL
                END
-               AND (u.id IS NULL OR (u.id <> host.id AND EXISTS (
-                   SELECT FROM visibility_matches a
-                   WHERE a.event_id = e.id AND a.host_id = e.host_id AND a.viewer_id = u.id
-                   OFFSET 0
-               )))
-             AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = host.id AND blocked_id = u.id)
+               AND (u.id IS NULL OR u.id NOT IN (
+                   SELECT id FROM host
+                   UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = (SELECT id FROM host)
+               ))
+               AND (u.id IS NULL OR i.user_id IS NOT NULL OR EXISTS (
+                   SELECT FROM visibility_matches WHERE event_id = $1 AND viewer_id = u.id OFFSET 0
+               ))
            ORDER BY name"#,
         event_id.0,
         audience as AnnouncementAudience,
@@ -113,20 +121,16 @@ pub async fn list_recipients(
     .await?;
 
     let allowed_countries = &state.config.sms_allowed_countries;
-    let recipients = rows.into_iter().map(|row| {
-        let phone_number =
-            if row.user_id.is_some() { row.phone_e164 } else { row.recipient_phone_e164 };
-        Recipient {
-            user_id: row.user_id.filter(|_| row.can_host_send),
-            phone_number: phone_number.filter(|number| {
-                row.can_host_send && row.accepts_sms && allowed_countries.allows_number(number)
-            }),
-            invitation_token: row.token,
-            is_invitation_sent: row.is_invitation_sent,
-            recipient_hash: row.recipient_hash,
-            name: row.name,
-            has_blocked_host: row.has_blocked_host,
-        }
+    let recipients = rows.into_iter().map(|row| Recipient {
+        user_id: row.user_id.filter(|_| row.can_host_send),
+        phone_number: row
+            .phone_number
+            .filter(|number| row.can_host_send && allowed_countries.allows_number(number)),
+        invitation_token: row.token,
+        is_invitation_sent: row.is_invitation_sent,
+        recipient_hash: row.recipient_hash,
+        name: row.name,
+        has_blocked_host: row.has_blocked_host,
     });
     Ok(recipients.collect())
 }

@@ -43,7 +43,6 @@ pub async fn load_inbox_page(
     page: &PageQuery,
 ) -> ApiResult<Page<Notification>> {
     let cursor = page.decode_cursor::<(Timestamp, NotificationId)>()?;
-    // The subquery hides $6 from the planner, which would otherwise plan again for every request.
     let rows = sqlx::query_as!(
         InboxRow,
         r#"SELECT n.id AS "id!", n.kind AS "kind!", n.event_id, n.title, n.category, n.start_at,
@@ -61,7 +60,7 @@ pub async fn load_inbox_page(
            )
            WHERE n.user_id = $1
                AND (n.created_at, n.id) < (coalesce($3, timestamptz 'infinity'), $4)
-               AND ((SELECT $6::uuid) IS NULL OR (
+               AND ($6::uuid IS NULL OR (
                    n.read_at IS NULL
                    AND $6 <> ALL (n.acknowledged_by)
                    AND (n.created_at >= $7 OR n.acknowledged_by = '{}')

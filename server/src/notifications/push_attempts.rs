@@ -8,13 +8,12 @@ use chrono::TimeDelta;
 
 use super::{NewNotification, NotificationKind, insert_notifications};
 use crate::error::ApiResult;
-use crate::invitations::convert_to_sms;
+use crate::invitations::{MAX_RETRY_COUNT, convert_to_sms};
 use crate::live::LiveUpdate;
 use crate::state::AppState;
 use crate::values::NotificationId;
 
 const ATTEMPT_TIMEOUT_MIN: i32 = 4;
-const MAX_RETRY_COUNT: i32 = 3;
 /// The time from the first attempt until the last one has failed.
 pub const SMS_FALLBACK_DELAY: TimeDelta =
     TimeDelta::minutes((ATTEMPT_TIMEOUT_MIN * (MAX_RETRY_COUNT + 1)) as i64);
@@ -25,16 +24,22 @@ pub async fn attempt_push_invitations(state: &AppState) -> ApiResult<u64> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
     // The first attempt creates the notification, so its presence means that an attempt timed out.
-    // Every attempt for a deleted account times out.
+    // user_id is null, which ends push delivery, when the recipient's account is deleted or the host
+    // cannot send. `ANY` rules out a scan of all invitations.
     let attempts = sqlx::query!(
         r#"WITH due AS (
-               SELECT i.id, e.host_id, entry.user_id,
-                   entry.user_id IS NULL OR EXISTS (SELECT FROM notifications n WHERE n.id = i.id)
+               SELECT i.id, e.host_id, target.user_id,
+                   target.user_id IS NULL OR EXISTS (SELECT FROM notifications n WHERE n.id = i.id)
                        AS has_timed_out
                FROM invitations i
                JOIN events e ON e.id = i.event_id
                JOIN audience_entries entry ON (entry.event_id, entry.list, entry.phone_hash)
                    = (i.event_id, i.list, i.recipient_hash)
+               LEFT JOIN LATERAL (
+                   SELECT entry.user_id FROM users host
+                   WHERE host.id = e.host_id
+                       AND host.verified_at IS NOT NULL AND host.suspended_at IS NULL
+               ) target ON true
                WHERE i.next_attempt_at <= $1
                ORDER BY i.next_attempt_at
                LIMIT $2
@@ -48,9 +53,9 @@ pub async fn attempt_push_invitations(state: &AppState) -> ApiResult<u64> {
                    WHEN retry_count < $3 THEN next_attempt_at + make_interval(mins => $4)
                END
            FROM due
-           WHERE due.id = i.id
-           RETURNING i.id, i.event_id, i.next_attempt_at, due.host_id, due.user_id,
-               has_timed_out AS "has_timed_out!""#,
+           WHERE due.id = i.id AND i.id = ANY (ARRAY(SELECT id FROM due))
+           RETURNING i.id, i.event_id, i.next_attempt_at, due.host_id,
+               due.user_id AS "user_id?", has_timed_out AS "has_timed_out!""#,
         now,
         BATCH_SIZE,
         MAX_RETRY_COUNT,

@@ -13,7 +13,7 @@ pub async fn remove_event(state: &AppState, event_id: EventId) -> Result<()> {
     delete_event_feed_entries(&mut *transaction, event_id).await?;
     // These rows copy the event's text and would outlive it.
     sqlx::query!(
-        "WITH unsent_texts AS (DELETE FROM sms_messages WHERE event_id = $1)
+        "WITH unsent_sms AS (DELETE FROM sms_messages WHERE event_id = $1)
          DELETE FROM notifications WHERE event_id = $1",
         event_id.0,
     )

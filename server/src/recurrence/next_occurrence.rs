@@ -10,7 +10,7 @@ use crate::state::AppState;
 use crate::values::EventId;
 
 /// Continues one yearly event that has ended, with the same content and audience. RSVPs, the
-/// guestbook, invitations and the share link stay behind, so no SMS goes out.
+/// guestbook, invitations and the share link are not copied, so no SMS is sent.
 pub async fn create_next_occurrence(state: &AppState) -> ApiResult<u64> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;

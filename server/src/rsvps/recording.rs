@@ -22,7 +22,7 @@ pub async fn resolve_recorded_guest(
         }
         (None, Some(phone_hash)) => {
             let identity = get_invitee_identity(pool, event_id, phone_hash).await?;
-            find_or_create_guest(pool, event_id, &identity).await
+            find_or_create_guest(&mut *pool.acquire().await?, event_id, &identity).await
         }
         (None, None) => Err(ApiError::invalid_field("guestId", "is required without phoneHash")),
     }

@@ -72,7 +72,8 @@ async fn record_rsvp(
     let guest_id = resolve_recorded_guest(&state.pool, event.id, &request).await?;
     let rsvp =
         Rsvp::new(request.name.as_deref(), request.answer, RsvpSource::Host, state.clock.now());
-    replace_rsvp(&state, event.id, guest_id, Some(&rsvp)).await?;
+    let mut connection = state.pool.acquire().await?;
+    replace_rsvp(&mut connection, &state, event.id, guest_id, Some(&rsvp)).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -85,6 +86,7 @@ async fn remove_rsvp(
     path: Path<(EventId, GuestId)>,
 ) -> ApiResult<HttpResponse> {
     let (_, guest_id) = path.into_inner();
-    replace_rsvp(&state, event.id, guest_id, None).await?;
+    let mut connection = state.pool.acquire().await?;
+    replace_rsvp(&mut connection, &state, event.id, guest_id, None).await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -1,6 +1,6 @@
 //! Changes an RSVP together with everything that follows from it.
 
-use sqlx::PgConnection;
+use sqlx::{Connection, PgConnection};
 
 use super::queries::{delete_rsvp, upsert_rsvp};
 use super::{Rsvp, RsvpAnswer, RsvpSource};
@@ -30,20 +30,23 @@ struct Responder {
 
 pub async fn save_rsvp(state: &AppState, submission: RsvpSubmission<'_>) -> ApiResult<Rsvp> {
     let RsvpSubmission { event_id, identity, name, answer, source } = submission;
-    let guest_id = find_or_create_guest(&state.pool, event_id, identity).await?;
+    // Each release of a pooled connection costs a round trip, so both steps share one.
+    let mut connection = state.pool.acquire().await?;
+    let guest_id = find_or_create_guest(&mut connection, event_id, identity).await?;
     let rsvp = Rsvp::new(name, answer, source, state.clock.now());
-    replace_rsvp(state, event_id, guest_id, Some(&rsvp)).await?;
+    replace_rsvp(&mut connection, state, event_id, guest_id, Some(&rsvp)).await?;
     Ok(rsvp)
 }
 
 /// Stores the guest's RSVP, or removes it when `rsvp` is `None`.
 pub async fn replace_rsvp(
+    connection: &mut PgConnection,
     state: &AppState,
     event_id: EventId,
     guest_id: GuestId,
     rsvp: Option<&Rsvp>,
 ) -> ApiResult<()> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = connection.begin().await?;
     let responder = lock_responder(&mut transaction, event_id, guest_id).await?;
     if responder.event_status == EventStatus::Cancelled {
         return Err(ApiError::new(ErrorCode::EventCancelled, "a cancelled event takes no RSVP"));

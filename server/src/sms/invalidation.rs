@@ -17,7 +17,7 @@ pub async fn delete_queued_reminders(
 }
 
 /// Makes the worker discard every text to `phone_hash` and record its invitation as failed.
-pub async fn expire_queued_texts(
+pub async fn expire_queued_sms(
     db: impl PgExecutor<'_>,
     phone_hash: PhoneHash,
     now: DateTime<Utc>,
@@ -33,7 +33,7 @@ pub async fn expire_queued_texts(
 }
 
 /// Sends the texts that wait for the user's stored number to `phone_number` instead.
-pub async fn redirect_queued_texts(
+pub async fn redirect_queued_sms(
     db: impl PgExecutor<'_>,
     user_id: UserId,
     phone_number: &PhoneNumber,

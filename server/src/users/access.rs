@@ -5,8 +5,8 @@ use crate::feed::refresh_user_feed;
 use crate::reminders::{ReminderScope, sync_reminders};
 use crate::values::UserId;
 
-/// Updates the rows that derive from `event_access` after a change of the user's number, contacts,
-/// blocks or suspension. Returns the users whose reminders changed.
+/// Updates the derived rows after a change of the user's number, contacts, blocks or suspension.
+/// Returns the users whose reminders changed.
 pub async fn refresh_feed_and_reminders(
     transaction: &mut PgConnection,
     user_id: UserId,

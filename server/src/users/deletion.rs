@@ -41,7 +41,7 @@ pub async fn delete_account(state: &AppState, user_id: UserId) -> ApiResult<()> 
 /// Deletes the invitations that the user received and, apart from notices, their unsent texts.
 async fn delete_messages(transaction: &mut PgConnection, user_id: UserId) -> sqlx::Result<()> {
     sqlx::query!(
-        "WITH unsent_texts AS (DELETE FROM sms_messages WHERE host_id = $1 AND kind <> 'notice')
+        "WITH unsent_sms AS (DELETE FROM sms_messages WHERE host_id = $1 AND kind <> 'notice')
          DELETE FROM invitations
          WHERE (event_id, list, recipient_hash) IN (
              SELECT event_id, list, phone_hash FROM audience_entries WHERE user_id = $1

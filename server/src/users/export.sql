@@ -1,7 +1,9 @@
 -- Everything that user $1 created or received apart from gift records, as one JSON object of lists.
 SELECT json_build_object(
     'contactHashes', ARRAY(SELECT encode(contact_hash, 'hex') FROM contact_links WHERE owner_id = $1),
-    'events', ARRAY(SELECT e FROM events e WHERE host_id = $1 ORDER BY start_at),
+    'events', ARRAY(
+        SELECT to_jsonb(e) - 'host_phone_hash' FROM events e WHERE host_id = $1 ORDER BY start_at
+    ),
     'audienceEntries', ARRAY(
         SELECT json_build_object('eventId', e.id, 'list', list, 'phoneHash', encode(phone_hash, 'hex'))
         FROM events e JOIN audience_entries ON event_id = e.id

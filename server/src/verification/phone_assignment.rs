@@ -8,7 +8,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::guests::bind_guests;
 use crate::live::LiveUpdate;
 use crate::notifications::notify_phone_number_moved;
-use crate::sms::{expire_queued_texts, redirect_queued_texts};
+use crate::sms::{expire_queued_sms, redirect_queued_sms};
 use crate::state::AppState;
 use crate::users::refresh_feed_and_reminders;
 use crate::values::{PhoneHash, PhoneNumber, UserId};
@@ -39,7 +39,7 @@ pub async fn assign_phone_number(
         let message = "another account holds the number; set allowPhoneNumberTransfer to move it";
         return Err(ApiError::new(ErrorCode::PhoneNumberInUse, message));
     }
-    redirect_queued_texts(&mut *transaction, user_id, &assignment.phone_number, phone_hash).await?;
+    redirect_queued_sms(&mut *transaction, user_id, &assignment.phone_number, phone_hash).await?;
     sqlx::query!(
         "UPDATE users
          SET phone_e164 = $2, phone_hash = $3, verified_at = $4, phone_number_moved_at = NULL
@@ -90,7 +90,7 @@ async fn release_number(
         let message = "the number belongs to a suspended account";
         return Err(ApiError::new(ErrorCode::AccountSuspended, message));
     }
-    expire_queued_texts(&mut *transaction, phone_hash, now).await?;
+    expire_queued_sms(&mut *transaction, phone_hash, now).await?;
     notify_phone_number_moved(transaction, owner.id, now).await?;
     Ok(Some(owner.id))
 }

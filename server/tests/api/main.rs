@@ -18,6 +18,7 @@ mod images;
 mod invitations;
 mod ip_rate_limit;
 mod metrics;
+mod migrations;
 mod notifications;
 mod permissions;
 mod privacy;

@@ -80,3 +80,46 @@ async fn get_insights_returns_the_phone_hash_of_a_contact_of_the_host() {
     let insights = fixture.get_insights().await;
     assert_eq!(insights["attendees"][0]["phoneHash"], fixture.member.phone_hash);
 }
+
+/// Returns an event whose invite list holds a member who does not have the host's number.
+async fn create_event_with_invited_stranger() -> Fixture {
+    let fixture = Fixture::create().await;
+    sync_contacts(&fixture.member, &[]).await;
+    invite_viewer(&fixture).await;
+    fixture
+}
+
+#[tokio::test]
+async fn get_insights_names_an_invitee_who_holds_the_number_of_the_host() {
+    let fixture = Fixture::create().await;
+
+    invite_viewer(&fixture).await;
+
+    assert_eq!(fixture.get_insights().await["attendees"][0]["name"], "member");
+}
+
+#[tokio::test]
+async fn get_insights_omits_the_name_of_an_invited_stranger() {
+    let fixture = create_event_with_invited_stranger().await;
+
+    assert!(!fixture.get_insights().await.to_string().contains("member"));
+}
+
+#[tokio::test]
+async fn recording_an_rsvp_does_not_reveal_the_name_of_a_stranger() {
+    let fixture = create_event_with_invited_stranger().await;
+
+    let body = json!({ "phoneHash": fixture.member.phone_hash, "answer": { "status": "yes" } });
+    fixture.host.client.post(&fixture.build_path("/rsvps"), body).await.expect_success();
+
+    assert!(!fixture.get_insights().await.to_string().contains("member"));
+}
+
+#[tokio::test]
+async fn get_insights_names_a_stranger_who_answered() {
+    let fixture = create_event_with_invited_stranger().await;
+
+    fixture.put_rsvp(&fixture.member, json!({ "status": "yes" })).await.expect_success();
+
+    assert_eq!(fixture.get_insights().await["attendees"][0]["name"], "member");
+}

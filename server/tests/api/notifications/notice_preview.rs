@@ -1,4 +1,5 @@
 use chrono::{TimeDelta, Utc};
+use reqwest::Method;
 use serde_json::{Value, json};
 
 use super::fixture::*;
@@ -59,7 +60,7 @@ async fn host_who_lost_their_number_reaches_nobody() {
 
     verify_phone_number(&fixture.server, &owner).await;
 
-    let expected = json!([{ "name": "member", "recipientHash": fixture.member.phone_hash }]);
+    let expected = json!([{ "name": null, "recipientHash": fixture.member.phone_hash }]);
     assert_eq!(get_preview(&fixture, "").await["unreachableGuests"], expected);
 }
 
@@ -72,4 +73,29 @@ async fn invitee_whom_the_host_had_to_text_is_listed_as_unreachable() {
 
     let guest = &get_preview(&fixture, "").await["unreachableGuests"][0];
     assert_eq!(guest["recipientHash"], hash_phone_number(&fixture.server, landline));
+}
+
+#[tokio::test]
+async fn invitees_who_stopped_texts_are_not_counted_as_texted() {
+    let fixture = Fixture::create().await;
+
+    for scope in ["host", "all"] {
+        let (phone_e164, link_path) = fixture.invite_non_member().await;
+        let path = format!("{link_path}/opt-out");
+        let request = fixture.server.anonymous.build_request(Method::POST, &path);
+        let form = [("scope", scope), ("phoneNumber", &phone_e164)];
+        send_request(request.form(&form)).await.expect_success();
+    }
+
+    assert_eq!(get_preview(&fixture, "").await["textCount"], 0);
+}
+
+#[tokio::test]
+async fn member_who_answered_and_then_lost_access_is_not_counted() {
+    let fixture = Fixture::create().await;
+    fixture.save_rsvp(&fixture.member, "yes").await;
+
+    fixture.edit_event(json!({ "visibility": "private" })).await;
+
+    assert_eq!(get_preview(&fixture, "").await["memberCount"], 0);
 }

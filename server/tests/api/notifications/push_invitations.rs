@@ -2,6 +2,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::fixture::*;
+use crate::support::*;
 
 async fn create_fixture_with_invitation() -> Fixture {
     let fixture = Fixture::create().await;
@@ -125,4 +126,27 @@ async fn acknowledgement_withdraws_a_text_that_waits_for_the_daily_limit() {
 
     assert_eq!(get_delivery(&fixture).await, ["push", "sent"]);
     assert_eq!(count_texts(&fixture).await, 0);
+}
+
+#[tokio::test]
+async fn host_who_lost_their_number_pushes_no_queued_invitation() {
+    let fixture = Fixture::create().await;
+    let Fixture { server, host, member, .. } = &fixture;
+    send_invitations(server, host, fixture.get_event_id(), &[&member.phone_e164]).await;
+    let new_owner = create_user_with_number(server, "owner", &host.phone_e164).await;
+
+    verify_phone_number(server, &new_owner).await;
+    server.run_jobs().await;
+
+    assert_eq!(list_kinds(member).await, NO_ITEMS);
+    assert_eq!(get_delivery(&fixture).await, ["sms", "failed"]);
+}
+
+#[tokio::test]
+async fn removing_the_invitee_withdraws_an_undelivered_invitation() {
+    let fixture = create_fixture_with_invitation().await;
+
+    fixture.edit_event(json!({ "inviteList": [] })).await;
+
+    assert_eq!(list_kinds(&fixture.member).await, NO_ITEMS);
 }

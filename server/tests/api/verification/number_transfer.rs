@@ -68,3 +68,26 @@ async fn next_verification_clears_the_moved_mark() {
     let account = previous_owner.client.get("/me").await.expect_success();
     assert_eq!(account["phoneNumberMovedAt"], Value::Null);
 }
+
+#[tokio::test]
+async fn edit_during_a_number_change_does_not_deadlock() {
+    let EventFixture { server, host, event, .. } = EventFixture::create().await;
+    let mut verification = server.state.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM users FOR UPDATE").execute(&mut *verification).await.unwrap();
+    let finish_verification = async {
+        let sql = "SELECT EXISTS (
+                       SELECT FROM pg_stat_activity
+                       WHERE datname = current_database() AND wait_event_type = 'Lock'
+                   )";
+        wait_until(async || sqlx::query_scalar(sql).fetch_one(&server.state.pool).await.unwrap())
+            .await;
+        let change_numbers = sqlx::query("UPDATE users SET phone_hash = sha256(phone_hash)");
+        change_numbers.execute(&mut *verification).await.unwrap();
+        verification.commit().await.unwrap();
+    };
+
+    let edit = update_event(&host, &event, json!({ "title": "Dinner" }));
+    let (response, ()) = tokio::join!(edit, finish_verification);
+
+    assert_eq!(response.status, 200);
+}

@@ -17,7 +17,7 @@ pub enum SmsOutcome {
     Failed(FailureReason),
 }
 
-struct TextTarget {
+struct SmsTarget {
     id: InvitationId,
     event_id: EventId,
     token: String,
@@ -25,7 +25,7 @@ struct TextTarget {
     phone_number: Option<PhoneNumber>,
 }
 
-impl TextTarget {
+impl SmsTarget {
     fn to_recipient(&self) -> Option<SmsRecipient> {
         let phone_number = self.phone_number.clone()?;
         Some(SmsRecipient { phone_number, token: Some(self.token.clone()), notification_id: None })
@@ -39,24 +39,24 @@ pub async fn convert_to_sms(
     invitation_ids: &[InvitationId],
 ) -> ApiResult<()> {
     let sms_ids = switch_to_sms_channel(connection, invitation_ids).await?;
-    enqueue_invitation_texts(connection, state, &sms_ids).await?;
+    enqueue_invitation_sms(connection, state, &sms_ids).await?;
     Ok(())
 }
 
-/// Words the invitations that still wait in the SMS queue from the event's current content.
-pub async fn rewrite_queued_texts(
+/// Renders the invitations in the SMS queue again from the event's current content.
+pub async fn rewrite_queued_sms(
     connection: &mut PgConnection,
     state: &AppState,
     event_id: EventId,
 ) -> ApiResult<()> {
-    let invitation_ids = lock_queued_texts(connection, event_id).await?;
-    enqueue_invitation_texts(connection, state, &invitation_ids).await?;
+    let invitation_ids = lock_queued_sms(connection, event_id).await?;
+    enqueue_invitation_sms(connection, state, &invitation_ids).await?;
     Ok(())
 }
 
 /// Returns the invitations that have a text in the SMS queue. Until the transaction ends, no worker
 /// can lease or delete those texts.
-pub async fn lock_queued_texts(
+pub async fn lock_queued_sms(
     connection: &mut PgConnection,
     event_id: EventId,
 ) -> sqlx::Result<Vec<InvitationId>> {
@@ -98,7 +98,7 @@ pub async fn record_sms_outcome(
 
 /// Queues the text of each invitation on the SMS channel, and returns how many it queued.
 /// An invitation whose number cannot be texted fails.
-pub async fn enqueue_invitation_texts(
+pub async fn enqueue_invitation_sms(
     connection: &mut PgConnection,
     state: &AppState,
     invitation_ids: &[InvitationId],
@@ -107,11 +107,11 @@ pub async fn enqueue_invitation_texts(
         return Ok(0);
     }
     let countries = &state.config.sms_allowed_countries;
-    let is_supported = |target: &TextTarget| {
+    let is_supported = |target: &SmsTarget| {
         target.phone_number.as_ref().is_some_and(|number| countries.allows_number(number))
     };
     let (targets, unsupported_targets): (Vec<_>, Vec<_>) =
-        list_text_targets(connection, invitation_ids).await?.into_iter().partition(is_supported);
+        list_sms_targets(connection, invitation_ids).await?.into_iter().partition(is_supported);
     mark_unsupported(connection, &unsupported_targets).await?;
 
     for group in targets.chunk_by(|a, b| (a.event_id, a.send_at) == (b.event_id, b.send_at)) {
@@ -120,7 +120,7 @@ pub async fn enqueue_invitation_texts(
             topic: SmsTopic::Invitation,
             send_at: group[0].send_at.max(state.clock.now()),
             expires_at: None,
-            recipients: &group.iter().filter_map(TextTarget::to_recipient).collect::<Vec<_>>(),
+            recipients: &group.iter().filter_map(SmsTarget::to_recipient).collect::<Vec<_>>(),
         };
         enqueue_sms_messages(connection, state, batch).await?;
     }
@@ -169,12 +169,12 @@ pub async fn reset_for_retry(
     Ok(())
 }
 
-async fn list_text_targets(
+async fn list_sms_targets(
     connection: &mut PgConnection,
     invitation_ids: &[InvitationId],
-) -> sqlx::Result<Vec<TextTarget>> {
+) -> sqlx::Result<Vec<SmsTarget>> {
     sqlx::query_as!(
-        TextTarget,
+        SmsTarget,
         r#"SELECT i.id, i.event_id, i.token, i.send_at,
                CASE WHEN entry.user_id IS NULL THEN i.recipient_phone_e164 ELSE member.phone_e164 END
                    AS "phone_number: PhoneNumber"
@@ -192,7 +192,7 @@ async fn list_text_targets(
 
 async fn mark_unsupported(
     connection: &mut PgConnection,
-    targets: &[TextTarget],
+    targets: &[SmsTarget],
 ) -> sqlx::Result<()> {
     let invitation_ids: Vec<_> = targets.iter().map(|target| target.id.0).collect();
     sqlx::query!(
