@@ -1,4 +1,4 @@
-//! Extractors that deserialize and validate input, and name the field at fault.
+//! Extractors that deserialize and validate input, and name the invalid field.
 
 use std::fmt::Display;
 use std::future::{Ready, ready};

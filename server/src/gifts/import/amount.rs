@@ -180,7 +180,7 @@ mod tests {
     }
 
     #[test]
-    fn parse_amount_rejects_text_with_two_readings() {
+    fn parse_amount_rejects_text_with_two_interpretations() {
         for text in ["100.000", "1만5"] {
             assert_eq!(parse_krw(text, None), Err(AmbiguousAmount), "{text}");
         }

@@ -20,6 +20,10 @@ static WEEKDAY_OR_TIME_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(pattern).expect("WEEKDAY_OR_TIME_PATTERN is valid")
 });
 
+static SIX_DIGIT_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new("^([0-9]{2})([0-9]{2})([0-9]{2})$").expect("SIX_DIGIT_PATTERN is valid")
+});
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum DateOrder {
@@ -28,13 +32,14 @@ pub enum DateOrder {
     DayMonthYear,
 }
 
-/// `preferred_order` decides only between several valid readings.
+/// `preferred_order` decides only between several valid candidates.
 pub fn parse_date(
     text: &str,
     preferred_order: Option<DateOrder>,
 ) -> Result<NaiveDate, RowErrorReason> {
     let text: String = text.nfkc().collect();
     let text = WEEKDAY_OR_TIME_PATTERN.replace_all(&text, "");
+    let text = SIX_DIGIT_PATTERN.replace(&text, "$1.$2.$3");
     let separators = [' ', '.', ',', '/', '-', '\'', '년', '월', '일'];
     let parts: Vec<&str> = text.split(separators).filter(|part| !part.is_empty()).collect();
 
@@ -44,29 +49,29 @@ pub fn parse_date(
             build_date(year, month, day).ok_or(InvalidDate)
         }
         [first, second, third] => {
-            let readings = [
+            let candidates = [
                 (DateOrder::YearMonthDay, build_date(first, second, third)),
                 (DateOrder::MonthDayYear, build_date(third, first, second)),
                 (DateOrder::DayMonthYear, build_date(third, second, first)),
             ];
-            let valid_readings: Vec<_> =
-                readings.into_iter().filter_map(|(order, date)| Some((order, date?))).collect();
-            select_reading(&valid_readings, preferred_order)
+            let valid_candidates: Vec<_> =
+                candidates.into_iter().filter_map(|(order, date)| Some((order, date?))).collect();
+            select_candidate(&valid_candidates, preferred_order)
         }
         _ => Err(InvalidDate),
     }
 }
 
-fn select_reading(
-    readings: &[(DateOrder, NaiveDate)],
+fn select_candidate(
+    candidates: &[(DateOrder, NaiveDate)],
     preferred_order: Option<DateOrder>,
 ) -> Result<NaiveDate, RowErrorReason> {
-    let (_, first_date) = readings.first().ok_or(InvalidDate)?;
-    if readings.iter().all(|(_, date)| date == first_date) {
+    let (_, first_date) = candidates.first().ok_or(InvalidDate)?;
+    if candidates.iter().all(|(_, date)| date == first_date) {
         return Ok(*first_date);
     }
-    let preferred_reading = readings.iter().find(|(order, _)| Some(*order) == preferred_order);
-    preferred_reading.map(|(_, date)| *date).ok_or(AmbiguousDate)
+    let preferred_candidate = candidates.iter().find(|(order, _)| Some(*order) == preferred_order);
+    preferred_candidate.map(|(_, date)| *date).ok_or(AmbiguousDate)
 }
 
 /// Parses `20240518`, or the serial number of a date cell that has lost its format.
@@ -108,7 +113,7 @@ mod tests {
     }
 
     #[test]
-    fn parse_date_reads_every_form_with_one_reading() {
+    fn parse_date_reads_every_form_with_one_candidate() {
         for text in [
             "2024-05-18",
             "2024. 5. 18.",
@@ -131,14 +136,14 @@ mod tests {
     }
 
     #[test]
-    fn parse_date_rejects_a_date_with_several_readings() {
-        for text in ["01/02/2024", "24.05.18"] {
+    fn parse_date_rejects_a_date_with_several_candidates() {
+        for text in ["01/02/2024", "24.05.18", "240518"] {
             assert_eq!(parse_date(text, None), Err(AmbiguousDate), "{text}");
         }
     }
 
     #[test]
-    fn preferred_order_selects_one_of_several_readings() {
+    fn preferred_order_selects_one_of_several_candidates() {
         let date = parse_to_string("01/02/2024", Some(DateOrder::DayMonthYear));
 
         assert_eq!(date, Ok("2024-02-01".into()));

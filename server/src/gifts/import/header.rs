@@ -48,10 +48,7 @@ impl Hints {
     pub fn from_text(text: &str) -> Self {
         Self {
             direction: IMPLIED_DIRECTIONS.find_value(text).flatten(),
-            // "축의금·조의금" names a mixed list, not a funeral.
-            category: CATEGORIES
-                .find_value(text)
-                .filter(|category| *category != Category::Funeral || !text.contains("축의")),
+            category: CATEGORIES.find_value(text).flatten(),
             unit_krw: DECLARED_UNITS.find_value(text),
         }
     }

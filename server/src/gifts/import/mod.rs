@@ -5,6 +5,7 @@ mod amount;
 mod csv_reader;
 mod date;
 mod header;
+mod matching;
 mod models;
 mod row_parser;
 mod sheet;

@@ -47,7 +47,7 @@ pub struct GiftImportRowError {
     /// The 1-based number that a spreadsheet program shows.
     pub row_number: u32,
     pub reason: RowErrorReason,
-    /// The start of the text at fault.
+    /// The start of the invalid cell text.
     pub value: String,
 }
 

@@ -18,7 +18,7 @@ use crate::gifts::models::{
 };
 use crate::values::Category;
 
-/// The error is the reason and the text at fault.
+/// The error is the reason and the invalid cell text.
 type RowResult<T> = Result<T, (RowErrorReason, String)>;
 
 pub struct RowContext<'a> {
@@ -28,6 +28,12 @@ pub struct RowContext<'a> {
     /// By column index, the text that a ditto mark stands for.
     pub texts_above: &'a HashMap<u32, &'a str>,
     pub date_order: Option<DateOrder>,
+}
+
+impl<'a> RowContext<'a> {
+    fn resolve_ditto_mark(&self, column_index: u32, text: &'a str) -> &'a str {
+        self.texts_above.get(&column_index).filter(|_| is_ditto_mark(text)).unwrap_or(&text)
+    }
 }
 
 /// Returns one item per filled amount column.
@@ -47,7 +53,8 @@ pub fn parse_row(row: &Row, context: &RowContext) -> RowResult<Vec<GiftImportIte
     }
 
     let item = parse_details(row, context)?;
-    let title_category = item.event_title.as_deref().and_then(|title| CATEGORIES.find_value(title));
+    let title_category =
+        item.event_title.as_deref().and_then(|title| CATEGORIES.find_value(title)?);
     let items = amounts.into_iter().map(|(amount, column_hints)| GiftImportItem {
         sheet_name: context.sheet_name.map(str::to_owned),
         row_number: row.number,
@@ -67,6 +74,7 @@ fn parse_amounts(row: &Row, context: &RowContext) -> RowResult<Vec<(Amount, Hint
     let mut amounts = Vec::new();
     for column in table.list_columns(ColumnKind::Amount) {
         let Some(text) = row.get_text(column.index) else { continue };
+        let text = context.resolve_ditto_mark(column.index, text);
         // An amount that is merged across several names was given once.
         let is_merged = row.merged_column_indexes.contains(&column.index);
         if is_merged || is_placeholder(text) || (has_several_columns && text == "0") {
@@ -99,10 +107,7 @@ fn parse_details(row: &Row, context: &RowContext) -> RowResult<GiftImportItem> {
     let mut item = GiftImportItem::default();
     let mut note_parts = Vec::new();
     for cell in context.table.list_cells(row) {
-        let text = match context.texts_above.get(&cell.column_index) {
-            Some(text_above) if is_ditto_mark(&cell.text) => text_above,
-            _ => cell.text.as_str(),
-        };
+        let text = context.resolve_ditto_mark(cell.column_index, &cell.text);
         match context.table.columns.iter().find(|column| column.index == cell.column_index) {
             None | Some(Column { kind: ColumnKind::Note, .. }) => note_parts.push(text.to_owned()),
             Some(column) => {
@@ -146,14 +151,17 @@ fn assign_field(
             let direction = DIRECTIONS.find_value(text).ok_or(RowErrorReason::UnknownDirection);
             fill_field(&mut item.direction, Some(direction.map_err(to_row_error)?))
         }
-        ColumnKind::Category => {
-            assign_category(item, CATEGORIES.find_value(text).unwrap_or(Category::Other), text)
-        }
+        ColumnKind::Category => assign_category(
+            item,
+            CATEGORIES.find_value(text).flatten().unwrap_or(Category::Other),
+            text,
+        ),
         ColumnKind::Classification => {
             fill_field(&mut item.direction, DIRECTIONS.find_value(text))
                 || CATEGORIES
                     .find_value(text)
                     .filter(|_| item.category.is_none())
+                    .flatten()
                     .is_some_and(|category| assign_category(item, category, text))
                 || fill_field(&mut item.method, METHODS.find_value(text))
         }

@@ -6,7 +6,7 @@ use super::date::{DateOrder, parse_date};
 use super::header::{ColumnKind, Hints, Table, is_header, parse_header};
 use super::models::{GiftImportPreview, GiftImportRowError};
 use super::row_parser::{RowContext, parse_row};
-use super::sheet::{MAX_RECORD_ROW_COUNT, Row, Sheet, check_limit};
+use super::sheet::{Cell, MAX_RECORD_ROW_COUNT, Row, Sheet, check_limit};
 use super::vocabulary::{
     DIRECTIONS, HEADCOUNTS, TOTAL_LABELS, UNITS, is_ditto_mark, is_placeholder,
 };
@@ -81,8 +81,8 @@ fn split_sections(rows: &[Row]) -> Vec<Section<'_>> {
         (0..rows.len()).filter(|index| is_header(&rows[*index])).collect();
     let mut sections = Vec::new();
     let mut title_start = 0;
-    for (position, &header_index) in header_indexes.iter().enumerate() {
-        let body_end = match header_indexes.get(position + 1) {
+    for (section_index, &header_index) in header_indexes.iter().enumerate() {
+        let body_end = match header_indexes.get(section_index + 1) {
             // A single cell directly above the next header is that table's title.
             Some(next_index) if rows[next_index - 1].cells.len() == 1 => next_index - 1,
             Some(next_index) => *next_index,
@@ -133,9 +133,17 @@ fn is_record_row(table: &Table, row: &Row) -> bool {
     match get_value(table, row, ColumnKind::Name) {
         _ if row.has_unclosed_quote => true,
         Some(name) if TOTAL_LABELS.contains(name) => has_date_and_method(table, row),
+        Some(_) if starts_with_total_label(table, row) => false,
         Some(name) => !(HEADCOUNTS.contains(name) && has_total_label()),
         None => get_value(table, row, ColumnKind::Amount).is_some() && !has_total_label(),
     }
+}
+
+/// Recognizes "합계 | 신랑측". Outside the number column, a bare 계 is an affiliation (a savings club).
+fn starts_with_total_label(table: &Table, row: &Row) -> bool {
+    let Some(Cell { text, .. }) = table.list_cells(row).next() else { return false };
+    let is_number_column = table.get_text(row, ColumnKind::EnvelopeNumber) == Some(text);
+    TOTAL_LABELS.contains(text) && (is_number_column || text != "계")
 }
 
 fn get_value<'a>(table: &Table, row: &'a Row, kind: ColumnKind) -> Option<&'a str> {

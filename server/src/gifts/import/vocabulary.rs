@@ -1,49 +1,15 @@
-//! The Korean and English words that ledgers use. Patterns apply to the output of `normalize_word`.
+//! The Korean and English words that ledgers use.
 
 use std::sync::LazyLock;
 
-use regex::RegexSet;
-use unicode_normalization::UnicodeNormalization;
-
 use super::header::ColumnKind;
+use super::matching::Vocabulary;
 use crate::gifts::{GiftDirection, GiftMethod};
 use crate::values::Category;
 
-/// Maps a text to the value of the first pattern that matches all of it.
-pub struct Vocabulary<T> {
-    patterns: RegexSet,
-    values: Vec<T>,
-}
-
-impl<T: Copy> Vocabulary<T> {
-    fn new(entries: &[(T, &str)]) -> Self {
-        let patterns = entries.iter().map(|(_, pattern)| format!("(?x)^(?:{pattern})$"));
-        Self {
-            patterns: RegexSet::new(patterns).expect("the vocabulary patterns are valid"),
-            values: entries.iter().map(|(value, _)| *value).collect(),
-        }
-    }
-
-    pub fn find_value(&self, text: &str) -> Option<T> {
-        self.patterns.matches(&normalize_word(text)).iter().next().map(|index| self.values[index])
-    }
-
-    pub fn contains(&self, text: &str) -> bool {
-        self.find_value(text).is_some()
-    }
-}
-
-/// Keeps only letters and digits, in lowercase and half width.
-fn normalize_word(text: &str) -> String {
-    text.nfkc()
-        .filter(|character| character.is_alphanumeric())
-        .flat_map(char::to_lowercase)
-        .collect()
-}
-
 pub static COLUMN_KINDS: LazyLock<Vocabulary<ColumnKind>> = LazyLock::new(|| {
     use ColumnKind::*;
-    Vocabulary::new(&[
+    Vocabulary::for_words(&[
         (
             Name,
             "(하객|조문객|상대방?)?(이름|성명|성함) | (하객|조문객|대상자|입금자)명? | 상대방? | 대상
@@ -80,7 +46,7 @@ pub static COLUMN_KINDS: LazyLock<Vocabulary<ColumnKind>> = LazyLock::new(|| {
 });
 
 pub static DIRECTIONS: LazyLock<Vocabulary<GiftDirection>> = LazyLock::new(|| {
-    Vocabulary::new(&[
+    Vocabulary::for_words(&[
         (
             GiftDirection::Received,
             "받음 | 받았음 | 받기 | 받은(돈|것)? | 들어온돈 | 수입 | 입금 | 수령 | received? | in | income",
@@ -97,12 +63,14 @@ pub static DIRECTIONS: LazyLock<Vocabulary<GiftDirection>> = LazyLock::new(|| {
 /// both, or describes the other party ("보낸 분", "given by") or something other than gift money.
 pub static IMPLIED_DIRECTIONS: LazyLock<Vocabulary<Option<GiftDirection>>> = LazyLock::new(|| {
     let received = "(받[은음고]|수입|입금|들어온|received|income)";
-    let given = "([낸냄]|보내고|주고|준돈|지출|출금|나간|given|^sent|giftssent|expense)";
-    Vocabulary::new(&[
-        (None, &format!(".*({received}.*({given}|sent) | {given}.*{received}).*")),
+    let given = r"([낸냄] | 보내고 | (^|\s|내가)준\s?돈 | 지출 | 출금 | 나간
+                   | given | ^sent | gifts\s?sent | expense)";
+    Vocabulary::for_phrases(&[
+        (None, &format!(r".*({received}.*({given}|sent) | ({given}|주고).*{received}).*")),
         (
             None,
-            ".*((받은|낸)(분|사람|이) | 주신 | 입출금 | 답례 | 화환 | 비용 | (given|sent|received)(by|tous|tome)).*",
+            r".*((받은|낸)\s?(분|사람|이) | 주신 | 입\s?출금 | 답례 | 화환 | 비용
+                 | (given|sent|received)\s?(by|to\s?us|to\s?me)).*",
         ),
         (Some(GiftDirection::Received), &format!(".*{received}.*")),
         (Some(GiftDirection::Given), &format!(".*{given}.*")),
@@ -110,7 +78,7 @@ pub static IMPLIED_DIRECTIONS: LazyLock<Vocabulary<Option<GiftDirection>>> = Laz
 });
 
 pub static METHODS: LazyLock<Vocabulary<GiftMethod>> = LazyLock::new(|| {
-    Vocabulary::new(&[
+    Vocabulary::for_words(&[
         (GiftMethod::Cash, "현금 | 현찰 | (현금)?봉투 | cash | envelope"),
         (
             GiftMethod::Transfer,
@@ -121,28 +89,29 @@ pub static METHODS: LazyLock<Vocabulary<GiftMethod>> = LazyLock::new(|| {
     ])
 });
 
-/// The category that a text mentions, such as `Birthday` for "하늘이 돌잔치".
-pub static CATEGORIES: LazyLock<Vocabulary<Category>> = LazyLock::new(|| {
-    Vocabulary::new(&[
-        (
-            Category::Funeral,
-            ".*(장례|부고|조의|부의금|조문|별세|상가|초상|(친|부|모|장인|배우자|본인)상|funeral).* | 부의 | 조사",
-        ),
-        (Category::Wedding, ".*(결혼|혼인|혼례|혼사|화혼|웨딩|wedding|marriage).*"),
-        (
-            Category::Birthday,
-            ".*(생일|생신|돌잔치|백일|환갑|회갑|칠순|고희|팔순|구순|birthday).* | .*돌",
-        ),
-        (Category::School, ".*(입학|졸업|학교기관|school|graduation).* | 학교(행사)?"),
-        (Category::Meetup, ".*(모임|meetup).*"),
-        (Category::Appointment, "약속 | appointment"),
-        (Category::Other, "기타 | other"),
+/// The category that a text mentions, such as `Birthday` for "하늘이 돌잔치". `None` where it mentions
+/// both a funeral and a celebration, as the mixed list "축의금·조의금" does.
+pub static CATEGORIES: LazyLock<Vocabulary<Option<Category>>> = LazyLock::new(|| {
+    let funeral = r"(장례 | [조부]의금 | 조문 | 별세 | 상[가갓]집 | (^|\s|친)(부고|조의) | 초상(집|\s|$)
+                     | (친|부|모|장인|배우자|본인)(상|\s상(\s|$)) | funeral)";
+    let wedding = "(결혼|혼인|혼례|혼사|화혼|웨딩|wedding|marriage)";
+    let birthday = r"(생일|생신|돌\s?잔치|백일|환갑|회갑|칠순|고희|팔순|구순|birthday)";
+    let celebration = format!("(축의|생일|돌잔치|{wedding})");
+    Vocabulary::for_phrases(&[
+        (None, &format!(".*({funeral}.*{celebration} | {celebration}.*{funeral}).*")),
+        (Some(Category::Funeral), &format!(".*{funeral}.* | 부의 | 조사 | 상가")),
+        (Some(Category::Wedding), &format!(".*{wedding}.*")),
+        (Some(Category::Birthday), &format!(".*{birthday}.* | .*돌")),
+        (Some(Category::School), r".*(입학|졸업|학교\s?기관|school|graduation).* | 학교(\s?행사)?"),
+        (Some(Category::Meetup), r".*(모임|meet\s?up).*"),
+        (Some(Category::Appointment), "약속 | appointment"),
+        (Some(Category::Other), "기타 | other"),
     ])
 });
 
 /// Texts that name a category and add nothing to it.
 pub static CATEGORY_NAMES: LazyLock<Vocabulary<()>> = LazyLock::new(|| {
-    Vocabulary::new(&[(
+    Vocabulary::for_words(&[(
         (),
         "결혼식? | 장례식? | 생일돌? | 학교(기관)? | 모임 | 약속 | 기타
          | wedding | funeral | birthday | school | meetup | appointment | other",
@@ -150,27 +119,28 @@ pub static CATEGORY_NAMES: LazyLock<Vocabulary<()>> = LazyLock::new(|| {
 });
 
 pub static BOOLEANS: LazyLock<Vocabulary<bool>> = LazyLock::new(|| {
-    Vocabulary::new(&[
+    Vocabulary::for_words(&[
         (true, "예 | 네 | 업무 | o | v | y | yes | true | 1"),
         (false, "아니[오요] | 개인 | x | n | no | false | 0"),
     ])
 });
 
 pub static TOTAL_LABELS: LazyLock<Vocabulary<()>> = LazyLock::new(|| {
-    Vocabulary::new(&[(
+    Vocabulary::for_words(&[(
         (),
-        "(.*(합계|총계|총합|총액|소계|누계)(금액)? | 총금액 | 계 | 합 | 총 | (grand|sub)?totals? | sum)
+        "(.*(합계|총계|총합|총액|소계|누계)(금액)? | 총(축의|조의|부의|부조)?금액? | (.*측)?계 | 합 | 총
+          | (grand|sub)?totals? | sum)
          ([0-9]+[명건]?)?",
     )])
 });
 
 /// A number of people, which a total row can have in its name column.
 pub static HEADCOUNTS: LazyLock<Vocabulary<()>> =
-    LazyLock::new(|| Vocabulary::new(&[((), "[0-9]+[명건]?")]));
+    LazyLock::new(|| Vocabulary::for_words(&[((), "[0-9]+[명건]?")]));
 
 /// A cell that holds only a unit, in KRW.
 pub static UNITS: LazyLock<Vocabulary<u32>> = LazyLock::new(|| {
-    Vocabulary::new(&[
+    Vocabulary::for_words(&[
         (10_000, "(단위|unit|in)?(1?만원?|10000(원|krw|won))(단위)?"),
         (1_000, "(단위|unit|in)?(1?천원?|1000(원|krw|won)|thousands?(krw|won)?)(단위)?"),
         (1, "(단위|unit|in)?(원|krw|won)"),
@@ -178,17 +148,20 @@ pub static UNITS: LazyLock<Vocabulary<u32>> = LazyLock::new(|| {
 });
 
 /// A unit that a title declares, as in "축의금 명단 (단위: 만원)", or that ends a column label.
+/// 만 and 천 need 원 or a separator, because names such as 부천 end with them too.
 pub static DECLARED_UNITS: LazyLock<Vocabulary<u32>> = LazyLock::new(|| {
-    Vocabulary::new(&[
-        (
-            10_000,
-            ".*(단위1?만|만원단위).* | .*([액금돈비수입출단역록부]만원?|(amount|unit|in|액)10000(원|krw|won)?)",
-        ),
-        (
-            1_000,
-            ".*(단위1?천|천원단위|thousand).* | .*([액금돈비수입출단역록부]천원?|(amount|unit|in|액)1000(원|krw|won)?)",
-        ),
-        (1, ".*단위원.* | .*([액금돈비수입출]원|krw|won)"),
+    let build_pattern = |syllable: &str, digits: &str| {
+        format!(
+            r".*(단위\s?1?{syllable} | {syllable}\s?원\s?단위).*
+              | .*[액금돈비수입출단역록부](\s{syllable} | \s?{syllable}원)
+              | .*(amount|unit|in|액)\s?{digits}\s?(원|krw|won)?"
+        )
+    };
+    Vocabulary::for_phrases(&[
+        (10_000, &build_pattern("만", r"10\s?000")),
+        (1_000, &build_pattern("천", r"1\s?000")),
+        (1_000, ".*thousand.*"),
+        (1, r".*단위\s?원.* | .*([액금돈비수입출]\s?원|krw|won)"),
     ])
 });
 
@@ -228,6 +201,51 @@ mod tests {
     fn title_about_the_other_party_implies_none() {
         for title in ["축의금 낸 사람", "보낸 분 명단", "Given by guests", "Presents"] {
             assert_eq!(find_direction(title), None, "{title}");
+        }
+    }
+
+    #[test]
+    fn spaced_out_title_implies_its_direction() {
+        assert_eq!(find_direction("지 출 내 역"), Some(GiftDirection::Given));
+    }
+
+    #[test]
+    fn names_in_a_title_imply_no_direction() {
+        for title in ["전주고 동창", "민지 출산 축하금", "철수 입학", "민준 돈"]
+        {
+            assert_eq!(find_direction(title), None, "{title}");
+        }
+    }
+
+    #[test]
+    fn names_in_a_title_do_not_make_it_a_funeral() {
+        for title in
+            ["영업부 고영희 결혼식", "상가 개업", "사대부고 동창", "조문희 결혼", "총무부 상훈"]
+        {
+            assert_ne!(CATEGORIES.find_value(title).flatten(), Some(Category::Funeral), "{title}");
+        }
+    }
+
+    #[test]
+    fn funeral_is_recognized_with_or_without_spaces() {
+        for title in ["김부장 부친상", "부친 상", "모친부고", "부 고", "상갓집", "김고희 모친상"]
+        {
+            assert_eq!(CATEGORIES.find_value(title).flatten(), Some(Category::Funeral), "{title}");
+        }
+    }
+
+    #[test]
+    fn unit_is_declared_in_brackets_or_with_won() {
+        for text in ["금액(만)", "금액만원", "명단 (만 원)", "단 위 : 만원", "Amount (10,000 KRW)"]
+        {
+            assert_eq!(DECLARED_UNITS.find_value(text), Some(10_000), "{text}");
+        }
+    }
+
+    #[test]
+    fn name_that_ends_like_a_unit_declares_none() {
+        for text in ["부천", "금천", "현금만", "혼주 이수만"] {
+            assert_eq!(DECLARED_UNITS.find_value(text), None, "{text}");
         }
     }
 

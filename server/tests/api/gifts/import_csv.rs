@@ -201,3 +201,25 @@ async fn preview_replaces_a_no_break_space_in_a_name() {
 
     assert_eq!(preview_items(csv, &["counterpartName"]).await, json!([["Jia Moon"]]));
 }
+
+#[tokio::test]
+async fn preview_skips_the_totals_of_each_side() {
+    let csv =
+        "번호,이름,금액\n1,문지아,50000\n합계,신랑측,50000\n,신부측 계,70000\n,총 축의금,120000\n";
+
+    assert_eq!(preview_items(csv, &["counterpartName"]).await, json!([["문지아"]]));
+}
+
+#[tokio::test]
+async fn preview_keeps_a_member_of_a_savings_club() {
+    let csv = "소속,이름,금액\n계,문지아,50000\n";
+
+    assert_eq!(preview_items(csv, &["counterpartName"]).await, json!([["문지아"]]));
+}
+
+#[tokio::test]
+async fn preview_repeats_the_amount_above_a_ditto_mark() {
+    let csv = "이름,금액\n문지아,50000\n배도현,〃\n";
+
+    assert_eq!(preview_items(csv, &["amountKRW"]).await, json!([[50_000], [50_000]]));
+}
