@@ -4,10 +4,11 @@ use super::page::PageContext;
 use crate::occasions::{FamilyMember, GiftAccount};
 use crate::values::{Language, WeddingSide};
 
+const SIDE_WORDS: [&str; 4] = ["신랑", "신부", "groom", "bride"];
 const SIDES: [Option<WeddingSide>; 3] = [Some(WeddingSide::Groom), Some(WeddingSide::Bride), None];
 
 // A relation is free text, such as "아버지", "신랑 아버지" or "Groom's father".
-// Its last word decides.
+// It must be one of these words, optionally after the side.
 const PARENT_WORDS: [&str; 6] = ["아버지", "어머니", "부친", "모친", "father", "mother"];
 const CHILD_WORDS: [&str; 8] = ["신랑", "신부", "아들", "딸", "groom", "bride", "son", "daughter"];
 const BIRTH_ORDER_WORDS: [&str; 6] = ["장남", "차남", "삼남", "장녀", "차녀", "삼녀"];
@@ -42,9 +43,7 @@ pub fn list_family_lines<'a>(
 
 /// Returns the relation, preceded by the wedding side unless the relation already names it.
 pub fn format_relation(member: &FamilyMember, page: &PageContext) -> String {
-    let relation = member.relation.to_lowercase();
-    let names_side = ["신랑", "신부", "groom", "bride"].iter().any(|word| relation.contains(word));
-    match member.side.filter(|_| !names_side) {
+    match member.side.filter(|_| !contains_side(&member.relation)) {
         Some(side) => format!("{} {}", page.get_text(get_side_key(side)), member.relation.as_str()),
         None => member.relation.to_string(),
     }
@@ -86,8 +85,14 @@ fn extract_lineage<'a>(
 }
 
 fn has_relation(member: &FamilyMember, words: &[&str]) -> bool {
-    let last_word = member.relation.rsplit(' ').next().unwrap_or_default();
-    words.iter().any(|word| word.eq_ignore_ascii_case(last_word))
+    let (prefix, last_word) = member.relation.rsplit_once(' ').unwrap_or(("", &member.relation));
+    prefix.split_whitespace().all(|word| contains_side(word) || word == "측")
+        && words.iter().any(|word| word.eq_ignore_ascii_case(last_word))
+}
+
+fn contains_side(text: &str) -> bool {
+    let text = text.to_lowercase();
+    SIDE_WORDS.iter().any(|word| text.contains(word))
 }
 
 fn get_side_key(side: WeddingSide) -> &'static str {

@@ -75,7 +75,6 @@ impl PageContext {
         let mut response = HttpResponse::build(status);
         response
             .insert_header(ContentType::html())
-            // A stored page could outlive its link.
             .insert_header((header::CONTENT_SECURITY_POLICY, CONTENT_SECURITY_POLICY))
             .insert_header((header::REFERRER_POLICY, "no-referrer"))
             .insert_header((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))

@@ -46,6 +46,19 @@ async fn wedding_does_not_take_a_grandfather_for_a_parent() {
 }
 
 #[tokio::test]
+async fn wedding_does_not_take_an_uncle_for_a_parent() {
+    let family_members = json!([
+        { "name": "박영수", "relation": "작은 아버지", "side": "groom" },
+        { "name": "도윤", "relation": "신랑", "side": "groom" },
+    ]);
+
+    let page =
+        get_korean_page(json!({ "category": "wedding", "familyMembers": family_members })).await;
+
+    page.assert_page(200, ">신랑측 작은 아버지</span> <strong>박영수<");
+}
+
+#[tokio::test]
 async fn only_a_family_member_with_a_number_gets_a_call_button() {
     let family_members = json!([
         { "name": "도윤", "relation": "신랑", "phoneE164": "+821055500111" },
