@@ -34,7 +34,7 @@ pub async fn build_guestbook_csv(
             entry.name,
             entry.message,
             format_cell_time(entry.created_at, event.time_zone),
-            entry.typed_phone_e164.map(|number| number.format_national()).unwrap_or_default(),
+            entry.typed_phone_e164.map(|number| number.format_for_export()).unwrap_or_default(),
         ])?;
     }
     Ok(csv)

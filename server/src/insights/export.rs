@@ -49,7 +49,7 @@ fn build_cells(event: &VisibleEvent, attendee: &Attendee) -> [String; COLUMN_KEY
     });
     [
         attendee.name.clone().unwrap_or_default(),
-        attendee.phone_e164.as_ref().map(PhoneNumber::format_national).unwrap_or_default(),
+        attendee.phone_e164.as_ref().map(PhoneNumber::format_for_export).unwrap_or_default(),
         translate_label(event, status_key),
         attendee.additional_guest_count.to_string(),
         attendee.get_headcount().to_string(),

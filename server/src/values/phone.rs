@@ -41,8 +41,21 @@ impl PhoneNumber {
 
     /// Returns the form that is dialed within the number's country, such as `010-1234-5678`.
     pub fn format_national(&self) -> String {
+        self.format_in_mode(Mode::National)
+    }
+
+    /// Returns a Korean number in its national form, and any other with its country code.
+    pub fn format_for_export(&self) -> String {
+        self.format_in_mode(if self.0.starts_with("+82") {
+            Mode::National
+        } else {
+            Mode::International
+        })
+    }
+
+    fn format_in_mode(&self, mode: Mode) -> String {
         match phonenumber::parse(None, &self.0) {
-            Ok(number) => number.format().mode(Mode::National).to_string(),
+            Ok(number) => number.format().mode(mode).to_string(),
             Err(_) => self.0.clone(),
         }
     }
@@ -109,5 +122,12 @@ mod tests {
     #[test]
     fn parse_rejects_an_incomplete_number() {
         assert_eq!(PhoneNumber::parse("010-234"), None);
+    }
+
+    #[test]
+    fn format_for_export_keeps_a_foreign_country_code() {
+        let number = PhoneNumber::parse("+817012345678").unwrap();
+
+        assert_eq!(number.format_for_export(), "+81 70-1234-5678");
     }
 }
