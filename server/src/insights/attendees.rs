@@ -9,7 +9,8 @@ use crate::values::{EventId, UserId};
 /// host stays, because a guest has no other way to remove an answer and its loss would reveal that.
 ///
 /// A display name is included only for a member who answered or who holds the host's number.
-/// Otherwise an invite list would look up the name behind any number.
+/// Otherwise an invite list would look up the name behind any number. An answer that the host
+/// recorded or edited counts only with a view.
 pub async fn list_attendees(
     db: impl PgExecutor<'_>,
     event_id: EventId,
@@ -50,6 +51,8 @@ pub async fn list_attendees(
                   CASE
                       WHEN a.name IS NOT NULL THEN a.name
                       WHEN a.source <> 'host' OR EXISTS (
+                          SELECT FROM views WHERE guest_id = a.guest_id OFFSET 0
+                      ) OR EXISTS (
                           SELECT FROM contact_links
                           WHERE owner_id = u.id
                             AND contact_hash = (SELECT phone_hash FROM users WHERE id = $2)
@@ -65,7 +68,7 @@ pub async fn list_attendees(
            FROM answers a
            FULL JOIN invitees invitee USING (person_key)
            LEFT JOIN users u ON u.id = coalesce(a.user_id, invitee.user_id)
-           ORDER BY a.updated_at DESC NULLS LAST, u.display_name, invitee.phone_hash"#,
+           ORDER BY a.updated_at DESC NULLS LAST, name, invitee.phone_hash"#,
         event_id.0,
         host_id.0,
     )

@@ -42,7 +42,7 @@ impl Recipient {
 /// text. A non-member whose invitation failed is listed as unreachable, because the host may have
 /// sent them the link. A host who is unverified or suspended reaches nobody.
 ///
-/// A member who blocked the host gets no message but is listed, so that no count reveals the block.
+/// A member who blocked the host gets no message, but is listed like one who turned texts off.
 pub async fn list_recipients(
     db: impl PgExecutor<'_>,
     state: &AppState,
@@ -85,10 +85,11 @@ pub async fn list_recipients(
                (SELECT can_send FROM host) AS "can_host_send!",
                CASE
                    WHEN NOT is_informed OR NOT u.sms_fallback_enabled THEN NULL
-                   WHEN EXISTS (
-                       SELECT FROM sms_opt_outs
-                       WHERE phone_hash = coalesce(u.phone_hash, i.recipient_hash)
-                           AND (host_id = (SELECT id FROM host) OR host_id IS NULL)
+                   WHEN sms_hash IN (
+                       SELECT recipient_hash FROM sms_suppressions
+                       WHERE host_id = (SELECT id FROM host)
+                   ) OR EXISTS (
+                       SELECT FROM sms_opt_outs WHERE phone_hash = sms_hash AND host_id IS NULL
                    ) THEN NULL
                    WHEN u.id IS NULL THEN i.recipient_phone_e164
                    ELSE u.phone_e164
@@ -98,7 +99,10 @@ pub async fn list_recipients(
            FROM invitees i
            FULL JOIN answers a USING (person_key)
            LEFT JOIN users u ON u.id = coalesce(i.user_id, a.user_id)
-           CROSS JOIN LATERAL (SELECT (i.is_sent OR a.status <> 'no') IS TRUE AS is_informed) computed
+           CROSS JOIN LATERAL (
+               SELECT (i.is_sent OR a.status <> 'no') IS TRUE,
+                   coalesce(u.phone_hash, i.recipient_hash)
+           ) AS computed (is_informed, sms_hash)
            WHERE (is_informed OR i.state = 'failed' OR (u.id IS NOT NULL AND i.send_at <= $3))
                AND CASE $2::announcement_audience
                    WHEN 'everyone' THEN true
