@@ -15,10 +15,8 @@ import { EventGiftRows } from '@/components/modules/gifts/event-gift-rows';
 import { AttendanceCard } from '@/components/modules/guests/attendance-card';
 import { GuestbookRow } from '@/components/modules/guests/guestbook-row';
 import { RsvpBar } from '@/components/modules/guests/rsvp-bar';
-import {
-  SendInvitationsFooter,
-  ShareLinkButton,
-} from '@/components/modules/invitations/event-buttons';
+import { SendInvitationsFooter } from '@/components/modules/invitations/send-invitations-button';
+import { ShareLinkButton } from '@/components/modules/invitations/share-link-button';
 import { FuneralFacts } from '@/components/modules/occasions/funeral-facts';
 import { OccasionSections } from '@/components/modules/occasions/occasion-sections';
 import { useReportEventView } from '@/hooks/use-insights';

@@ -9,6 +9,7 @@ import { Gutter, Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { useEventsByContactName } from '@/components/modules/calendar/use-events-by-contact-name';
 import { SearchField } from '@/components/ui/search-field';
+import { GUTTER } from '@/config/theme';
 import { useEventSearchQuery } from '@/hooks/use-calendar';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { eventLimits } from '@/schema/event';
@@ -41,7 +42,7 @@ function SearchPrompt() {
   const { t } = useTranslation('calendar', { keyPrefix: 'search' });
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: GUTTER }}>
       <EmptyState
         illustration={<IconIllustration icon="search-outline" />}
         title={t('promptTitle')}

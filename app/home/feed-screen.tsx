@@ -10,10 +10,9 @@ import { PagedList } from '@/components/common/paged-list';
 import { ContactSyncBanner } from '@/components/modules/contacts/contact-sync-banner';
 import { NumberMovedBanner } from '@/components/modules/settings/number-moved-banner';
 import { Button } from '@/components/ui/button';
-import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useHasRoomForDecoration } from '@/components/ui/use-has-room-for-decoration';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { invalidateEventLists, useEventFeedQuery } from '@/hooks/use-events';
-import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { useServices } from '@/providers/services-provider';
 import type { HomeTabParamList } from '@/types/navigation/main';
 
@@ -29,8 +28,7 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
   const navigation = useNavigation();
   const { queryClient } = useServices();
   const { formatUpcomingPeriod } = useEventTimeFormatter();
-  const isCompactWindow = useIsCompactWindow();
-  const isLargeText = useIsLargeText();
+  const hasRoomForDecoration = useHasRoomForDecoration();
   const query = useEventFeedQuery(tab, 'upcoming');
 
   return (
@@ -60,7 +58,7 @@ export function FeedScreen({ route: { name: tab } }: BottomTabScreenProps<HomeTa
           illustration={
             <CoverFan
               categories={illustrationCategories[tab]}
-              cardWidth={isCompactWindow || isLargeText ? 72 : undefined}
+              cardWidth={hasRoomForDecoration ? undefined : 72}
             />
           }
           title={t('emptyTitle')}

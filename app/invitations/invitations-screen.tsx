@@ -7,12 +7,10 @@ import { QueryFallback, StaleDataBanner } from '@/components/common/query-state'
 import { Screen } from '@/components/common/screen';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
-import {
-  SendInvitationsButton,
-  ShareLinkButton,
-} from '@/components/modules/invitations/event-buttons';
 import { InvitationSkeleton } from '@/components/modules/invitations/invitation-card-preview';
 import { InvitationResults } from '@/components/modules/invitations/invitation-results';
+import { SendInvitationsButton } from '@/components/modules/invitations/send-invitations-button';
+import { ShareLinkButton } from '@/components/modules/invitations/share-link-button';
 import { usePickInvitees } from '@/components/modules/invitations/use-pick-invitees';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';

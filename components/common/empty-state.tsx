@@ -7,10 +7,10 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import type { LabeledAction } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useHasRoomForDecoration } from '@/components/ui/use-has-room-for-decoration';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { radius, shadows, spacing } from '@/config/theme';
-import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { createStyles } from '@/hooks/use-theme';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -49,9 +49,7 @@ export function EmptyState({ illustration, title, message, action, children }: E
 export function IconIllustration({ icon }: { icon: IconName }) {
   const styles = useStyles();
 
-  const isCompactWindow = useIsCompactWindow();
-  const isLargeText = useIsLargeText();
-  if (isCompactWindow || isLargeText) return <IconTile icon={icon} size={64} />;
+  if (!useHasRoomForDecoration()) return <IconTile icon={icon} size={64} />;
   return (
     <View style={styles.orbit}>
       <View style={styles.halo}>

@@ -7,6 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Skeleton } from '@/components/ui/skeleton';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useHasRoomForDecoration } from '@/components/ui/use-has-room-for-decoration';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { radius, spacing } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
@@ -63,6 +64,7 @@ function EventCardPanel({ event }: { event: Event }) {
   const { formatStart } = useEventTimeFormatter();
   const byline = useEventByline(event);
   const isLargeText = useIsLargeText();
+  const hasRoomForDecoration = useHasRoomForDecoration();
 
   return (
     <View style={styles.panel}>
@@ -75,7 +77,7 @@ function EventCardPanel({ event }: { event: Event }) {
         {event.title}
       </Text>
       <HStack gap="sm" wrap={isLargeText} style={styles.byline}>
-        {!isLargeText && <HostAvatar event={event} size={24} />}
+        {hasRoomForDecoration && <HostAvatar event={event} size={24} />}
         <Text
           variant="small"
           color="onImage"

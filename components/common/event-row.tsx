@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/ui/list-row';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useHasRoomForDecoration } from '@/components/ui/use-has-room-for-decoration';
 import { sizes } from '@/config/theme';
 import { useEventTimeFormatter } from '@/hooks/use-date-formatter';
 import { useEventByline } from '@/hooks/use-host-name';
-import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 import { ThemeScope } from '@/providers/theme-provider';
 import type { Event } from '@/types/generated';
 
@@ -46,9 +45,7 @@ export function EventRowsSkeleton({ rowCount }: { rowCount?: number }) {
 }
 
 function useThumbnailSize(): number {
-  const isCompactWindow = useIsCompactWindow();
-  const isLargeText = useIsLargeText();
-  return isCompactWindow || isLargeText ? sizes.smallThumbnail : sizes.eventThumbnail;
+  return useHasRoomForDecoration() ? sizes.eventThumbnail : sizes.smallThumbnail;
 }
 
 /** Names the event that a screen is about. */

@@ -22,7 +22,7 @@ const labelColors = {
 export interface ButtonProps extends LabeledAction {
   variant?: keyof typeof labelColors;
   size?: 'large' | 'medium' | 'small';
-  /** Large text takes its room. */
+  /** Hidden with large text, where the label needs the width. */
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;

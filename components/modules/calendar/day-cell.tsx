@@ -18,6 +18,7 @@ const DOT_SIZE = 6;
 const MAX_DOT_COUNT = 3;
 /** Two digits must fit a seventh of the window. */
 const MAX_NUMBER_FONT_SCALE = 1.5;
+const MAX_BADGE_FONT_SCALE = 1.3;
 /** The new moon and the full moon, which Korean wall calendars mark. */
 const LABELED_LUNAR_DAYS = [1, 15];
 
@@ -98,7 +99,7 @@ function DayMark({ details, isSelected }: DayMarkProps) {
         <EventThumbnail event={firstEvent} size={THUMBNAIL_SIZE} />
         {events.length > 1 && (
           <View style={styles.countBadge}>
-            <Text variant="micro" maxFontSizeMultiplier={1.3}>
+            <Text variant="micro" maxFontSizeMultiplier={MAX_BADGE_FONT_SCALE}>
               {events.length}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ReachMoreButtons } from '@/components/modules/invitations/event-buttons';
+import { ReachMoreButtons } from '@/components/modules/invitations/reach-more-buttons';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';

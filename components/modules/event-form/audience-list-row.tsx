@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AvatarStack, MAX_STACKED_AVATARS } from '@/components/ui/avatar';
 import { GroupRow } from '@/components/ui/row-group';
+import { useHasRoomForDecoration } from '@/components/ui/use-has-room-for-decoration';
 import { useAudiencePicker } from '@/hooks/use-audience-picker';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 import { useFormField } from '@/hooks/use-form-field';
-import { useIsCompactWindow } from '@/hooks/use-is-compact-window';
 
 interface AudienceListOptions {
   list: 'share' | 'invite';
@@ -29,7 +29,7 @@ export function AudienceListRow({ list, eventId }: AudienceListOptions) {
   const { t } = useTranslation(['eventForm', 'common']);
   const { phoneHashes, error, openPicker } = useAudienceListField({ list, eventId });
   const resolveName = useContactNameResolver();
-  const isCompactWindow = useIsCompactWindow();
+  const hasRoomForDecoration = useHasRoomForDecoration();
   const count = phoneHashes.length;
   const names = phoneHashes.slice(0, MAX_STACKED_AVATARS).map((hash) => resolveName(hash));
 
@@ -39,7 +39,7 @@ export function AudienceListRow({ list, eventId }: AudienceListOptions) {
       label={t(`lists.${list}`)}
       value={count > 0 ? t('common:peopleCount', { count }) : null}
       placeholder={t('common:actions.add')}
-      trailing={count > 0 && !isCompactWindow && <AvatarStack names={names} />}
+      trailing={count > 0 && hasRoomForDecoration && <AvatarStack names={names} />}
       error={error}
       onPress={openPicker}
     />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DirectionTile } from '@/components/modules/gifts/gift-row';
+import { DirectionTile } from '@/components/modules/gifts/direction-tile';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { VStack } from '@/components/ui/stack';

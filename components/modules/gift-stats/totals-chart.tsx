@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SignedTotals } from '@/components/modules/gifts/gift-row';
+import { SignedTotals } from '@/components/modules/gifts/gift-amounts';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

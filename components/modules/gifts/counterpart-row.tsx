@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Counterpart } from '@/utils/gifts/counterparts';
 import { joinDetails } from '@/utils/text';
 
-import { SignedTotals } from './gift-row';
+import { SignedTotals } from './gift-amounts';
 
 export function CounterpartRow({ counterpart }: { counterpart: Counterpart }) {
   const { t } = useTranslation('gifts');

@@ -13,7 +13,7 @@ import { useServices } from '@/providers/services-provider';
 import type { Gift, LedgerEntry } from '@/types/gifts';
 import { joinDetails } from '@/utils/text';
 
-import { SignedAmount } from './gift-row';
+import { SignedAmount } from './gift-amounts';
 
 interface RejectionSheetProps {
   entry: LedgerEntry;

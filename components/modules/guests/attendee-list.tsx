@@ -60,7 +60,7 @@ export function AttendeeList({
         header={
           <>
             {header}
-            {attendees.length > 0 && (
+            {!isEmpty && (
               <ChipRow>
                 <ChoiceChips<StatusFilter>
                   options={[

@@ -10,6 +10,9 @@ import type { Category, RsvpCounts } from '@/types/generated';
 import { DonutChart } from './donut-chart';
 import { useRsvpStatusOptions } from './use-rsvp-labels';
 
+/** The text must fit inside the ring, which does not scale. */
+const MAX_CENTER_FONT_SCALE = 1.2;
+
 const statusColors = { yes: 'success', maybe: 'chartAmber', no: 'chartNeutral' } as const;
 
 export function RepliesCard({ category, counts }: { category: Category; counts: RsvpCounts }) {
@@ -25,10 +28,10 @@ export function RepliesCard({ category, counts }: { category: Category; counts: 
     <Card>
       <HStack gap="xl">
         <DonutChart segments={segments}>
-          <Text variant="title" maxFontSizeMultiplier={1.2}>
+          <Text variant="title" maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}>
             {replyCount}
           </Text>
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.2}>
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_CENTER_FONT_SCALE}>
             {t('replies', { count: replyCount })}
           </Text>
         </DonutChart>

@@ -3,21 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/common/list';
 import { Banner } from '@/components/ui/banner';
-import { useContactsState } from '@/hooks/use-contacts';
 import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import {
-  useResendInvitationsMutation,
-  useSendScheduledInvitationsMutation,
-} from '@/hooks/use-invitations';
-import { useToast } from '@/hooks/use-toast';
-import { useServices } from '@/providers/services-provider';
 import type { Event, Invitation, InvitationDraft } from '@/types/generated';
 
 import { DeliveryProgress } from './delivery-progress';
 import { InvitationCardPreview } from './invitation-card-preview';
 import { InvitationCardSheet } from './invitation-card-sheet';
 import { InviteeRow } from './invitee-row';
+import { useInvitationActions } from './use-invitation-actions';
 import { useInviteeResults } from './use-invitee-results';
 
 interface InvitationResultsProps {
@@ -88,33 +82,4 @@ export function InvitationResults({
       <InvitationCardSheet {...cardProps} isOpen={cardSheet.isOpen} onClose={cardSheet.close} />
     </>
   );
-}
-
-function useInvitationActions(eventId: string, smsText: string) {
-  const { links } = useServices().gateways;
-  const { showErrorToast } = useToast();
-  const contactsByHash = useContactsState((state) => state.contactsByHash);
-  const { mutateAsync: resendInvitations } = useResendInvitationsMutation(eventId);
-  const { mutateAsync: sendScheduled } = useSendScheduledInvitationsMutation(eventId);
-
-  function sendFromPhone({ recipientHash, recipientPhoneE164, linkUrl }: Invitation) {
-    const phoneE164 = recipientPhoneE164 ?? contactsByHash.get(recipientHash)?.phoneE164;
-    const body = `${smsText}\n\n${linkUrl}`;
-    return phoneE164 ? links.composeSms(phoneE164, body) : links.shareText(body);
-  }
-
-  async function runAction(invitation: Invitation) {
-    if (invitation.action === 'send_from_phone') {
-      await sendFromPhone(invitation);
-    } else if (invitation.action) {
-      await resendInvitations({ action: invitation.action, invitationIds: [invitation.id] });
-    }
-  }
-
-  return {
-    runAction: (invitation: Invitation) => runAction(invitation).catch(showErrorToast),
-    sendScheduledNow: () => sendScheduled().catch(showErrorToast),
-    retryInvitations: (invitationIds: string[]) =>
-      resendInvitations({ action: 'retry', invitationIds }).catch(showErrorToast),
-  };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AvatarStack } from '@/components/ui/avatar';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useHasRoomForDecoration } from '@/components/ui/use-has-room-for-decoration';
 import { useContactNameResolver } from '@/hooks/use-contacts';
 import type { InvitationRecipient } from '@/types/generated';
 
@@ -12,6 +13,7 @@ const MAX_NAME_COUNT = 2;
 export function RecipientSummary({ recipients }: { recipients: InvitationRecipient[] }) {
   const { t } = useTranslation('invitations', { keyPrefix: 'send' });
   const resolveName = useContactNameResolver();
+  const hasRoomForDecoration = useHasRoomForDecoration();
   const knownNames = recipients.map(({ phoneHash }) => resolveName(phoneHash)).filter(Boolean);
   if (knownNames.length === 0) return null;
 
@@ -21,7 +23,7 @@ export function RecipientSummary({ recipients }: { recipients: InvitationRecipie
 
   return (
     <HStack gap="sm">
-      <AvatarStack names={knownNames} ringColor="background" />
+      {hasRoomForDecoration && <AvatarStack names={knownNames} ringColor="background" />}
       <Text color="textMuted" style={{ flex: 1 }}>
         {otherCount > 0 ? t('toNamesAndOthers', { names, otherCount }) : t('toNames', { names })}
       </Text>

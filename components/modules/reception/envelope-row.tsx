@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AmountWithSyncState } from '@/components/modules/gifts/gift-row';
+import { AmountWithSyncState } from '@/components/modules/gifts/gift-amounts';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { radius, sizes, spacing } from '@/config/theme';
