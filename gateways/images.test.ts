@@ -55,6 +55,8 @@ describe('pickImages', () => {
   it.each([
     { width: 4032, height: 1000 },
     { width: 1000, height: 4032 },
+    { width: 0, height: 0 },
+    { width: 1000, height: 0 },
   ])('decodes %j to at most 2,048 px', async (size) => {
     const { downscaledImage } = mockPickedImages(1, size);
 

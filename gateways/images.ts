@@ -48,9 +48,11 @@ async function pickImages(limit: number): Promise<LocalFile[]> {
 async function convertAsset(asset: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
   const { uri, width, height, mimeType = '' } = asset;
   const format = MIME_TYPES_WITH_ALPHA.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  // The picker reports 0 for a dimension that the system does not provide.
+  const isSizeUnknown = Math.min(width, height) <= 0;
   let downscaledImage: ImageRef | undefined;
   try {
-    if (Math.max(width, height) > MAX_DIMENSION_PX) {
+    if (isSizeUnknown || Math.max(width, height) > MAX_DIMENSION_PX) {
       // This downscales while decoding. The manipulator's `resize` first decodes the full image,
       // which takes 800 MB for 200 megapixels.
       const maxSize = { maxWidth: MAX_DIMENSION_PX, maxHeight: MAX_DIMENSION_PX };
