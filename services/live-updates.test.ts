@@ -1,7 +1,10 @@
+import { RECEIVE_TIMEOUT_MS, RESYNC_TIMEOUT_MS } from '@/config/live-updates';
 import { createStandInDevice } from '@/dev/stand-ins/device';
 
 import type { CoreServices } from './app-services';
-import { CONNECT_TIMEOUT_MS, createLiveService, RECEIVE_TIMEOUT_MS } from './live-updates';
+import { createLiveService } from './live-updates';
+
+jest.unmock('@/config/live-updates');
 
 const sockets: FakeSocket[] = [];
 
@@ -77,13 +80,23 @@ it('reports one resync while every connection attempt fails', () => {
   expect(listener.mock.calls).toEqual([[{ topic: 'resync' }]]);
 });
 
-it('reports a resync when the first connection attempt times out', () => {
+it('reports a resync when the first connection attempt stalls', () => {
   const listener = jest.fn();
   startLiveService().live.addListener(listener);
 
-  jest.advanceTimersByTime(CONNECT_TIMEOUT_MS);
+  jest.advanceTimersByTime(RESYNC_TIMEOUT_MS);
 
   expect(listener.mock.calls).toEqual([[{ topic: 'resync' }]]);
+});
+
+it('adds no resync to one that the server sends in time', () => {
+  const listener = jest.fn();
+  startLiveService().live.addListener(listener);
+
+  receiveTopic('resync');
+  jest.advanceTimersByTime(RESYNC_TIMEOUT_MS);
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 it('doubles the reconnect delay up to a maximum', () => {

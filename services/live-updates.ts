@@ -1,12 +1,10 @@
+import { CONNECT_TIMEOUT_MS, RECEIVE_TIMEOUT_MS, RESYNC_TIMEOUT_MS } from '@/config/live-updates';
 import type { Unsubscribe } from '@/types/gateways';
 import type { LiveMessage } from '@/types/generated';
 import { ignoreError } from '@/utils/ignore-error';
 
 import type { CoreServices } from './app-services';
 
-export const CONNECT_TIMEOUT_MS = 15_000;
-/** The server sends a heartbeat every 25 seconds. */
-export const RECEIVE_TIMEOUT_MS = 60_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
@@ -18,7 +16,7 @@ export interface LiveService {
   start: () => Unsubscribe;
   /**
    * Every connection begins with a `resync` message. If the first attempt after a launch or a resume
-   * fails, listeners get one too, so they can leave their refetch to it.
+   * fails or stalls, listeners get one too, so they can leave their refetch to it.
    */
   addListener: (listener: LiveListener) => Unsubscribe;
 }
@@ -33,6 +31,7 @@ export function createLiveService({
   let socket: WebSocket | undefined;
   // The socket's timeout while there is one, and the reconnect delay while there is none.
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let resyncTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isResyncDue = false;
 
@@ -71,7 +70,12 @@ export function createLiveService({
     listeners.forEach((listener) => listener(message));
   }
 
+  function emitDueResync(): void {
+    if (isResyncDue) notifyListeners({ topic: 'resync' });
+  }
+
   function closeSocket(): void {
+    clearTimeout(resyncTimer);
     clearTimeout(timer);
     if (!socket) return;
     const closedSocket = socket;
@@ -89,7 +93,7 @@ export function createLiveService({
     failureCount += 1;
     // The jitter spreads out the clients of a server that has restarted.
     restartTimer(openSocket, (delayMs * (1 + Math.random())) / 2);
-    if (isResyncDue) notifyListeners({ topic: 'resync' });
+    emitDueResync();
   }
 
   function applyDeviceState(): void {
@@ -97,6 +101,7 @@ export function createLiveService({
       closeSocket();
     } else if (!socket) {
       isResyncDue = true;
+      resyncTimer = setTimeout(emitDueResync, RESYNC_TIMEOUT_MS);
       openSocket();
     }
   }
