@@ -25,6 +25,8 @@ import {
 } from '@/types/generated';
 import type { HomeTab } from '@/types/navigation/main';
 
+import { useEndedEventCheck } from './use-ended-event-check';
+
 type EventPeriod = 'upcoming' | 'past';
 type EventPages = InfiniteData<{ items: Event[] }>;
 
@@ -39,16 +41,22 @@ export const eventKeys = {
 } as const;
 
 export function useEventFeedQuery(tab: HomeTab, period: EventPeriod) {
-  const { apiClient } = useServices();
-  return useInfiniteQuery({
+  const { apiClient, refreshQueries } = useServices();
+  const query = useInfiniteQuery({
     queryKey: eventKeys.feed(tab, period),
     queryFn: async ({ pageParam: cursor }) =>
       (await listEvents({ client: apiClient, query: { tab, period, cursor } })).data,
     ...CURSOR_PAGING,
     // The `resync` message after each launch and resume refetches it, once no update can be missed.
-    // No message reports that an event has moved to the past.
     staleTime: period === 'upcoming' ? Infinity : 0,
   });
+  const upcomingPages = period === 'upcoming' ? (query.data?.pages ?? []) : [];
+  // No message reports that an event has moved to the past.
+  useEndedEventCheck(
+    upcomingPages.flatMap((page) => page.items),
+    () => void refreshQueries(eventKeys.lists),
+  );
+  return query;
 }
 
 export function useEventCountsQuery() {

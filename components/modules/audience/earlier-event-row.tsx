@@ -72,9 +72,12 @@ function OwnEventList({ excludedEventId, loadingEventId, onSelect }: OwnEventLis
   const queries = [useEventFeedQuery('mine', 'upcoming'), useEventFeedQuery('mine', 'past')];
   const unloadedQuery = queries.find((query) => !query.data);
   const partialQuery = queries.find((query) => query.hasNextPage);
-  const events = queries
-    .flatMap((query) => query.data?.pages.flatMap((page) => page.items) ?? [])
-    .filter(({ id }) => id !== excludedEventId);
+  const feedEvents = queries.flatMap(
+    (query) => query.data?.pages.flatMap((page) => page.items) ?? [],
+  );
+  // An event that has just ended is in both feeds until the upcoming one is refetched.
+  const eventsById = new Map(feedEvents.map((event) => [event.id, event]));
+  const events = [...eventsById.values()].filter(({ id }) => id !== excludedEventId);
 
   if (unloadedQuery) {
     return <QueryFallback query={unloadedQuery} skeleton={<SkeletonRows rowCount={3} />} />;

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { setUpClock } from '@/tests/support/clock';
 import { createTestEvent } from '@/tests/support/events';
 import { fillField, pressButton } from '@/tests/support/interactions';
 import { buildPhoneHashes } from '@/tests/support/invitations';
@@ -15,6 +16,7 @@ import {
 import type { AudienceRequest } from '@/types/navigation/audience';
 
 const server = setUpTestServer();
+const advanceMinutes = setUpClock(server);
 let host: VerifiedTestUser;
 let member: VerifiedTestUser;
 
@@ -132,6 +134,21 @@ describe('Audience picker', () => {
     await pressButton('Add 1 person');
 
     expect(await selection).toEqual([member.phoneHash]);
+  });
+
+  it('lists an event that has just ended once', async () => {
+    await createTestEvent(host, {
+      title: 'Housewarming',
+      startAt: new Date(Date.now()).toISOString(),
+    });
+    const { liveMessages, services } = await openPicker();
+    await waitFor(() => expect(liveMessages).toContainEqual({ topic: 'resync' }));
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+    await act(() => advanceMinutes(121));
+
+    await pressButton(/Use an earlier list/);
+
+    expect(await screen.findAllByRole('button', { name: /Housewarming/ })).toHaveLength(1);
   });
 
   it('refuses invitee 301 and offers the share link', async () => {
