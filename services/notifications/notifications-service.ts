@@ -22,7 +22,10 @@ export interface NotificationsService {
   start: () => Unsubscribe;
   /** Shows the system prompt, or the system settings once that prompt has been refused. */
   requestPermission: () => Promise<void>;
+  /** Records that the user has answered the prompt, which then never opens again. */
   dismissPermissionPrompt: () => void;
+  /** Hides the unanswered prompt until the next launch. */
+  postponePermissionPrompt: () => void;
   openExactAlarmSettings: () => Promise<void>;
 }
 
@@ -34,13 +37,15 @@ export function createNotificationsService(
   const { links, push, storage } = gateways;
   const store = createNotificationsStore();
   let deviceSync: DeviceSync | undefined;
+  let isPromptPostponed = false;
 
   const sync = coalesceCalls(async () => {
     const permission = await push.getPermission();
     store.setState({ permission });
     const hasMessages = await deviceSync?.run();
     if (hasMessages && permission === 'undetermined') {
-      store.setState({ isPermissionPromptDue: !(await storage.getItem(PROMPT_SHOWN_KEY)) });
+      const isAnswered = !!(await storage.getItem(PROMPT_SHOWN_KEY));
+      store.setState({ isPermissionPromptDue: !isAnswered && !isPromptPostponed });
     }
   });
 
@@ -73,6 +78,10 @@ export function createNotificationsService(
     store,
     sync,
     dismissPermissionPrompt,
+    postponePermissionPrompt() {
+      isPromptPostponed = true;
+      store.setState({ isPermissionPromptDue: false });
+    },
     start() {
       const subscriptions = [
         addResumeListener(gateways, requestSync),

@@ -15,7 +15,7 @@ import { hasContactsAccess } from '@/store/contacts-store';
 /** Explains the system prompt once, when the user gets a first reminder or notification. */
 export function PermissionPromptSheet() {
   const { t } = useTranslation('notifications');
-  const { dismissPermissionPrompt } = useServices().notifications;
+  const { dismissPermissionPrompt, postponePermissionPrompt } = useServices().notifications;
   const { missingPermission, requestPermission } = useNotificationPermission();
   const isDue = useNotificationsState((state) => state.isPermissionPromptDue);
   const isPastContactsGate = useContactsState((state) => hasContactsAccess(state.permission));
@@ -23,7 +23,7 @@ export function PermissionPromptSheet() {
   return (
     <Sheet
       isOpen={isDue && isPastContactsGate && missingPermission !== null}
-      onClose={dismissPermissionPrompt}
+      onClose={postponePermissionPrompt}
       title={t('permission.title')}
     >
       <Text color="textMuted">{t('permission.message')}</Text>

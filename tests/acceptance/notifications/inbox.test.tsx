@@ -87,6 +87,23 @@ describe('the notification permission', () => {
     expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
   });
 
+  it('is postponed to the next launch when a notification closes the prompt', async () => {
+    const { close, device, event, saveRsvp, services } = await launchAsGuest({
+      notificationPermission: 'undetermined',
+    });
+    await act(() => saveRsvp('yes'));
+    await screen.findByText(PROMPT_TITLE);
+    const message = { id: event.id, eventId: null, title: '', body: '', meetingUrl: null };
+    await act(async () => device.gateways.push.fireOpen(message));
+    await act(services.notifications.sync);
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+    await close();
+
+    await renderApp(server, { device });
+
+    expect(await screen.findByText(PROMPT_TITLE)).toBeOnTheScreen();
+  });
+
   it('leads to the system settings once it is denied', async () => {
     const { device } = await launchAsGuest({ notificationPermission: 'denied' });
     await pressButton('Notifications', 'tab');
