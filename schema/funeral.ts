@@ -5,7 +5,7 @@ import { object } from 'yup';
 
 import type { Category, Funeral } from '@/types/generated';
 import { FuneralSchema } from '@/types/generated/schemas.gen';
-import { toTimestamp, transposeTimestamp } from '@/utils/event-schedule';
+import { moveStart, toTimestamp, transposeTimestamp } from '@/utils/event-schedule';
 import { normalizeText } from '@/utils/text';
 
 import type { EventFormValues, EventTiming } from './event-form-values';
@@ -98,6 +98,13 @@ export function setDeparture(values: EventFormValues, departure: Date): EventFor
     endAt: departureAt,
     funeral: { ...values.funeral, departureAt },
   };
+}
+
+/** Sets the start. The end moves with it, unless a funeral's departure has set the end. */
+export function changeStart(values: EventFormValues, start: Date): EventFormValues {
+  return values.category === 'funeral' && values.funeral?.departureAt
+    ? { ...values, startAt: toTimestamp(start) }
+    : { ...values, ...moveStart(values, start) };
 }
 
 /** Three days from today. It has begun, so a reminder would only repeat the notice. */

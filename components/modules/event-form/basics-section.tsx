@@ -9,8 +9,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useCategoryOptions } from '@/hooks/use-category-options';
 import { useViewerTimeZone } from '@/hooks/use-date-formatter';
 import type { EventFormValues } from '@/schema/event-form-values';
-import { changeCategory } from '@/schema/funeral';
-import { moveStart } from '@/utils/event-schedule';
+import { changeCategory, changeStart } from '@/schema/funeral';
 import { formatTimeZone } from '@/utils/time-zones';
 
 export function BasicsSection() {
@@ -66,12 +65,7 @@ export function ScheduleRows() {
         label={t('startAt')}
         value={new Date(values.startAt)}
         error={errors.startAt}
-        onChange={(start) =>
-          void setValues((currentValues) => ({
-            ...currentValues,
-            ...moveStart(currentValues, start),
-          }))
-        }
+        onChange={(start) => void setValues((currentValues) => changeStart(currentValues, start))}
       />
       <DatePickerRow
         {...pickerProps}
