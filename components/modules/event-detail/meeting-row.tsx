@@ -5,11 +5,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { useOpenUrl } from '@/hooks/use-open-url';
 import type { Event } from '@/types/generated';
 
-export function MeetingRow({ event: { meetingUrl, category } }: { event: Event }) {
+export function MeetingRow({ event: { meetingUrl, category, status } }: { event: Event }) {
   const { t } = useTranslation('eventDetail', { keyPrefix: 'meeting' });
   const openUrl = useOpenUrl();
 
-  if (!meetingUrl && category === 'funeral') return null;
+  if (status !== 'active' || (!meetingUrl && category === 'funeral')) return null;
   return (
     <ListRow
       leading={

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createEventWithViewer } from '@/tests/support/guests';
 import { changeDeviceState, pressButton } from '@/tests/support/interactions';
 import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { deleteEvent, type EventInput } from '@/types/generated';
+import { cancelEvent, deleteEvent, type EventInput } from '@/types/generated';
 
 const server = setUpTestServer();
 
@@ -35,6 +35,15 @@ describe('Event detail', () => {
     await openEventOfContact();
 
     expect(await screen.findByRole('button', { name: /Join meeting/ })).toBeDisabled();
+  });
+
+  it('hides "Join meeting" once the event is cancelled', async () => {
+    const { host, event } = await openEventOfContact({ meetingUrl: 'https://meet.example.com/a' });
+    await screen.findByText('Join meeting');
+
+    await act(() => cancelEvent({ client: host.client, path: { id: event.id } }));
+
+    await waitFor(() => expect(screen.queryByText('Join meeting')).not.toBeOnTheScreen());
   });
 
   it('opens the place in the selected map app', async () => {
