@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EventLoader } from '@/components/common/event-loader';
 import { EventSummary } from '@/components/common/event-row';
-import { Form, FormTextField, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
+import {
+  Form,
+  FormTextField,
+  type GuardControls,
+  SubmitButton,
+  UnsavedChangesGuard,
+} from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { MessageSuggestions } from '@/components/modules/guests/message-suggestions';
@@ -30,9 +36,10 @@ function GuestbookEntryForm({ event }: { event: Event }) {
   const requireVerification = useRequireVerification();
   const signGuestbook = useSignGuestbookMutation(event.id);
 
-  async function postEntry(entry: NewGuestbookEntry) {
+  async function postEntry(entry: NewGuestbookEntry, { releaseGuard }: GuardControls) {
     if (requireVerification()) {
       await signGuestbook.mutateAsync(entry);
+      releaseGuard();
       playSuccessHaptic();
       navigation.goBack();
     }

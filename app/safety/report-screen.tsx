@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Form, FormTextField, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
+import {
+  Form,
+  FormTextField,
+  type GuardControls,
+  SubmitButton,
+  UnsavedChangesGuard,
+} from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
@@ -26,11 +32,15 @@ export function ReportScreen({ navigation, route: { params: target } }: RootScre
   const createBlock = useCreateBlockMutation();
   const { guestbookEntryId } = target;
 
-  async function sendReport({ reason, details, shouldBlock }: ReportFormValues) {
+  async function sendReport(
+    { reason, details, shouldBlock }: ReportFormValues,
+    { releaseGuard }: GuardControls,
+  ) {
     if (!reason) return;
     // The report goes first, because a block can end the access that it requires.
     await submitReport.mutateAsync({ reason, details, guestbookEntryId });
     if (shouldBlock) await createBlock.mutateAsync(target);
+    releaseGuard();
     showToast(t('report.sent'));
     if (shouldBlock && !guestbookEntryId) navigation.popToTop();
     else navigation.goBack();

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { PasswordField } from '@/components/common/credential-fields';
-import { Form, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
+import {
+  Form,
+  type GuardControls,
+  SubmitButton,
+  UnsavedChangesGuard,
+} from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScreenIntro } from '@/components/common/screen-intro';
 import { ScrollScreen } from '@/components/common/scroll-screen';
@@ -19,8 +24,9 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
   const { showToast } = useToast();
   const changePassword = useChangePasswordMutation();
 
-  async function savePassword(values: ChangePasswordRequest) {
+  async function savePassword(values: ChangePasswordRequest, { releaseGuard }: GuardControls) {
     await changePassword.mutateAsync(values);
+    releaseGuard();
     showToast(t('password.done'));
     navigation.goBack();
   }

@@ -7,7 +7,7 @@ import {
   useFormik,
   useFormikContext,
 } from 'formik';
-import { type ReactNode, useRef } from 'react';
+import { createContext, type ReactNode, type RefObject, use, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/ui/banner';
@@ -19,12 +19,19 @@ import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { ScrolledSubmitCountContext } from '@/providers/form-scroll-context';
 import { ApiError } from '@/services/api-error';
 
+const GuardReleaseContext = createContext<RefObject<boolean> | undefined>(undefined);
+
+export interface GuardControls {
+  /** Turns the `UnsavedChangesGuard` off. Call it after a successful save, before navigating. */
+  releaseGuard: () => void;
+}
+
 export interface FormProps<Values> extends Pick<
   FormikConfig<Values>,
   'initialValues' | 'validationSchema'
 > {
   /** A thrown error appears beside the field that it names, or else above the `SubmitButton`. */
-  onSubmit: (values: Values, helpers: FormikHelpers<Values>) => unknown;
+  onSubmit: (values: Values, helpers: FormikHelpers<Values> & GuardControls) => unknown;
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
 }
 
@@ -36,11 +43,16 @@ export function Form<Values extends FormikValues>({
   const getErrorMessage = useErrorMessage();
   const scrolledSubmitCountRef = useRef(0);
   const submissionRef = useRef<Promise<void> | null>(null);
+  const isGuardReleasedRef = useRef(false);
+
+  function releaseGuard() {
+    isGuardReleasedRef.current = true;
+  }
 
   async function submitValues(values: Values, helpers: FormikHelpers<Values>) {
     helpers.setStatus(undefined);
     try {
-      await onSubmit(values, helpers);
+      await onSubmit(values, { ...helpers, releaseGuard });
     } catch (error) {
       if (error instanceof ApiError && error.field && error.field in values) {
         helpers.setFieldError(error.field, getErrorMessage(error));
@@ -64,7 +76,9 @@ export function Form<Values extends FormikValues>({
   return (
     <FormikProvider value={form}>
       <ScrolledSubmitCountContext value={scrolledSubmitCountRef}>
-        {typeof children === 'function' ? children(form) : children}
+        <GuardReleaseContext value={isGuardReleasedRef}>
+          {typeof children === 'function' ? children(form) : children}
+        </GuardReleaseContext>
       </ScrolledSubmitCountContext>
     </FormikProvider>
   );
@@ -115,9 +129,9 @@ export function SubmitButton(buttonProps: Omit<ButtonProps, 'onPress' | 'isLoadi
   );
 }
 
-/** Asks before the screen of an edited form is closed. Navigation from `onSubmit` passes. */
+/** Asks before the screen of an edited form is closed, until `onSubmit` calls `releaseGuard`. */
 export function UnsavedChangesGuard() {
-  const { dirty, isSubmitting } = useFormikContext();
-  useUnsavedChangesGuard(dirty && !isSubmitting);
+  const { dirty } = useFormikContext();
+  useUnsavedChangesGuard(dirty, use(GuardReleaseContext));
   return null;
 }

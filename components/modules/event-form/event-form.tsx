@@ -45,7 +45,9 @@ export function EventForm({ defaultValues, editedEvent }: EventFormProps) {
     <Form
       initialValues={initialValues}
       validationSchema={createEventSchema(i18n, editedEvent?.startAt)}
-      onSubmit={(values) => submitEvent(toEventInput(completeFuneralValues(i18n, values)))}
+      onSubmit={(values, guard) =>
+        submitEvent(toEventInput(completeFuneralValues(i18n, values)), guard)
+      }
     >
       {({ values }) => (
         <ThemeScope isFuneral={values.category === 'funeral'}>

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import type { GuardControls } from '@/components/common/form';
 import { createEventQueryOptions, useSaveEventMutation } from '@/hooks/use-events';
 import { useRequireVerification } from '@/hooks/use-verification';
 import { useServices } from '@/providers/services-provider';
@@ -19,7 +20,7 @@ import { useEditConfirmations } from './use-edit-confirmations';
 export function useSubmitEvent(
   id: string,
   editedEvent?: Event,
-): (input: EventInput) => Promise<void> {
+): (input: EventInput, guard: GuardControls) => Promise<void> {
   const services = useServices();
   const navigation = useNavigation();
   const { confirmEdit, confirmOverwrite } = useEditConfirmations();
@@ -28,7 +29,8 @@ export function useSubmitEvent(
   // The version must stay the one that the form's values came from, also after a refetch.
   const [initialEvent] = useState(editedEvent);
 
-  function openEventDetail(saveResult?: SaveResult) {
+  function openEventDetail(guard: GuardControls, saveResult?: SaveResult) {
+    guard.releaseGuard();
     const params = { eventId: id, saveResult };
     if (initialEvent) return navigation.dispatch(StackActions.popTo('EventDetail', params));
     // Going back from a new event leads to the list that has it.
@@ -36,31 +38,35 @@ export function useSubmitEvent(
     navigation.navigate('EventDetail', params);
   }
 
-  async function resolveConflict(input: EventInput): Promise<void> {
+  async function resolveConflict(input: EventInput, guard: GuardControls): Promise<void> {
     const latestEvent = await services.queryClient.fetchQuery(
       createEventQueryOptions(services, id),
     );
     const rebasedInput = initialEvent ? rebaseLists(input, initialEvent, latestEvent) : input;
-    if (await confirmOverwrite(latestEvent, rebasedInput, () => openEventDetail())) {
-      await saveEvent(rebasedInput, latestEvent.version);
+    if (await confirmOverwrite(latestEvent, rebasedInput, () => openEventDetail(guard))) {
+      await saveEvent(rebasedInput, latestEvent.version, guard);
     }
   }
 
-  async function saveEvent(input: EventInput, version: number | undefined): Promise<void> {
+  async function saveEvent(
+    input: EventInput,
+    version: number | undefined,
+    guard: GuardControls,
+  ): Promise<void> {
     try {
       const savedEvent = await saveMutation.mutateAsync({ id, input, version });
       playSuccessHaptic();
-      openEventDetail({ reach: savedEvent.reach, version: savedEvent.version });
+      openEventDetail(guard, { reach: savedEvent.reach, version: savedEvent.version });
     } catch (error) {
       if (hasErrorCode(error, 'verification_required') && !requireVerification()) return;
       if (!hasErrorCode(error, 'version_conflict')) throw error;
-      await resolveConflict(input);
+      await resolveConflict(input, guard);
     }
   }
 
-  return async (input) => {
+  return async (input, guard) => {
     if (!initialEvent || (await confirmEdit(initialEvent, input))) {
-      await saveEvent(input, initialEvent?.version);
+      await saveEvent(input, initialEvent?.version, guard);
     }
   };
 }

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConnectionNeededBanner } from '@/components/common/connection-needed-banner';
 import { EventSummary } from '@/components/common/event-row';
-import { Form, FormTextField, SubmitButton, UnsavedChangesGuard } from '@/components/common/form';
+import {
+  Form,
+  FormTextField,
+  type GuardControls,
+  SubmitButton,
+  UnsavedChangesGuard,
+} from '@/components/common/form';
 import { ScreenHeader } from '@/components/common/screen-header';
 import { ScrollScreen } from '@/components/common/scroll-screen';
 import { ChipRow, ChoiceChips } from '@/components/ui/chip';
@@ -36,9 +42,10 @@ export function AnnouncementForm({ event, onSent }: { event: Event; onSent: () =
   // A retry after a lost response repeats the ID, so nobody gets the message twice.
   const [id] = useState(useServices().gateways.crypto.createUuid);
 
-  async function submitValues(values: AnnouncementValues) {
+  async function submitValues(values: AnnouncementValues, { releaseGuard }: GuardControls) {
     if (!requireVerification()) return;
     const { recipientCount } = await sendAnnouncement({ id, ...values });
+    releaseGuard();
     showToast(t('sent', { count: recipientCount }));
     onSent();
   }

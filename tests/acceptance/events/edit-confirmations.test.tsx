@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setUpClock } from '@/tests/support/clock';
 import { fillTextRow } from '@/tests/support/event-form';
@@ -22,10 +22,11 @@ async function openEditForm(overrides?: Partial<EventInput>) {
   const { host, viewer, event, path } = await createEventWithViewer(server, overrides);
   const grandma = await saveNonMember(server, host, 'Grandma');
   const request = { client: host.client, path };
-  await renderEventDetail(server, event.id, { user: host });
+  const { device } = await renderEventDetail(server, event.id, { user: host });
   await pressButton('Edit');
   await screen.findByLabelText('Title');
   return {
+    device,
     grandma,
     request,
     answerYes: () => updateOwnRsvp({ client: viewer.client, path, body: { status: 'yes' } }),
@@ -43,6 +44,25 @@ describe('saving an edit', () => {
     await pressButton(/^Save/);
 
     expect(await screen.findByText('1 guest will be told in the app')).toBeOnTheScreen();
+  });
+
+  it('asks before a notification closes the form behind the confirmation', async () => {
+    const { answerYes, device } = await openEditForm();
+    await answerYes();
+    await fillTextRow('Place', 'Raon Hall');
+    await pressButton(/^Save/);
+    await screen.findByText('Change the time or place?');
+    const message = {
+      id: crypto.randomUUID(),
+      eventId: null,
+      title: '',
+      body: '',
+      meetingUrl: null,
+    };
+
+    await act(async () => device.gateways.push.fireOpen(message));
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
   });
 
   it('names the unreachable guests of a private event without invitees', async () => {
