@@ -23,10 +23,10 @@ interface DeskSummary {
   totalKRW: number;
 }
 
-/** Lists the numbered gifts received on the desk's date and category, highest number first. */
+/** Lists the numbered gifts of the desk, highest number first. */
 export function listEnvelopes(entries: LedgerEntry[], desk: ReceptionDesk): Envelope[] {
   return entries
-    .filter(({ date, category }) => date === desk.date && category === desk.category)
+    .filter((entry) => isAtDesk(entry, desk))
     .filter(isEnvelope)
     .sort((first, second) => second.envelopeNumber - first.envelopeNumber);
 }
@@ -42,24 +42,37 @@ export function countMealTickets(envelopes: Envelope[]): number {
   return envelopes.reduce((count, { mealTicketCount }) => count + (mealTicketCount ?? 0), 0);
 }
 
-/** A small typed number, such as 15, is offered in units of 10,000 before the common amounts. */
+/** Reads a small typed number, such as 15, in units of 10,000. Returns null for any other. */
+export function expandShorthandAmount(typedKRW: number): number | null {
+  return typedKRW > 0 && typedKRW < MIN_PLAUSIBLE_AMOUNT_KRW ? typedKRW * TEN_THOUSAND : null;
+}
+
+/** Lists the common amounts, after the expansion of a small typed number. */
 export function suggestAmounts(typedKRW: number): number[] {
-  if (typedKRW === 0 || typedKRW >= MIN_PLAUSIBLE_AMOUNT_KRW) return COMMON_AMOUNTS_KRW;
-  return [...new Set([typedKRW * TEN_THOUSAND, ...COMMON_AMOUNTS_KRW])].slice(
-    0,
-    COMMON_AMOUNTS_KRW.length,
-  );
+  const expandedKRW = expandShorthandAmount(typedKRW);
+  if (expandedKRW === null) return COMMON_AMOUNTS_KRW;
+  return [...new Set([expandedKRW, ...COMMON_AMOUNTS_KRW])].slice(0, COMMON_AMOUNTS_KRW.length);
 }
 
 /** Lists the desks that have envelopes, in the order of `entries`. */
 export function listDesks(entries: LedgerEntry[]): DeskSummary[] {
   const summariesByKey = new Map<string, DeskSummary>();
-  for (const { date, category, eventId, eventTitle, amountKRW } of entries.filter(isEnvelope)) {
-    const key = `${date} ${category}`;
+  const envelopes = entries.filter(isEnvelope);
+  const linkedEnvelopesByOccasion = new Map(
+    envelopes
+      .filter(({ eventId }) => eventId)
+      .map((envelope) => [getOccasionKey(envelope), envelope]),
+  );
+  for (const envelope of envelopes) {
+    // An envelope without an event counts toward the event's desk of the same date and category.
+    const { date, category, eventId, eventTitle } = envelope.eventId
+      ? envelope
+      : (linkedEnvelopesByOccasion.get(getOccasionKey(envelope)) ?? envelope);
+    const key = eventId ?? getOccasionKey(envelope);
     const desk = { date, category, eventId, eventTitle };
     const summary = summariesByKey.get(key) ?? { key, desk, envelopeCount: 0, totalKRW: 0 };
     summary.envelopeCount += 1;
-    summary.totalKRW += amountKRW;
+    summary.totalKRW += envelope.amountKRW;
     summariesByKey.set(key, summary);
   }
   return [...summariesByKey.values()];
@@ -94,6 +107,15 @@ type CellValue = string | number | null | undefined;
 function formatCell(value: CellValue): string {
   if (typeof value !== 'string') return String(value ?? '');
   return `"${value.replace(FORMULA_PATTERN, "'$&").replaceAll('"', '""')}"`;
+}
+
+function isAtDesk(entry: LedgerEntry, desk: ReceptionDesk): boolean {
+  if (entry.eventId && desk.eventId) return entry.eventId === desk.eventId;
+  return entry.date === desk.date && entry.category === desk.category;
+}
+
+function getOccasionKey({ date, category }: ReceptionDesk): string {
+  return `${date} ${category}`;
 }
 
 function isEnvelope(entry: LedgerEntry): entry is Envelope {

@@ -36,6 +36,8 @@ import { type Envelope, findEnvelopeByName, suggestAmounts } from '@/utils/gifts
 import { playSuccessHaptic } from '@/utils/haptics';
 import { joinDetails } from '@/utils/text';
 
+import { useConfirmAmount } from './use-confirm-amount';
+
 interface EnvelopeFormProps {
   desk: ReceptionDesk;
   /** Highest number first. */
@@ -46,6 +48,7 @@ interface EnvelopeFormProps {
 export function EnvelopeForm({ desk, envelopes }: EnvelopeFormProps) {
   const { t, i18n } = useTranslation('gifts');
   const { gifts } = useServices();
+  const confirmAmount = useConfirmAmount();
   const isOnline = useIsOnline();
   const hasSyncFailed = useGiftsState((state) => state.syncError !== null);
   const nameRef = useRef<TextInputHandle>(null);
@@ -53,7 +56,10 @@ export function EnvelopeForm({ desk, envelopes }: EnvelopeFormProps) {
   const envelopeNumber = (envelopes[0]?.envelopeNumber ?? 0) + 1;
 
   async function saveEnvelope(values: GiftFormValues, form: FormikHelpers<GiftFormValues>) {
-    await gifts.addGifts([{ ...toGiftContent(values, 'received'), envelopeNumber }]);
+    const content = toGiftContent(values, 'received');
+    const amountKRW = await confirmAmount(content.amountKRW);
+    if (amountKRW === null) return;
+    await gifts.addGifts([{ ...content, amountKRW, envelopeNumber }]);
     playSuccessHaptic();
     nameRef.current?.focus();
     form.resetForm();

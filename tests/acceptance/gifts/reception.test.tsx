@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createLocalFile } from '@/dev/stand-ins/local-files';
 import { createI18n } from '@/locales/create-i18n';
@@ -32,6 +32,17 @@ it('numbers, counts and sums envelopes that are saved with the return key', asyn
   expect(screen.getByText('Envelope 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Envelopes: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Total: ₩150,000')).toBeOnTheScreen();
+});
+
+it.each(['₩100,000', '₩10'])('asks about a typed 10 and saves the answer %s', async (amount) => {
+  await openDeskOffline();
+  await fillField('Name', 'Mina');
+  await fillField('Amount', '10');
+  await fireEventAsync(screen.getByLabelText('Amount'), 'submitEditing');
+
+  await pressButton(`Save ${amount}`);
+
+  expect(await screen.findByLabelText(`Total: ${amount}`)).toBeOnTheScreen();
 });
 
 it('warns about a repeated name', async () => {
