@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { AppConfig } from '@/types/app-config';
 import type { Gateways } from '@/types/gateways';
+import type { ListChanges } from '@/utils/list-changes';
 import { createResultChannel, type ResultChannel } from '@/utils/result-channel';
 
 import { type ApiClient, createApiClient } from './api-client';
@@ -37,6 +38,8 @@ export interface AppServices extends CoreServices {
   notifications: NotificationsService;
   gifts: GiftsService;
   audienceSelection: ResultChannel<string[]>;
+  /** The edits of invite lists whose save failed, by event ID. */
+  unsavedInviteChanges: Map<string, ListChanges>;
   /** Loads the preferences, the session and the account's local data, without a request. */
   restore: () => Promise<void>;
 }
@@ -51,6 +54,7 @@ export function createAppServices(gateways: Gateways, config: AppConfig): AppSer
     notifications: createNotificationsService(core, contacts),
     gifts: createGiftsService(core),
     audienceSelection: createResultChannel(),
+    unsavedInviteChanges: new Map(),
     async restore() {
       await core.preferences.restore();
       await core.session.restore();

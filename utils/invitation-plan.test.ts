@@ -37,6 +37,7 @@ describe('planInvitations', () => {
 describe('getMorningSendTime', () => {
   const event = {
     category: 'wedding',
+    funeral: null,
     startAt: '2030-06-01T12:00:00+09:00',
     endAt: '2030-06-03T12:00:00+09:00',
   } as const;
@@ -54,6 +55,14 @@ describe('getMorningSendTime', () => {
     const time = Date.parse('2030-03-09T22:00:00-05:00');
 
     expect(getMorningSendTime(event, time, 'America/New_York')).toBe('2030-03-10T12:00:00.000Z');
+  });
+
+  it('returns null on the night before a departure at 07:00', () => {
+    const funeral = { departureAt: '2030-06-03T07:00:00+09:00' };
+    const funeralEvent = { ...event, category: 'funeral', funeral } as const;
+    const time = Date.parse('2030-06-02T22:00:00+09:00');
+
+    expect(getMorningSendTime(funeralEvent, time, 'Asia/Seoul')).toBeNull();
   });
 
   it.each([

@@ -43,7 +43,7 @@ export function planInvitations(
 
 /** Returns the next 08:00 during the night, or null by day and when 08:00 is too late for `event`. */
 export function getMorningSendTime(
-  event: Pick<Event, 'startAt' | 'endAt' | 'category'>,
+  event: Pick<Event, 'startAt' | 'endAt' | 'category' | 'funeral'>,
   currentTime: number,
   timeZone: string,
 ): string | null {
@@ -52,7 +52,8 @@ export function getMorningSendTime(
   if (hour >= NIGHT_END_HOUR && hour < NIGHT_START_HOUR) return null;
   const day = addDays(startOfDay(localTime), hour >= NIGHT_START_HOUR ? 1 : 0);
   const morning = setHours(day, NIGHT_END_HOUR);
-  // Mourners come at any time until a funeral ends.
-  const deadline = event.category === 'funeral' ? event.endAt : event.startAt;
+  // Mourners come at any time until the departure, which precedes the `endAt` of an all-day event.
+  const funeralEndAt = event.funeral?.departureAt ?? event.endAt;
+  const deadline = event.category === 'funeral' ? funeralEndAt : event.startAt;
   return isBefore(morning, deadline) ? new Date(morning).toISOString() : null;
 }

@@ -19,10 +19,11 @@ import { SkeletonGroup, SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { MAX_HEADER_FONT_SCALE } from '@/config/theme';
 import { useContactsState } from '@/hooks/use-contacts';
+import { ThemeScope } from '@/providers/theme-provider';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function AudiencePickerScreen({ route }: RootScreenProps<'AudiencePicker'>) {
-  const { list, eventId } = route.params;
+  const { list, eventId, category } = route.params;
   const { t } = useTranslation('audience');
   const selection = useAudienceSelection(route.params);
   const { hashes, maxCount } = selection;
@@ -36,53 +37,55 @@ export function AudiencePickerScreen({ route }: RootScreenProps<'AudiencePicker'
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t(`titles.${list}`)}>
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {t('counter', { selectedCount: hashes.size, maxCount })}
-          </Text>
-        </ScreenHeader>
-      }
-      footer={<ConfirmSelectionButton selection={selection} />}
-    >
-      <Gutter>
-        <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
-        <SelectedPeople
-          selection={selection}
-          isFilterActive={isFilterActive}
-          onToggleFilter={() => setIsFilterActive(!isFilterActive)}
-        />
-        {selection.hasExceededLimit && (
-          <AudienceLimitBanner list={list} eventId={eventId} maxCount={maxCount} />
-        )}
-      </Gutter>
-      <List
-        items={matches}
-        getKey={({ phoneHash }) => phoneHash}
-        hasDividers
+    <ThemeScope isFuneral={category === 'funeral'}>
+      <Screen
         header={
-          <>
-            <ContactSyncBanner />
-            {typedNumbers.length > 0 && (
-              <TypedNumbersRow phoneNumbers={typedNumbers} onAdd={addTypedHashes} />
-            )}
-            {query === '' && !isFilterActive && (
-              <EarlierEventRow currentEventId={eventId} onAdd={selection.addHashes} />
-            )}
-          </>
+          <ScreenHeader title={t(`titles.${list}`, { context: category })}>
+            <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {t('counter', { selectedCount: hashes.size, maxCount })}
+            </Text>
+          </ScreenHeader>
         }
-        emptyState={typedNumbers.length === 0 && <NoContacts hasQuery={query !== ''} />}
-        renderItem={(contact) => (
-          <ContactRow
-            contact={contact}
-            list={list}
-            isSelected={hashes.has(contact.phoneHash)}
-            onPress={() => selection.toggleHash(contact.phoneHash)}
+        footer={<ConfirmSelectionButton selection={selection} />}
+      >
+        <Gutter>
+          <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
+          <SelectedPeople
+            selection={selection}
+            isFilterActive={isFilterActive}
+            onToggleFilter={() => setIsFilterActive(!isFilterActive)}
           />
-        )}
-      />
-    </Screen>
+          {selection.hasExceededLimit && (
+            <AudienceLimitBanner list={list} eventId={eventId} maxCount={maxCount} />
+          )}
+        </Gutter>
+        <List
+          items={matches}
+          getKey={({ phoneHash }) => phoneHash}
+          hasDividers
+          header={
+            <>
+              <ContactSyncBanner />
+              {typedNumbers.length > 0 && (
+                <TypedNumbersRow phoneNumbers={typedNumbers} onAdd={addTypedHashes} />
+              )}
+              {query === '' && !isFilterActive && (
+                <EarlierEventRow currentEventId={eventId} onAdd={selection.addHashes} />
+              )}
+            </>
+          }
+          emptyState={typedNumbers.length === 0 && <NoContacts hasQuery={query !== ''} />}
+          renderItem={(contact) => (
+            <ContactRow
+              contact={contact}
+              list={list}
+              isSelected={hashes.has(contact.phoneHash)}
+              onPress={() => selection.toggleHash(contact.phoneHash)}
+            />
+          )}
+        />
+      </Screen>
+    </ThemeScope>
   );
 }
 

@@ -11,7 +11,7 @@ export const announcements = {
   linkHint_funeral: 'Links are left out of text messages.',
   required: 'Write a message first.',
   thanksDraft: 'Thank you for being with us. It meant a lot.',
-  thanksDraft_wedding: 'Thank you for celebrating our wedding with us. We will never forget it.',
+  thanksDraft_wedding: 'Thank you for celebrating the wedding with us. We will never forget it.',
   thanksDraft_funeral:
     'Thank you for your condolences. Your kindness was a great comfort to our family.',
   send: 'Send',

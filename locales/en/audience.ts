@@ -1,5 +1,5 @@
 export const audience = {
-  titles: { share: 'Share with', invite: 'Invite people' },
+  titles: { share: 'Share with', invite: 'Invite people', invite_funeral: 'People to notify' },
   counter: '{{selectedCount, number}} / {{maxCount, number}}',
   search: 'Name or number',
   member: 'Member',

@@ -11,7 +11,7 @@ export const eventDetail = {
   },
   verified: 'verified number',
   notVerified: 'number not verified',
-  hostActions: { insights: 'Insights', edit: 'Edit', invite: 'Invite' },
+  hostActions: { insights: 'Insights', edit: 'Edit', invite: 'Invite', invite_funeral: 'Notify' },
   place: {
     openInMaps: 'Open in maps',
     copy: 'Copy place',

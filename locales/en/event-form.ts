@@ -20,13 +20,15 @@ export const eventForm = {
   place: { label: 'Place', placeholder: 'Venue or address' },
   meetingUrl: 'Meeting link',
   description: { label: 'Description', placeholder: 'What should your guests know?' },
-  lists: { share: 'Share with', invite: 'Invite' },
+  lists: { share: 'Share with', invite: 'Invite', invite_funeral: 'Notify' },
   visibility: {
     label: 'Who can see it',
     question: 'Who can see it?',
     withShareLink: '{{label}} and anyone with the link',
     inviteeNote: 'People you invite can always see the event.',
+    inviteeNote_funeral: 'People you notify can always see the notice.',
     shareLinkNote: 'People you invite and anyone with the link can always see the event.',
+    shareLinkNote_funeral: 'People you notify and anyone with the link can always see the notice.',
     choosePeople: 'Choose people',
     options: {
       public: { label: 'Public', description: 'Members who have your number' },
@@ -47,6 +49,7 @@ export const eventForm = {
   change: {
     title: 'Change the time or place?',
     message: 'People who got an invitation or answered yes or maybe will be told.',
+    message_funeral: 'People who got the notice or answered yes or maybe will be told.',
     confirm: 'Save and notify',
   },
   conflict: {

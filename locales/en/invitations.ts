@@ -45,6 +45,7 @@ export const invitations = {
     inMorning: 'Send at 8 AM',
     now: 'Send now',
     nobodyLeft: 'There’s nobody left to send to.',
+    nobodyLeft_funeral: 'There is nobody left to notify.',
   },
   card: {
     title: 'Invitation card',

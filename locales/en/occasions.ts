@@ -53,6 +53,7 @@ export const occasions = {
     action: 'Verify',
   },
   entryLimit: 'Up to {{maxCount}}',
+  entryLimit_familyMembers: 'Up to {{maxCount}} people',
   photos: {
     label: 'Photos',
     position: 'Photo {{position}} of {{totalCount}}',

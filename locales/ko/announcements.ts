@@ -15,7 +15,7 @@ export const announcements: Translation<typeof english> = {
   required: '메시지를 입력해 주세요.',
   thanksDraft: '함께해 주셔서 고맙습니다. 덕분에 뜻깊은 시간이었어요.',
   thanksDraft_wedding:
-    '바쁘신 중에도 저희 결혼을 축하해 주셔서 진심으로 감사드립니다. 보내 주신 마음 잊지 않고 잘 살겠습니다.',
+    '바쁘신 중에도 결혼을 축하해 주셔서 진심으로 감사드립니다. 보내 주신 마음 오래 간직하겠습니다.',
   thanksDraft_funeral:
     '바쁘신 중에도 따뜻한 위로를 보내 주셔서 깊이 감사드립니다. 덕분에 장례를 무사히 마쳤습니다.',
   send: '보내기',

@@ -2,11 +2,11 @@ import type { audience as english } from '@/locales/en/audience';
 import type { Translation } from '@/locales/translation';
 
 export const audience: Translation<typeof english> = {
-  titles: { share: '공유할 사람', invite: '초대할 사람' },
+  titles: { share: '공유할 사람', invite: '초대할 사람', invite_funeral: '부고 받을 분' },
   counter: '{{selectedCount, number}} / {{maxCount, number}}',
   search: '이름, 초성 또는 번호',
   member: '회원',
-  nonMember: { share: '비회원', invite: '문자 초대', landline: '문자 불가' },
+  nonMember: { share: '비회원', invite: '문자 전송', landline: '문자 불가' },
   unknownPerson: '연락처에 없는 사람',
   add_other: '{{count, number}}명 추가',
   showSelected: '선택 · {{selectedCount, number}}',
@@ -19,9 +19,9 @@ export const audience: Translation<typeof english> = {
   emptyMessage: '전화번호를 끝까지 입력하거나 붙여 넣으면 누구든 추가할 수 있어요.',
   limit: {
     share: '{{maxCount, number}}명까지 고를 수 있어요.',
-    invite: '{{maxCount, number}}명까지 초대할 수 있어요. 다른 분들께는 링크를 보내 보세요.',
+    invite: '{{maxCount, number}}명까지 고를 수 있어요. 다른 분들께는 링크를 보내 보세요.',
     unsavedInvite:
-      '{{maxCount, number}}명까지 초대할 수 있어요. 다른 분들께는 저장한 뒤 링크를 보내 보세요.',
+      '{{maxCount, number}}명까지 고를 수 있어요. 다른 분들께는 저장한 뒤 링크를 보내 보세요.',
     shareLink: '링크 공유',
   },
   earlierEvent: {

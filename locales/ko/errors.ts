@@ -30,7 +30,7 @@ export const errors: Translation<typeof english> = {
     import_too_large: '5MB, 20,000행 이하의 파일만 가져올 수 있어요. 파일을 나눠 주세요.',
     import_file_unreadable: '읽을 수 없는 파일이에요. 암호 없이 .xlsx나 .csv로 저장해 주세요.',
     import_header_not_found: '제목 행을 찾지 못했어요. 맨 위에 ‘이름’과 ‘금액’을 적어 주세요.',
-    invitee_limit_reached: '한 일정에 300명까지 초대할 수 있어요.',
+    invitee_limit_reached: '명단에는 300명까지 넣을 수 있어요.',
     guest_limit_reached: '이 일정은 더 이상 응답을 받을 수 없어요.',
     rate_limited: '요청이 너무 많아요.',
     sign_in_locked: '비밀번호를 여러 번 잘못 입력했어요.',

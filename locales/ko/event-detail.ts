@@ -14,7 +14,7 @@ export const eventDetail: Translation<typeof english> = {
   },
   verified: '인증된 번호',
   notVerified: '인증되지 않은 번호',
-  hostActions: { insights: '현황', edit: '수정', invite: '초대' },
+  hostActions: { insights: '현황', edit: '수정', invite: '초대', invite_funeral: '부고 보내기' },
   place: {
     openInMaps: '지도에서 보기',
     copy: '장소 복사',

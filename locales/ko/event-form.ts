@@ -23,13 +23,15 @@ export const eventForm: Translation<typeof english> = {
   place: { label: '장소', placeholder: '장소 이름이나 주소' },
   meetingUrl: '화상 모임 링크',
   description: { label: '안내 글', placeholder: '오시는 분들께 전할 내용을 적어 주세요' },
-  lists: { share: '공유할 사람', invite: '초대' },
+  lists: { share: '공유할 사람', invite: '초대', invite_funeral: '부고 받을 분' },
   visibility: {
     label: '공개 범위',
     question: '누구에게 공개할까요?',
     withShareLink: '{{label}} + 링크를 받은 사람',
     inviteeNote: '초대한 사람은 공개 범위와 상관없이 볼 수 있어요.',
+    inviteeNote_funeral: '부고 받을 분은 공개 범위와 상관없이 볼 수 있습니다.',
     shareLinkNote: '초대한 사람과 링크를 받은 사람은 공개 범위와 상관없이 볼 수 있어요.',
+    shareLinkNote_funeral: '부고 받을 분과 링크를 받은 분은 공개 범위와 상관없이 볼 수 있습니다.',
     choosePeople: '공유할 사람 고르기',
     options: {
       public: { label: '전체 공개', description: '내 번호를 저장한 모든 회원' },
@@ -50,6 +52,7 @@ export const eventForm: Translation<typeof english> = {
   change: {
     title: '바뀐 일시와 장소를 알릴까요?',
     message: '초대장을 받았거나 참석·미정으로 응답한 분께 변경 소식이 전달돼요.',
+    message_funeral: '부고를 받았거나 조문·미정으로 응답한 분께 변경 소식이 전달됩니다.',
     confirm: '저장하고 변경 알리기',
   },
   conflict: {

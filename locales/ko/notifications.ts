@@ -7,7 +7,7 @@ export const notifications: Translation<typeof english> = {
   unread: '읽지 않음',
   view: '보기',
   joinMeeting: '화상 모임 참여',
-  invitationMenu: '{{name, honorific}}의 초대 더 보기',
+  invitationMenu: '{{name, honorific}}이 보낸 소식 더 보기',
   empty: {
     title: '아직 알림이 없어요',
     message: '초대와 미리 알림, 바뀐 소식을 모아 드려요.',

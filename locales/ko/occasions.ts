@@ -54,7 +54,8 @@ export const occasions: Translation<typeof english> = {
     message: '연락처와 계좌를 보려면 번호를 인증해 주세요.',
     action: '인증하기',
   },
-  entryLimit: '최대 {{maxCount}}',
+  entryLimit: '최대 {{maxCount}}개',
+  entryLimit_familyMembers: '최대 {{maxCount}}명',
   photos: {
     label: '사진',
     position: '사진 {{totalCount}}장 중 {{position}}번째',

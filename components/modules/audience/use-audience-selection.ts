@@ -16,14 +16,19 @@ export interface AudienceSelection {
   toggleHash: (hash: string) => void;
 }
 
-export function useAudienceSelection({ list, selectedHashes }: AudienceRequest): AudienceSelection {
-  const [hashes, setHashes] = useState<ReadonlySet<string>>(() => new Set(selectedHashes));
+export function useAudienceSelection({
+  list,
+  selectedHashes,
+  draftHashes = selectedHashes,
+}: AudienceRequest): AudienceSelection {
+  const [hashes, setHashes] = useState<ReadonlySet<string>>(() => new Set(draftHashes));
   const [hasExceededLimit, setHasExceededLimit] = useState(false);
   const maxCount = EventInputSchema.properties[`${list}List`].maxItems;
   const keptCount = selectedHashes.filter((hash) => hashes.has(hash)).length;
 
   function replaceHashes(nextHashes: Set<string>): boolean {
-    const isWithinLimit = nextHashes.size <= maxCount;
+    // `draftHashes` can exceed `maxCount`, and must be able to shrink.
+    const isWithinLimit = nextHashes.size <= Math.max(maxCount, hashes.size);
     if (isWithinLimit) setHashes(nextHashes);
     setHasExceededLimit(!isWithinLimit);
     return isWithinLimit;

@@ -29,7 +29,11 @@ export function HostActions({ event }: { event: Event }) {
         />
       )}
       {isActive && !isPast(event.endAt) && (
-        <ToolbarButton icon="person-add-outline" label={t('invite')} {...inviteAction} />
+        <ToolbarButton
+          icon="person-add-outline"
+          label={t('invite', { context: event.category })}
+          {...inviteAction}
+        />
       )}
     </HStack>
   );

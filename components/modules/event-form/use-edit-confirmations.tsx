@@ -37,7 +37,7 @@ export function useEditConfirmations() {
     if (!details) return true;
     return confirm({
       title: t('change.title'),
-      message: t('change.message'),
+      message: t('change.message', { context: input.category }),
       details,
       confirmLabel: t('change.confirm'),
       cancelLabel: t('common:discard.cancel'),

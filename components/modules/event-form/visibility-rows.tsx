@@ -9,7 +9,7 @@ import { VStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useFormField } from '@/hooks/use-form-field';
-import type { Event, Visibility } from '@/types/generated';
+import type { Category, Event, Visibility } from '@/types/generated';
 import { VisibilitySchema } from '@/types/generated/schemas.gen';
 import { formatVisibility } from '@/utils/visibility';
 
@@ -26,6 +26,7 @@ const visibilityIcons: Record<Visibility, IconName> = {
 export function VisibilityRows({ editedEvent }: { editedEvent?: Event }) {
   const { t, i18n } = useTranslation(['eventForm', 'common']);
   const { value: visibility, setValue: setVisibility } = useFormField<Visibility>('visibility');
+  const context = useFormField<Category>('category').value;
   const shareList = useAudienceListField({ list: 'share', eventId: editedEvent?.id });
   const sheet = useDisclosure();
   const hasShareLink = editedEvent?.hasShareLink;
@@ -59,7 +60,7 @@ export function VisibilityRows({ editedEvent }: { editedEvent?: Event }) {
           ))}
         </VStack>
         <Text variant="small" color="textMuted">
-          {t(hasShareLink ? 'visibility.shareLinkNote' : 'visibility.inviteeNote')}
+          {t(hasShareLink ? 'visibility.shareLinkNote' : 'visibility.inviteeNote', { context })}
         </Text>
         <Button
           label={t(needsShareList ? 'visibility.choosePeople' : 'common:actions.done')}

@@ -88,7 +88,7 @@ function PlanBanners({ event, plan }: { event: Event; plan: InvitationPlan }) {
         </>
       )}
       {recipients.length + overQuotaCount + missingNumberCount === 0 && (
-        <Banner tone="neutral" message={t('send.nobodyLeft')} />
+        <Banner tone="neutral" message={t('send.nobodyLeft', { context: event.category })} />
       )}
       <ShareLinkSheet
         eventId={event.id}

@@ -43,6 +43,12 @@ export function SendActions({ event, recipients }: SendActionsProps) {
     onPress: () => mutate({ recipients, sendAt }, { onSuccess: showResults }),
   });
 
+  const morningProps = { label: t('send.inMorning'), ...getButtonProps(morningSendTime) };
+  const nowProps = { label: t('send.now'), ...getButtonProps(null) };
+  // A funeral notice is urgent at any hour.
+  const [primaryProps, secondaryProps] =
+    event.category === 'funeral' ? [nowProps, morningProps] : [morningProps, nowProps];
+
   return (
     <>
       <ConnectionNeededBanner />
@@ -55,8 +61,8 @@ export function SendActions({ event, recipients }: SendActionsProps) {
               {t('send.nightNote', { context, time: formatTime(currentTime) })}
             </Text>
           </HStack>
-          <Button label={t('send.inMorning')} {...getButtonProps(morningSendTime)} />
-          <Button variant="outline" label={t('send.now')} {...getButtonProps(null)} />
+          <Button {...primaryProps} />
+          <Button variant="outline" {...secondaryProps} />
         </>
       ) : (
         <Button

@@ -6,15 +6,17 @@ import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useUpdateInviteListMutation } from '@/hooks/use-invitations';
 import { useRequireVerification } from '@/hooks/use-verification';
+import { useServices } from '@/providers/services-provider';
 import type { Event } from '@/types/generated';
-import { findListChanges, type ListChanges } from '@/utils/list-changes';
+import { applyListChanges, findListChanges, type ListChanges } from '@/utils/list-changes';
 
 import { useConfirmInviteeRemoval } from './use-confirm-invitee-removal';
 
 /** Edits the invite list in the Audience picker, and continues to sending when people were added. */
-export function usePickInvitees({ id: eventId, inviteList }: Event) {
+export function usePickInvitees({ id: eventId, category, inviteList }: Event) {
   const { t } = useTranslation(['invitations', 'common']);
   const navigation = useNavigation();
+  const { unsavedInviteChanges } = useServices();
   const confirm = useConfirm();
   const confirmInviteeRemoval = useConfirmInviteeRemoval();
   const getErrorMessage = useErrorMessage();
@@ -22,32 +24,46 @@ export function usePickInvitees({ id: eventId, inviteList }: Event) {
   const requireVerification = useRequireVerification();
   const updateInviteList = useUpdateInviteListMutation(eventId);
 
-  /** The picker has closed by now, so a failure keeps the selection until the host discards it. */
+  /** The picker has closed by now, so a failure keeps `changes` for its next opening. */
   async function saveChanges(changes: ListChanges): Promise<boolean> {
     try {
       await updateInviteList.mutateAsync(changes);
+      unsavedInviteChanges.delete(eventId);
       return true;
     } catch (error) {
+      unsavedInviteChanges.set(eventId, changes);
       const shouldRetry = await confirm({
         title: t('listNotSaved'),
         message: getErrorMessage(error),
         confirmLabel: t('common:actions.retry'),
-        cancelLabel: t('common:discard.confirm'),
+        cancelLabel: t('common:actions.close'),
       });
       return shouldRetry && saveChanges(changes);
     }
   }
 
   async function pickInvitees() {
+    if (!requireVerification()) return;
     const selectedHashes = inviteList ?? [];
-    const hashes =
-      requireVerification() && (await pickAudience({ list: 'invite', selectedHashes, eventId }));
+    const unsavedChanges = unsavedInviteChanges.get(eventId);
+    const draftHashes = unsavedChanges && applyListChanges(selectedHashes, unsavedChanges);
+    const hashes = await pickAudience({
+      list: 'invite',
+      selectedHashes,
+      draftHashes,
+      eventId,
+      category,
+    });
+    unsavedInviteChanges.delete(eventId);
     if (!hashes) return;
-    const changes = findListChanges(selectedHashes, hashes);
+
+    const pickedChanges = findListChanges(selectedHashes, hashes);
+    const isRemovalConfirmed = await confirmInviteeRemoval(pickedChanges);
+    const changes = isRemovalConfirmed ? pickedChanges : { ...pickedChanges, removedHashes: [] };
     const { addedHashes, removedHashes } = changes;
     if (addedHashes.length + removedHashes.length === 0) return;
 
-    const isSaved = (await confirmInviteeRemoval(changes)) && (await saveChanges(changes));
+    const isSaved = await saveChanges(changes);
     if (isSaved && addedHashes.length > 0) navigation.navigate('InvitationSend', { eventId });
   }
 

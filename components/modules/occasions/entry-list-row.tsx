@@ -62,7 +62,7 @@ export function EntryListRow<Entry, Values extends FormikValues>({
     <GroupRow
       icon={icon}
       label={label}
-      placeholder={isFull ? t('entryLimit', { maxCount }) : t('common:actions.add')}
+      placeholder={isFull ? t('entryLimit', { context: name, maxCount }) : t('common:actions.add')}
       error={error}
       onPress={isFull ? undefined : () => setEditedIndex(entries.length)}
     >

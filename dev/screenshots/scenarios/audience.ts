@@ -20,6 +20,13 @@ export const scenarios: Scenario[] = [
       ),
   },
   {
+    name: 'funeral',
+    route: {
+      name: 'AudiencePicker',
+      params: { list: 'invite', selectedHashes: [], category: 'funeral' },
+    },
+  },
+  {
     name: 'share-limited-access',
     route: { name: 'AudiencePicker', params: { list: 'share', selectedHashes: [] } },
     deviceState: { contactsPermission: 'limited' },

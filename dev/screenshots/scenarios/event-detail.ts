@@ -23,6 +23,7 @@ export const scenarios: Scenario[] = [
   { name: 'scrolled', route: GUEST, act: ({ scrollBy }) => scrollBy(500) },
   { name: 'maps', route: GUEST, act: ({ press, t }) => press(t('eventDetail:place.openInMaps')) },
   { name: 'host', route: HOST },
+  { name: 'funeral-host', username: 'dohyun', route: createDetailRoute(DEMO_EVENT_IDS.funeral) },
   { name: 'funeral', route: createDetailRoute(DEMO_EVENT_IDS.funeral) },
   { name: 'menu', route: HOST, act: ({ press, t }) => press(t('common:actions.more')) },
   {

@@ -167,6 +167,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'reception-small-amount',
+    route: reception,
+    async act({ demo, fill, press, t }) {
+      await fill(t('gifts:fields.counterpartName'), demo.localize('문지아', 'Jia Moon'));
+      await fill(t('gifts:fields.amountKRW'), '10');
+      await press(t('gifts:reception.saveAndNext'));
+    },
+  },
+  {
     name: 'reception-funeral',
     route: { name: 'Reception', params: { ...DEMO_WEDDING_DESK, category: 'funeral' } },
   },

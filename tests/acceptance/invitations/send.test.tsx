@@ -113,6 +113,16 @@ it('schedules the invitations for 8 AM at night', async () => {
   expect(await server.listSmsMessages(grandma.phoneE164)).toEqual([]);
 });
 
+it('offers "Send now" first for a funeral at night', async () => {
+  // The clock starts at 10:00 in Seoul, which is 03:00 in Johannesburg.
+  await openEvent({ category: 'funeral' }, { timeZone: 'Africa/Johannesburg' });
+
+  await pressButton('Send 2 notices');
+
+  const [firstButton] = await screen.findAllByRole('button', { name: /^Send (now|at 8 AM)$/ });
+  expect(firstButton).toHaveAccessibleName('Send now');
+});
+
 it('sends scheduled invitations at once on "Send now"', async () => {
   // The clock starts at 10:00 in Seoul, which is 03:00 in Johannesburg.
   const { grandma } = await openEvent({}, { timeZone: 'Africa/Johannesburg' });
@@ -163,6 +173,44 @@ it('keeps the chosen people when saving the list fails', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('1 by text')).toBeOnTheScreen();
+});
+
+it('preselects the people of a failed save at the next opening of the picker', async () => {
+  const { device } = await openEvent({ inviteList: [] });
+  await pressButton('Invite');
+  await pressButton(/Grandma/, 'checkbox');
+  await changeDeviceState(device, { isOnline: false });
+  await pressButton('Add 1 person');
+  await screen.findByText('Your list wasn’t saved');
+  await pressButton('Close');
+
+  await pressButton('Invite');
+
+  expect(await screen.findByRole('checkbox', { name: /Grandma/ })).toBeChecked();
+});
+
+it('saves the additions when the host declines a removal', async () => {
+  const inviteList = buildPhoneHashes(1);
+  const { grandma, request } = await openEvent({ inviteList });
+  await pressButton('Invite');
+  await pressButton('Add people');
+  await pressButton('Remove Not in your contacts');
+  await pressButton(/Grandma/, 'checkbox');
+  await pressButton('Done');
+
+  await pressButton('Cancel');
+
+  await screen.findByText('1 by text');
+  const savedList = (await getEvent(request)).data.inviteList;
+  expect(savedList?.sort()).toEqual([...inviteList, grandma.phoneHash]);
+});
+
+it('words the picker of a funeral as a notice', async () => {
+  await openEvent({ category: 'funeral', inviteList: [] });
+
+  await pressButton('Notify');
+
+  expect(await screen.findByText('People to notify')).toBeOnTheScreen();
 });
 
 it('removes an invitee after a confirmation', async () => {
