@@ -8,7 +8,7 @@ use super::queries::{
     enforce_announcement_limit, find_announcement, insert_announcement, load_announcement_page,
 };
 use crate::error::ApiResult;
-use crate::events::{HostedEvent, lock_event};
+use crate::events::{EventStatus, HostedEvent, lock_event};
 use crate::http::{Page, PageQuery, ValidJson, ValidQuery};
 use crate::notices::{HostMessage, enqueue_non_member_sms, list_recipients, notify_members};
 use crate::notifications::NotificationKind;
@@ -81,7 +81,8 @@ async fn send_announcement(
         list_recipients(&mut *connection, state, event.id, request.audience).await?;
     recipients.retain(|recipient| recipient.is_reachable());
     let text = request.message.as_str();
-    let (kind, sms_topic) = if event.end_at < state.clock.now() {
+    let has_occurred = event.status == EventStatus::Active && event.end_at < state.clock.now();
+    let (kind, sms_topic) = if has_occurred {
         (NotificationKind::ThankYou, SmsTopic::ThankYou(text))
     } else {
         (NotificationKind::Announcement, SmsTopic::Announcement(text))

@@ -70,6 +70,18 @@ async fn message_after_the_end_is_a_thank_you() {
 }
 
 #[tokio::test]
+async fn message_after_a_cancelled_event_is_not_a_thank_you() {
+    let fixture = Fixture::create().await;
+    fixture.save_rsvp(&fixture.member, "yes").await;
+    fixture.cancel_event().await;
+    fixture.set_clock(fixture.get_start_time() + TimeDelta::days(1));
+
+    post_announcement(&fixture, json!({})).await.expect_success();
+
+    assert_eq!(list_kinds(&fixture.member).await, ["announcement", "cancelled"]);
+}
+
+#[tokio::test]
 async fn repeated_id_sends_once() {
     let fixture = Fixture::create().await;
     fixture.save_rsvp(&fixture.member, "yes").await;
