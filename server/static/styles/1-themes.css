@@ -3,7 +3,9 @@
 :root {
   --sans-font: Quicksand, 'Gothic A1', system-ui, sans-serif;
   --display-font: var(--sans-font);
-  --gutter: 1.25rem;
+  /* In px, so that a large browser font leaves the width to the text. */
+  --gutter: 20px;
+  --card-padding: 18px;
 
   --backdrop: #f3ebe7;
   --background: #fffaf7;
@@ -99,7 +101,7 @@
 
 @media (max-width: 22rem) {
   :root {
-    --gutter: 0.875rem;
+    --gutter: 14px;
   }
 }
 

@@ -124,7 +124,7 @@
 }
 
 .rows {
-  padding: 0 1.125rem;
+  padding: 0 var(--card-padding);
 }
 
 .rows > * {
@@ -138,6 +138,7 @@
 
 .row {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.75rem;
   align-items: center;
   line-height: 1.45;
@@ -152,7 +153,7 @@
 }
 
 .row-text {
-  flex: 1;
+  flex: 1 1 7rem;
 }
 
 .row-text small {
@@ -178,7 +179,7 @@
 
 .card > summary {
   gap: 0.75rem;
-  padding: 1rem 1.125rem;
+  padding: 1rem var(--card-padding);
   border-radius: inherit;
 }
 

@@ -2,7 +2,7 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 1.25rem;
-  padding: 1.375rem 1.125rem;
+  padding: 1.375rem var(--card-padding);
   scroll-margin-top: 1rem;
 }
 
@@ -74,12 +74,13 @@
 
 .pills {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.5rem;
 }
 
 .pills label {
   position: relative;
-  flex: 1;
+  flex: 1 1 4.75rem;
 }
 
 /* The radio button covers its pill, so it keeps its native keyboard and pointer behavior. */
@@ -128,12 +129,13 @@
 
 .options label {
   display: flex;
-  gap: 0.75rem;
+  gap: 12px;
   align-items: center;
-  padding: 0.875rem 1rem;
+  padding: 0.875rem 16px;
   border-radius: 0.75rem;
   background: var(--surface);
   line-height: 1.35;
+  hyphens: auto;
   cursor: pointer;
 }
 
@@ -150,12 +152,13 @@
 
 .stepper {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.375rem;
   align-items: center;
 }
 
 .stepper > label {
-  flex: 1;
+  flex: 1 1 6rem;
   padding: 0;
   line-height: 1.3;
 }

@@ -122,11 +122,12 @@
 
 .map-links {
   display: flex;
+  flex-wrap: wrap;
   border-top: 1px solid var(--border);
 }
 
 .map-links a {
-  flex: 1;
+  flex: 1 1 5.5rem;
   padding: 1rem 0.25rem 0.875rem;
   font-size: 1rem;
   font-weight: 700;
@@ -171,7 +172,8 @@
 
 .entry-author {
   display: flex;
-  gap: 1rem;
+  flex-wrap: wrap;
+  gap: 0 1rem;
   justify-content: space-between;
   margin-top: 0.5rem;
   color: var(--accent);
@@ -197,6 +199,7 @@
 
 .entry-deletion form {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.5rem;
   align-items: center;
   justify-content: space-between;

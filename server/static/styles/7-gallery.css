@@ -83,7 +83,7 @@ html:has(.viewer[open]) {
 
 .viewer-controls {
   display: flex;
-  gap: 1.5rem;
+  gap: 24px;
   align-items: center;
   justify-content: center;
   padding: 1rem 1rem 1.75rem;

@@ -34,7 +34,8 @@
 
 .facts > div {
   display: flex;
-  gap: 1rem;
+  flex-wrap: wrap;
+  gap: 0 1rem;
   justify-content: space-between;
   padding: 0.7rem 0;
 }
@@ -45,6 +46,7 @@
 }
 
 .facts dd {
+  flex: 1 1 7rem;
   font-weight: 700;
   text-align: right;
 }
