@@ -4,6 +4,8 @@ use std::collections::HashMap;
 use std::ops::{Deref, RangeInclusive};
 use std::str::FromStr;
 
+use unicode_normalization::UnicodeNormalization;
+
 use super::amount::{Amount, parse_amount};
 use super::date::{DateOrder, parse_date};
 use super::header::{Column, ColumnKind, Hints, Table};
@@ -200,6 +202,7 @@ fn fill_field<T>(field: &mut Option<T>, value: Option<T>) -> bool {
 }
 
 fn parse_count(text: &str, range: RangeInclusive<i32>) -> Option<i32> {
+    let text: String = text.nfkc().collect();
     let count: f64 = text.trim_end_matches(['장', '매', '개', '번', ' ']).parse().ok()?;
     (count.fract() == 0.0).then_some(count as i32).filter(|count| range.contains(count))
 }

@@ -223,3 +223,10 @@ async fn preview_repeats_the_amount_above_a_ditto_mark() {
 
     assert_eq!(preview_items(csv, &["amountKRW"]).await, json!([[50_000], [50_000]]));
 }
+
+#[tokio::test]
+async fn preview_reads_a_full_width_envelope_number() {
+    let csv = "번호,이름,금액\n１２,문지아,50000\n";
+
+    assert_eq!(preview_items(csv, &["envelopeNumber"]).await, json!([[12]]));
+}
