@@ -18,7 +18,7 @@ import schoolBuilding from '@/assets/covers/school-building.webp';
 import wedding from '@/assets/covers/wedding.webp';
 import type { Category } from '@/types/generated';
 
-/** The first cover of a category is the web invitation's, and the others share its colors. */
+/** `server/src/web/default_cover.rs` lists the same covers in the same order. */
 const defaultCovers: Record<Category, [number, ...number[]]> = {
   meetup: [meetup, meetupLanterns, meetupCoast, meetupNight],
   appointment: [appointment, appointmentCalendar, appointmentCoffee],

@@ -6,6 +6,7 @@ use askama::Template;
 use chrono::{DateTime, Utc};
 use url::Url;
 
+use super::default_cover::select_default_cover;
 use super::family::{self, AccountGroup, FamilyLine};
 use super::form::FormState;
 use super::map_query::build_map_query;
@@ -124,10 +125,16 @@ impl<'a> InvitationPage<'a> {
         self.event.status == EventStatus::Cancelled
     }
 
+    fn get_default_cover_name(&self) -> &'static str {
+        select_default_cover(self.event.category, self.event.id)
+    }
+
     fn get_cover_url(&self) -> String {
         match &self.cover {
             Some(cover) => cover.url.clone(),
-            None => self.page.get_asset_path(&format!("covers/{}.svg", self.page.get_theme())),
+            None => {
+                self.page.get_asset_path(&format!("covers/{}.svg", self.get_default_cover_name()))
+            }
         }
     }
 
@@ -136,7 +143,7 @@ impl<'a> InvitationPage<'a> {
         match &self.cover {
             Some(cover) => cover.url.clone(),
             None => {
-                let path = format!("previews/{}.jpg", self.page.get_theme());
+                let path = format!("previews/{}.jpg", self.get_default_cover_name());
                 self.config.build_public_url(&self.page.get_asset_path(&path))
             }
         }

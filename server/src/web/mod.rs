@@ -3,6 +3,7 @@
 mod assets;
 mod compression;
 mod confirmation;
+mod default_cover;
 mod error_page;
 mod family;
 mod form;
