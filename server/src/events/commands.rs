@@ -11,7 +11,7 @@ use super::{
 use crate::audience::{Audience, get_audience, save_audience};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
-use crate::feed::{delete_event_feed_entries, fan_out_event};
+use crate::feed::{delete_event_feed_entries, fan_out_event, refresh_event_feed_entries};
 use crate::images::require_own_images;
 use crate::invitations::{delete_unsent_invitations, rewrite_queued_sms};
 use crate::live::{LiveUpdate, list_viewer_ids};
@@ -88,14 +88,18 @@ pub async fn edit_event(
 
     require_draft_images(&mut transaction, host.id, &draft).await?;
     let previous_viewer_ids = list_viewer_ids(&mut *transaction, event_id).await?;
-    if draft.schedule != stored_draft.schedule || draft.visibility != stored.visibility {
+    let has_new_schedule = draft.schedule != stored_draft.schedule;
+    let has_new_audience = draft.visibility != stored.visibility || audience != stored_audience;
+    if has_new_schedule || draft.visibility != stored.visibility {
         delete_event_feed_entries(&mut *transaction, event_id).await?;
     }
     save_event_version(&mut transaction, event_id, host.id, stored.version + 1, &draft, now)
         .await?;
     save_audience(&mut transaction, event_id, &stored_audience, &audience, now).await?;
     rewrite_queued_sms(&mut transaction, state, event_id).await?;
-    fan_out_event(&mut *transaction, event_id, now).await?;
+    if has_new_schedule || has_new_audience {
+        refresh_event_feed_entries(&mut *transaction, event_id, now).await?;
+    }
     sync_reminders(&mut transaction, ReminderScope::Event(event_id), now).await?;
     if let Some(notice_kind) = NoticeKind::from_edit(&stored_draft, &draft) {
         send_notice(&mut transaction, state, event_id, notice_kind).await?;
@@ -103,7 +107,7 @@ pub async fn edit_event(
     transaction.commit().await?;
 
     state.live.publish(LiveUpdate::Event(event_id));
-    if draft.visibility != stored.visibility || audience != stored_audience {
+    if has_new_audience {
         state.live.publish_feeds(previous_viewer_ids);
     }
     Ok(EditOutcome::Saved)

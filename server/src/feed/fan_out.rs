@@ -1,4 +1,4 @@
-//! Writes `feed_entries`. Inserts run in key order, so that concurrent ones cannot deadlock.
+//! Writes `feed_entries`. Inserts that can conflict run in key order, so they cannot deadlock.
 
 use chrono::{DateTime, Utc};
 use sqlx::PgExecutor;
@@ -9,8 +9,29 @@ use crate::values::{EventId, UserId};
 
 const DELETION_BATCH_SIZE: i64 = 10_000;
 
-/// Adds an event that has not ended to the feed of everyone whom its visibility reaches.
+/// Adds an event that this transaction created to the feed of everyone whom its visibility reaches.
 pub async fn fan_out_event(
+    db: impl PgExecutor<'_>,
+    event_id: EventId,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    // No other transaction sees the event yet, so the slower ON CONFLICT is unnecessary. A member can
+    // be on the share list under two numbers.
+    sqlx::query!(
+        "INSERT INTO feed_entries (user_id, start_at, event_id, end_at)
+         SELECT DISTINCT ON (user_id) user_id, start_at, event_id, end_at
+         FROM expected_feed_entries
+         WHERE event_id = $1 AND end_at >= $2",
+        event_id.0,
+        now,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+/// Adds the missing entries of an edited event.
+pub async fn refresh_event_feed_entries(
     db: impl PgExecutor<'_>,
     event_id: EventId,
     now: DateTime<Utc>,

@@ -125,6 +125,27 @@ async fn job_deletes_only_the_feed_entries_of_ended_events() {
 }
 
 #[tokio::test]
+async fn next_occurrence_reaches_a_member_who_is_listed_under_two_numbers() {
+    let server = spawn_test_server().await;
+    let host = create_verified_user(&server, "host").await;
+    let mut member = create_verified_user(&server, "member").await;
+    member.phone_e164 = generate_phone_number();
+    let share_list = [&member.phone_hash, &hash_phone_number(&server, &member.phone_e164)];
+    let input = json!({
+        "visibility": "selected",
+        "shareList": share_list,
+        "recurrence": { "calendar": "solar" },
+    });
+    create_event(&host, input).await;
+    verify_phone_number(&server, &member).await;
+
+    server.clock.advance_by(TimeDelta::days(8));
+    server.run_jobs().await;
+
+    assert_eq!(list_events(&member, "/events?tab=contacts").await.len(), 1);
+}
+
+#[tokio::test]
 async fn rescheduling_replaces_the_feed_entry() {
     let server = spawn_test_server().await;
     let (host, _viewer) = create_host_and_viewer(&server).await;
