@@ -3,7 +3,7 @@
 use sqlx::PgConnection;
 
 use super::input::EventInput;
-use super::queries::{delete_event_row, mark_event_cancelled};
+use super::queries::{delete_event_row, is_event_deleted, mark_event_cancelled};
 use super::{
     EventDraft, FIRST_VERSION, HostedEvent, Visibility, get_viewer_content, lock_event,
     save_event_version,
@@ -47,6 +47,10 @@ pub async fn create_event(
     require_draft_images(&mut transaction, host.id, &draft).await?;
     if !save_event_version(&mut transaction, event_id, host.id, FIRST_VERSION, &draft, now).await? {
         return Ok(false);
+    }
+    // The insert waits for a concurrent deletion of `event_id`, so this check follows it.
+    if is_event_deleted(&mut *transaction, event_id).await? {
+        return Err(ApiError::invalid_field("id", "is in use"));
     }
     save_audience(&mut transaction, event_id, &empty_audience, &audience, now).await?;
     fan_out_event(&mut *transaction, event_id, now).await?;

@@ -130,6 +130,11 @@ pub async fn delete_event_row(db: impl PgExecutor<'_>, event_id: EventId) -> sql
     Ok(())
 }
 
+pub async fn is_event_deleted(db: impl PgExecutor<'_>, event_id: EventId) -> sqlx::Result<bool> {
+    let query = sqlx::query!("SELECT id FROM deleted_events WHERE id = $1", event_id.0);
+    Ok(query.fetch_optional(db).await?.is_some())
+}
+
 pub async fn get_host_statistics(
     db: impl PgExecutor<'_>,
     event_id: EventId,

@@ -154,3 +154,30 @@ async fn create_event_rejects_the_id_of_another_hosts_event() {
 
     response.assert_invalid_field("id");
 }
+
+#[tokio::test]
+async fn create_event_rejects_the_id_of_a_deleted_event() {
+    let server = spawn_test_server().await;
+    let host = create_verified_user(&server, "host").await;
+    let id = Uuid::new_v4();
+    create_event(&host, json!({ "id": id })).await;
+    host.client.delete(&format!("/events/{id}")).await.expect_success();
+
+    let response = post_event(&host, json!({ "id": id })).await;
+
+    response.assert_invalid_field("id");
+    assert_eq!(server.count_rows("events").await, 0);
+}
+
+#[tokio::test]
+async fn create_event_rejects_the_id_of_a_deleted_accounts_event() {
+    let server = spawn_test_server().await;
+    let host = create_verified_user(&server, "host").await;
+    let event = create_event(&host, json!({})).await;
+    delete_account(&host, PASSWORD).await.expect_success();
+    let other_user = create_verified_user(&server, "other").await;
+
+    let response = post_event(&other_user, json!({ "id": event["id"] })).await;
+
+    response.assert_invalid_field("id");
+}
