@@ -44,12 +44,17 @@ fn normalize_word(text: &str) -> String {
         .collect()
 }
 
-/// Like `normalize_word`, with one space between words. Spaced-out letters ("지 출") form one word.
+/// Like `normalize_word`, with one space between words.
 fn normalize_phrase(text: &str) -> String {
     let text: String = text.nfkc().flat_map(char::to_lowercase).collect();
-    let is_separator = |character: char| !character.is_alphanumeric();
-    let tokens: Vec<_> = text.split(is_separator).filter(|token| !token.is_empty()).collect();
+    let is_punctuation =
+        |character: char| !character.is_alphanumeric() && !character.is_whitespace();
+    text.split(is_punctuation).flat_map(split_words).collect::<Vec<_>>().join(" ")
+}
+
+/// Spaced-out letters ("지 출") form one word.
+fn split_words(text: &str) -> Vec<String> {
+    let tokens: Vec<_> = text.split_whitespace().collect();
     let is_letter = |token: &str| token.chars().count() == 1;
-    let words = tokens.chunk_by(|left, right| is_letter(left) && is_letter(right));
-    words.map(<[_]>::concat).collect::<Vec<String>>().join(" ")
+    tokens.chunk_by(|left, right| is_letter(left) && is_letter(right)).map(<[_]>::concat).collect()
 }

@@ -8,7 +8,7 @@ use super::models::{GiftImportPreview, GiftImportRowError};
 use super::row_parser::{RowContext, parse_row};
 use super::sheet::{Cell, MAX_RECORD_ROW_COUNT, Row, Sheet, check_limit};
 use super::vocabulary::{
-    DIRECTIONS, HEADCOUNTS, TOTAL_LABELS, UNITS, is_ditto_mark, is_placeholder,
+    DIRECTIONS, HEADCOUNTS, SAVINGS_CLUBS, TOTAL_LABELS, UNITS, is_ditto_mark, is_placeholder,
 };
 use crate::error::ApiResult;
 
@@ -41,9 +41,8 @@ pub fn parse_sheet(
                         texts_above: &texts_above,
                         date_order,
                     };
-                    add_record_row(preview, row, &context)?;
-                    let cells = table.list_cells(row).filter(|cell| !is_ditto_mark(&cell.text));
-                    texts_above.extend(cells.map(|cell| (cell.column_index, cell.text.as_str())));
+                    let is_valid = add_record_row(preview, row, &context)?;
+                    update_texts_above(&mut texts_above, table, row, is_valid);
                 }
             }
         }
@@ -52,12 +51,15 @@ pub fn parse_sheet(
     Ok(())
 }
 
+/// Returns false when the row became a row error.
 fn add_record_row(
     preview: &mut GiftImportPreview,
     row: &Row,
     context: &RowContext,
-) -> ApiResult<()> {
-    match parse_row(row, context) {
+) -> ApiResult<bool> {
+    let result = parse_row(row, context);
+    let is_valid = result.is_ok();
+    match result {
         Ok(items) => preview.items.extend(items),
         Err((reason, value)) => preview.row_errors.push(GiftImportRowError {
             sheet_name: context.sheet_name.map(str::to_owned),
@@ -66,7 +68,24 @@ fn add_record_row(
             value: value.chars().take(MAX_REPORTED_VALUE_LENGTH).collect(),
         }),
     }
-    check_limit(preview.items.len() + preview.row_errors.len(), MAX_RECORD_ROW_COUNT, "rows")
+    check_limit(preview.items.len() + preview.row_errors.len(), MAX_RECORD_ROW_COUNT, "rows")?;
+    Ok(is_valid)
+}
+
+/// A ditto mark repeats an amount only from a valid row directly above it.
+fn update_texts_above<'a>(
+    texts_above: &mut HashMap<u32, &'a str>,
+    table: &Table,
+    row: &'a Row,
+    is_valid: bool,
+) {
+    let cells = table.list_cells(row).filter(|cell| !is_ditto_mark(&cell.text));
+    texts_above.extend(cells.map(|cell| (cell.column_index, cell.text.as_str())));
+    for column in table.list_columns(ColumnKind::Amount) {
+        if !is_valid || row.get_text(column.index).is_none() {
+            texts_above.remove(&column.index);
+        }
+    }
 }
 
 /// A header row with the rows above and below it.
@@ -132,18 +151,19 @@ fn is_record_row(table: &Table, row: &Row) -> bool {
     let has_total_label = || table.list_cells(row).any(|cell| TOTAL_LABELS.contains(&cell.text));
     match get_value(table, row, ColumnKind::Name) {
         _ if row.has_unclosed_quote => true,
-        Some(name) if TOTAL_LABELS.contains(name) => has_date_and_method(table, row),
-        Some(_) if starts_with_total_label(table, row) => false,
+        Some(name) if TOTAL_LABELS.contains(name) || starts_with_total_label(table, row) => {
+            has_date_and_method(table, row)
+        }
         Some(name) => !(HEADCOUNTS.contains(name) && has_total_label()),
         None => get_value(table, row, ColumnKind::Amount).is_some() && !has_total_label(),
     }
 }
 
-/// Recognizes "합계 | 신랑측". Outside the number column, a bare 계 is an affiliation (a savings club).
+/// Recognizes "합계 | 신랑측". Outside the number column, 계 is an affiliation (a savings club).
 fn starts_with_total_label(table: &Table, row: &Row) -> bool {
     let Some(Cell { text, .. }) = table.list_cells(row).next() else { return false };
     let is_number_column = table.get_text(row, ColumnKind::EnvelopeNumber) == Some(text);
-    TOTAL_LABELS.contains(text) && (is_number_column || text != "계")
+    TOTAL_LABELS.contains(text) && (is_number_column || !SAVINGS_CLUBS.contains(text))
 }
 
 fn get_value<'a>(table: &Table, row: &'a Row, kind: ColumnKind) -> Option<&'a str> {

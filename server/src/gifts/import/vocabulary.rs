@@ -63,7 +63,7 @@ pub static DIRECTIONS: LazyLock<Vocabulary<GiftDirection>> = LazyLock::new(|| {
 /// both, or describes the other party ("보낸 분", "given by") or something other than gift money.
 pub static IMPLIED_DIRECTIONS: LazyLock<Vocabulary<Option<GiftDirection>>> = LazyLock::new(|| {
     let received = "(받[은음고]|수입|입금|들어온|received|income)";
-    let given = r"([낸냄] | 보내고 | (^|\s|내가)준\s?돈 | 지출 | 출금 | 나간
+    let given = r"([낸냄] | 보내고 | (^|\s|내가|돈)준\s?돈 | 지출 | 출금 | 나간
                    | given | ^sent | gifts\s?sent | expense)";
     Vocabulary::for_phrases(&[
         (None, &format!(r".*({received}.*({given}|sent) | ({given}|주고).*{received}).*")),
@@ -134,6 +134,10 @@ pub static TOTAL_LABELS: LazyLock<Vocabulary<()>> = LazyLock::new(|| {
     )])
 });
 
+/// The total labels that can also name a savings club (계).
+pub static SAVINGS_CLUBS: LazyLock<Vocabulary<()>> =
+    LazyLock::new(|| Vocabulary::for_words(&[((), "(.*측)?계[0-9]*")]));
+
 /// A number of people, which a total row can have in its name column.
 pub static HEADCOUNTS: LazyLock<Vocabulary<()>> =
     LazyLock::new(|| Vocabulary::for_words(&[((), "[0-9]+[명건]?")]));
@@ -198,6 +202,14 @@ mod tests {
     }
 
     #[test]
+    fn title_with_both_directions_in_one_letter_words_implies_none() {
+        for title in ["받은 돈 / 준 돈", "받은 돈·준 돈", "받은 돈 준 돈", "준 돈, 받은 돈"]
+        {
+            assert_eq!(find_direction(title), None, "{title}");
+        }
+    }
+
+    #[test]
     fn title_about_the_other_party_implies_none() {
         for title in ["축의금 낸 사람", "보낸 분 명단", "Given by guests", "Presents"] {
             assert_eq!(find_direction(title), None, "{title}");
@@ -239,6 +251,13 @@ mod tests {
         for text in ["금액(만)", "금액만원", "명단 (만 원)", "단 위 : 만원", "Amount (10,000 KRW)"]
         {
             assert_eq!(DECLARED_UNITS.find_value(text), Some(10_000), "{text}");
+        }
+    }
+
+    #[test]
+    fn unit_in_brackets_is_declared_after_a_one_letter_word() {
+        for text in ["금 액(천)", "받은 돈(천)"] {
+            assert_eq!(DECLARED_UNITS.find_value(text), Some(1_000), "{text}");
         }
     }
 

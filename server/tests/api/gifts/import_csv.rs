@@ -195,7 +195,7 @@ async fn preview_takes_no_direction_from_a_remark_between_records() {
     assert_eq!(preview_items(csv, &["direction"]).await, json!([[null], [null]]));
 }
 
-#[actix_web::test]
+#[tokio::test]
 async fn preview_replaces_a_no_break_space_in_a_name() {
     let csv = "Name,Amount\nJia\u{a0}Moon,50000";
 
@@ -212,9 +212,10 @@ async fn preview_skips_the_totals_of_each_side() {
 
 #[tokio::test]
 async fn preview_keeps_a_member_of_a_savings_club() {
-    let csv = "소속,이름,금액\n계,문지아,50000\n";
+    let csv = "소속,이름,금액\n계,문지아,50000\n계 2,배도현,50000\n신랑측 계,서하준,50000\n";
 
-    assert_eq!(preview_items(csv, &["counterpartName"]).await, json!([["문지아"]]));
+    let expected = json!([["문지아"], ["배도현"], ["서하준"]]);
+    assert_eq!(preview_items(csv, &["counterpartName"]).await, expected);
 }
 
 #[tokio::test]
@@ -222,6 +223,20 @@ async fn preview_repeats_the_amount_above_a_ditto_mark() {
     let csv = "이름,금액\n문지아,50000\n배도현,〃\n";
 
     assert_eq!(preview_items(csv, &["amountKRW"]).await, json!([[50_000], [50_000]]));
+}
+
+#[tokio::test]
+async fn preview_reports_a_ditto_mark_below_an_empty_amount() {
+    let csv = "이름,받은 돈,보낸 돈\n문지아,1000000,\n배도현,,50000\n서하준,〃,\n";
+
+    assert_eq!(preview_errors(csv).await, json!([[4, "invalid_amount", "〃"]]));
+}
+
+#[tokio::test]
+async fn preview_reports_a_ditto_mark_below_an_unreadable_row() {
+    let csv = "이름,금액\n문지아,100,000\n배도현,〃\n";
+
+    assert_eq!(preview_errors(csv).await[1], json!([3, "invalid_amount", "〃"]));
 }
 
 #[tokio::test]
