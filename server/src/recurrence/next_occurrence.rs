@@ -14,15 +14,16 @@ use crate::values::EventId;
 pub async fn create_next_occurrence(state: &AppState) -> ApiResult<u64> {
     let now = state.clock.now();
     let mut transaction = state.pool.begin().await?;
+    // The insert locks the host. Locking the event first would deadlock with a change of number.
     let ended_id = sqlx::query_scalar!(
         "UPDATE events SET has_next_occurrence = true
          WHERE id = (
-             SELECT id FROM events
+             SELECT e.id FROM events e JOIN users host ON host.id = e.host_id
              WHERE recurrence IS NOT NULL AND NOT has_next_occurrence AND status = 'active'
                AND end_at < $1
              ORDER BY end_at
              LIMIT 1
-             FOR NO KEY UPDATE SKIP LOCKED
+             FOR KEY SHARE OF host SKIP LOCKED FOR NO KEY UPDATE OF e SKIP LOCKED
          )
          RETURNING id",
         now,

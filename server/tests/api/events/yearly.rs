@@ -1,5 +1,8 @@
+use std::time::Duration;
+
 use chrono::{DateTime, TimeDelta, Utc};
 use serde_json::{Value, json};
+use tokio::time::timeout;
 
 use crate::support::*;
 
@@ -179,4 +182,18 @@ async fn anniversary_converts_a_lunar_date_to_its_next_solar_date() {
     let anniversary = user.client.get(&format!("/anniversary?{query}")).await.expect_success();
 
     assert_eq!(anniversary["nextDate"], "2027-09-15");
+}
+
+#[tokio::test]
+async fn job_skips_a_series_while_its_host_is_locked() {
+    let server = spawn_server_in_january_2027().await;
+    let host = create_verified_user(&server, "host").await;
+    create_yearly_event(&host, "solar", "2027-01-20T03:00:00Z").await;
+    server.clock.advance_by(TimeDelta::days(30));
+    let mut verification = server.state.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM users FOR UPDATE").execute(&mut *verification).await.unwrap();
+
+    timeout(Duration::from_secs(30), server.run_jobs()).await.unwrap();
+
+    assert_eq!(server.count_rows("events").await, 1);
 }
