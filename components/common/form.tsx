@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import {
   type FormikConfig,
   type FormikHelpers,
@@ -131,7 +132,13 @@ export function SubmitButton(buttonProps: Omit<ButtonProps, 'onPress' | 'isLoadi
 
 /** Asks before the screen of an edited form is closed, until `onSubmit` calls `releaseGuard`. */
 export function UnsavedChangesGuard() {
-  const { dirty } = useFormikContext();
-  useUnsavedChangesGuard(dirty, use(GuardReleaseContext));
+  const { dirty, isSubmitting } = useFormikContext();
+  const hasPendingRequest = useIsMutating() > 0;
+  useUnsavedChangesGuard({
+    hasUnsavedChanges: dirty,
+    // `isSubmitting` is also true while `onSubmit` waits for a confirmation.
+    isSaving: isSubmitting && hasPendingRequest,
+    isReleasedRef: use(GuardReleaseContext),
+  });
   return null;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -14,22 +14,26 @@ export function ConfirmSelectionButton({ selection }: { selection: AudienceSelec
   const navigation = useNavigation();
   const { audienceSelection } = useServices();
   const { hashes, addedCount, removedCount } = selection;
-  const [isConfirmed, setIsConfirmed] = useState(false);
+  const isConfirmedRef = useRef(false);
   const isOnlyAdding = addedCount > 0 && removedCount === 0;
 
-  useUnsavedChangesGuard(addedCount + removedCount > 0 && !isConfirmed);
+  useUnsavedChangesGuard({
+    hasUnsavedChanges: addedCount + removedCount > 0,
+    isReleasedRef: isConfirmedRef,
+  });
   useEffect(() => () => audienceSelection.send(null), [audienceSelection]);
-  // The screen can close only after the render that releases the guard.
-  useEffect(() => {
-    if (!isConfirmed) return;
+
+  function confirmSelection() {
+    if (isConfirmedRef.current) return;
+    isConfirmedRef.current = true;
     navigation.goBack();
     audienceSelection.send([...hashes]);
-  }, [audienceSelection, hashes, isConfirmed, navigation]);
+  }
 
   return (
     <Button
       label={isOnlyAdding ? t('add', { count: addedCount }) : t('common:actions.done')}
-      onPress={() => setIsConfirmed(true)}
+      onPress={confirmSelection}
     />
   );
 }

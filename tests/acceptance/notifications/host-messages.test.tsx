@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillTextRow } from '@/tests/support/event-form';
 import {
@@ -79,6 +79,22 @@ describe('an announcement', () => {
     await pressButton('Going');
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('stays open without a question while it is being sent', async () => {
+    const { services } = await openHostedEvent();
+    await selectMenuAction('Message guests');
+    await fillField('Message', 'Parking is on level B2');
+    services.apiClient.instance.interceptors.request.use((request) =>
+      request.method === 'post' ? new Promise(jest.fn()) : request,
+    );
+    await pressButton('Send to 2 guests');
+    await waitFor(() => expect(services.queryClient.isMutating()).toBe(1));
+
+    await pressButton('Close');
+
+    expect(screen.getByDisplayValue('Parking is on level B2')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
   });
 
   it('requires a message', async () => {
