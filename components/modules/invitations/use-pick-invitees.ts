@@ -5,8 +5,10 @@ import { useAudiencePicker } from '@/hooks/use-audience-picker';
 import { useConfirm } from '@/hooks/use-confirm';
 import { useErrorMessage } from '@/hooks/use-error-message';
 import { useUpdateInviteListMutation } from '@/hooks/use-invitations';
+import { useToast } from '@/hooks/use-toast';
 import { useRequireVerification } from '@/hooks/use-verification';
 import { useServices } from '@/providers/services-provider';
+import { hasErrorCode, isTransientError } from '@/services/api-error';
 import type { Event } from '@/types/generated';
 import { applyListChanges, findListChanges, type ListChanges } from '@/utils/list-changes';
 
@@ -20,6 +22,7 @@ export function usePickInvitees({ id: eventId, category, inviteList }: Event) {
   const confirm = useConfirm();
   const confirmInviteeRemoval = useConfirmInviteeRemoval();
   const getErrorMessage = useErrorMessage();
+  const { showErrorToast } = useToast();
   const pickAudience = useAudiencePicker();
   const requireVerification = useRequireVerification();
   const updateInviteList = useUpdateInviteListMutation(eventId);
@@ -32,6 +35,10 @@ export function usePickInvitees({ id: eventId, category, inviteList }: Event) {
       return true;
     } catch (error) {
       unsavedInviteChanges.set(eventId, changes);
+      if (!isTransientError(error) && !hasErrorCode(error, 'version_conflict')) {
+        showErrorToast(error);
+        return false;
+      }
       const shouldRetry = await confirm({
         title: t('listNotSaved'),
         message: getErrorMessage(error),
@@ -64,7 +71,10 @@ export function usePickInvitees({ id: eventId, category, inviteList }: Event) {
     if (addedHashes.length + removedHashes.length === 0) return;
 
     const isSaved = await saveChanges(changes);
-    if (isSaved && addedHashes.length > 0) navigation.navigate('InvitationSend', { eventId });
+    // The host can have left the screen during the question or the request.
+    if (isSaved && addedHashes.length > 0 && navigation.isFocused()) {
+      navigation.navigate('InvitationSend', { eventId });
+    }
   }
 
   return { pickInvitees, isSaving: updateInviteList.isPending };

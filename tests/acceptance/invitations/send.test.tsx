@@ -205,6 +205,20 @@ it('saves the additions when the host declines a removal', async () => {
   expect(savedList?.sort()).toEqual([...inviteList, grandma.phoneHash]);
 });
 
+it('offers no retry when a declined removal leaves the list too long', async () => {
+  await openEvent({ inviteList: buildPhoneHashes(300) });
+  await pressButton('Invite');
+  await pressButton('Add people');
+  await pressButton('Remove Not in your contacts');
+  await pressButton(/Grandma/, 'checkbox');
+  await pressButton('Done');
+
+  await pressButton('Cancel');
+
+  await screen.findByText(/up to 300/);
+  expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+});
+
 it('words the picker of a funeral as a notice', async () => {
   await openEvent({ category: 'funeral', inviteList: [] });
 
