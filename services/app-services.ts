@@ -56,7 +56,7 @@ export function createAppServices(gateways: Gateways, config: AppConfig): AppSer
     audienceSelection: createResultChannel(),
     unsavedInviteChanges: new Map(),
     async restore() {
-      await core.preferences.restore();
+      if (!core.session.store.getState().user) await core.preferences.restore();
       await core.session.restore();
     },
   };

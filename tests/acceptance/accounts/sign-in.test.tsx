@@ -128,6 +128,21 @@ describe('A session', () => {
     expect(await findHome()).toBeOnTheScreen();
   });
 
+  it('restores the preferences after a launch that could not read the storage', async () => {
+    const { close, device, services } = await renderApp(server, { user: await createUser(server) });
+    await close();
+    await services.preferences.update({ language: 'ko' });
+    const getItem = jest.spyOn(device.gateways.storage, 'getItem');
+    getItem.mockRejectedValue(new Error('locked'));
+    const { preferences } = (await renderApp(server, { device })).services;
+    await findWelcome();
+    getItem.mockRestore();
+
+    await changeDeviceState(device, {});
+
+    await waitFor(() => expect(preferences.getLanguage()).toBe('ko'));
+  });
+
   it('continues after a failed read of the token', async () => {
     const user = await createVerifiedUser(server);
     const { close, device } = await renderApp(server, { user });
