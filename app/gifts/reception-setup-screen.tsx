@@ -30,7 +30,7 @@ export function ReceptionSetupScreen({ navigation }: RootScreenProps<'ReceptionS
   const entries = useGiftEntries();
   const [date, setDate] = useState(useToday());
   const [category, setCategory] = useState<Category>('wedding');
-  const recentDesks = useMemo(() => listDesks(entries).slice(0, MAX_RECENT_DESK_COUNT), [entries]);
+  const recentDesks = useMemo(() => listDesks(entries, MAX_RECENT_DESK_COUNT), [entries]);
 
   return (
     <ScrollScreen

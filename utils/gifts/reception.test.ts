@@ -32,9 +32,17 @@ describe('the desk of an event', () => {
   });
 
   it('is listed once per event', () => {
-    expect(listDesks([unlinkedEnvelope, otherEventEnvelope, ownEnvelope])).toMatchObject([
-      { desk: { eventId: 'first' }, envelopeCount: 2 },
-      { desk: { eventId: 'second' }, envelopeCount: 1 },
+    const summaries = listDesks([unlinkedEnvelope, ownEnvelope, otherEventEnvelope], 5);
+
+    expect(summaries.map((summary) => summary.desk.eventId)).toEqual(['first', 'second']);
+  });
+
+  it('is listed with the envelopes that it shows after the date changes', () => {
+    const laterEnvelope = buildGift({ ...desk, date: '2024-05-19', envelopeNumber: 3 });
+
+    expect(listDesks([laterEnvelope, unlinkedEnvelope, ownEnvelope], 5)).toMatchObject([
+      { desk: { date: '2024-05-19', eventId: 'first' }, envelopeCount: 2 },
+      { desk: { date: '2024-05-18', eventId: null }, envelopeCount: 2 },
     ]);
   });
 });

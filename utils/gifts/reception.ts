@@ -54,28 +54,22 @@ export function suggestAmounts(typedKRW: number): number[] {
   return [...new Set([expandedKRW, ...COMMON_AMOUNTS_KRW])].slice(0, COMMON_AMOUNTS_KRW.length);
 }
 
-/** Lists the desks that have envelopes, in the order of `entries`. */
-export function listDesks(entries: LedgerEntry[]): DeskSummary[] {
-  const summariesByKey = new Map<string, DeskSummary>();
-  const envelopes = entries.filter(isEnvelope);
-  const linkedEnvelopesByOccasion = new Map(
-    envelopes
-      .filter(({ eventId }) => eventId)
-      .map((envelope) => [getOccasionKey(envelope), envelope]),
-  );
-  for (const envelope of envelopes) {
-    // An envelope without an event counts toward the event's desk of the same date and category.
-    const { date, category, eventId, eventTitle } = envelope.eventId
-      ? envelope
-      : (linkedEnvelopesByOccasion.get(getOccasionKey(envelope)) ?? envelope);
-    const key = eventId ?? getOccasionKey(envelope);
+/** Lists the first `maxCount` desks that have envelopes, in the order of `entries`. */
+export function listDesks(entries: LedgerEntry[], maxCount: number): DeskSummary[] {
+  const summaries: DeskSummary[] = [];
+  let unlistedEnvelopes = entries.filter(isEnvelope);
+  while (unlistedEnvelopes[0] && summaries.length < maxCount) {
+    const envelope = unlistedEnvelopes[0];
+    // An envelope without an event belongs to an event's desk of the same date and category.
+    const { date, category, eventId, eventTitle } =
+      unlistedEnvelopes.find((other) => other.eventId && isAtDesk(envelope, other)) ?? envelope;
     const desk = { date, category, eventId, eventTitle };
-    const summary = summariesByKey.get(key) ?? { key, desk, envelopeCount: 0, totalKRW: 0 };
-    summary.envelopeCount += 1;
-    summary.totalKRW += envelope.amountKRW;
-    summariesByKey.set(key, summary);
+    const envelopes = listEnvelopes(entries, desk);
+    const totalKRW = sumByDirection(envelopes).received;
+    summaries.push({ key: envelope.id, desk, envelopeCount: envelopes.length, totalKRW });
+    unlistedEnvelopes = unlistedEnvelopes.filter((other) => !isAtDesk(other, desk));
   }
-  return [...summariesByKey.values()];
+  return summaries;
 }
 
 /** Builds the list that the host imports. The device does it, because a desk often has no signal. */
@@ -112,10 +106,6 @@ function formatCell(value: CellValue): string {
 function isAtDesk(entry: LedgerEntry, desk: ReceptionDesk): boolean {
   if (entry.eventId && desk.eventId) return entry.eventId === desk.eventId;
   return entry.date === desk.date && entry.category === desk.category;
-}
-
-function getOccasionKey({ date, category }: ReceptionDesk): string {
-  return `${date} ${category}`;
 }
 
 function isEnvelope(entry: LedgerEntry): entry is Envelope {
