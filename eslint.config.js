@@ -53,6 +53,13 @@ module.exports = defineConfig(
       curly: ['error', 'multi-line'],
       'no-console': 'error',
       'no-duplicate-imports': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement[openingElement.name.name!='Text'] > * > Literal[value=' ']",
+          message: 'React Native accepts a string only inside <Text>.',
+        },
+      ],
       'sort-imports': ['error', { ignoreCase: true, ignoreDeclarationSort: true }],
       // The compiler checks these, and the plugin would parse every dependency again.
       'import/default': 'off',

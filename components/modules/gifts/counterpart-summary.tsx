@@ -29,7 +29,6 @@ export function CounterpartSummary({
       <VStack align="center" gap="sm">
         <Avatar name={counterpartName} size={avatarSize} />
         <VStack style={{ alignSelf: 'stretch' }}>
-          {' '}
           <Text role="heading" variant="title" align="center">
             {counterpartName}
           </Text>
