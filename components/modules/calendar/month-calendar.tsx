@@ -11,12 +11,14 @@ import { Button } from '@/components/ui/button';
 import { SectionTitle } from '@/components/ui/section-title';
 import { HStack } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useIsShortWindow } from '@/components/ui/use-is-short-window';
 import { useCalendarMonth } from '@/hooks/use-calendar';
 import { useEventTimeFormatter, useToday } from '@/hooks/use-date-formatter';
 import { useErrorMessage } from '@/hooks/use-error-message';
 
 import { MonthGrid } from './month-grid';
 import { MonthHeader } from './month-header';
+import { TodayButton } from './today-button';
 import { useDayLabel } from './use-day-label';
 
 /** Home as a month: the events of all three tabs, and those of the selected day as a list. */
@@ -24,6 +26,7 @@ export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { formatTimes } = useEventTimeFormatter();
+  const isShortWindow = useIsShortWindow();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(today);
   const { query, daysByDate } = useCalendarMonth(selectedDate);
@@ -60,7 +63,12 @@ export function MonthCalendar({ onShowList }: { onShowList: () => void }) {
               daysByDate={daysByDate}
               onSelect={setSelectedDate}
             />
-            <SectionTitle aria-live="polite">{dayLabel}</SectionTitle>
+            <HStack justify="space-between" wrap>
+              <SectionTitle aria-live="polite">{dayLabel}</SectionTitle>
+              {isShortWindow && selectedDate !== today && (
+                <TodayButton onPress={() => setSelectedDate(today)} />
+              )}
+            </HStack>
           </>
         }
         emptyState={

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TabHeader } from '@/components/common/screen-header';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { HStack } from '@/components/ui/stack';
 import { useIsShortWindow } from '@/components/ui/use-is-short-window';
@@ -11,6 +10,7 @@ import { useDateFormatter } from '@/hooks/use-date-formatter';
 import { moveByMonths } from '@/utils/month-grid';
 
 import { SearchButton } from './search-button';
+import { TodayButton } from './today-button';
 
 interface MonthHeaderProps {
   selectedDate: string;
@@ -21,7 +21,7 @@ interface MonthHeaderProps {
 
 /** The month's name and arrows. In a short window they share one row. */
 export function MonthHeader({ selectedDate, today, onSelect, onShowList }: MonthHeaderProps) {
-  const { t } = useTranslation(['calendar', 'dates']);
+  const { t } = useTranslation('calendar');
   const { formatMonthWithYear } = useDateFormatter();
   const isShortWindow = useIsShortWindow();
 
@@ -52,12 +52,7 @@ export function MonthHeader({ selectedDate, today, onSelect, onShowList }: Month
       {!isShortWindow && (
         <HStack justify="space-between" style={styles.arrows}>
           {renderArrow(-1)}
-          <Button
-            variant="text"
-            size="small"
-            label={t('dates:today')}
-            onPress={() => onSelect(today)}
-          />
+          <TodayButton onPress={() => onSelect(today)} />
           {renderArrow(1)}
         </HStack>
       )}
