@@ -97,8 +97,8 @@ export const gifts: Translation<typeof english> = {
     saved: '기록했어요',
     deleted_other: '기록 {{count, number}}건을 삭제했어요',
     lastGift: {
-      received: '{{month}}({{occasion}})에 {{name, honorific}}에게 {{amount}}을 받았어요.',
-      given: '{{month}}({{occasion}})에 {{name, honorific}}에게 {{amount}}을 보냈어요.',
+      received: '{{month}}에 {{name, honorific}}께 {{amount}}을 받았어요({{occasion}}).',
+      given: '{{month}}에 {{name, honorific}}께 {{amount}}을 보냈어요({{occasion}}).',
     },
     giftTotal: '모두 {{giftCount}}번, {{amount}}이에요.',
     nameRequired: '이름을 입력해 주세요.',

@@ -11,7 +11,7 @@ import { addResumeListener } from '@/utils/resume-listener';
 
 import { createDeviceSync, type DeviceSync, getAlertedIdsKey } from './device-sync';
 
-const PROMPT_SHOWN_KEY = 'notifications/permission-prompt-shown';
+const PROMPT_ANSWERED_KEY = 'notifications/permission-prompt-shown';
 const SYNC_TOPICS: LiveTopic[] = ['resync', 'event', 'feed', 'notifications'];
 
 export interface NotificationsService {
@@ -44,7 +44,7 @@ export function createNotificationsService(
     store.setState({ permission });
     const hasMessages = await deviceSync?.run();
     if (hasMessages && permission === 'undetermined') {
-      const isAnswered = !!(await storage.getItem(PROMPT_SHOWN_KEY));
+      const isAnswered = !!(await storage.getItem(PROMPT_ANSWERED_KEY));
       store.setState({ isPermissionPromptDue: !isAnswered && !isPromptPostponed });
     }
   });
@@ -56,7 +56,7 @@ export function createNotificationsService(
 
   function dismissPermissionPrompt(): void {
     store.setState({ isPermissionPromptDue: false });
-    void storage.setItem(PROMPT_SHOWN_KEY, 'true').catch(ignoreError);
+    void storage.setItem(PROMPT_ANSWERED_KEY, 'true').catch(ignoreError);
   }
 
   session.addListener({

@@ -12,7 +12,7 @@ import { useNotificationsState } from '@/hooks/use-notifications';
 import { useServices } from '@/providers/services-provider';
 import { hasContactsAccess } from '@/store/contacts-store';
 
-/** Explains the system prompt once, when the user gets a first reminder or notification. */
+/** Explains the system prompt when the user gets a first reminder or notification. */
 export function PermissionPromptSheet() {
   const { t } = useTranslation('notifications');
   const { dismissPermissionPrompt, postponePermissionPrompt } = useServices().notifications;

@@ -1,4 +1,4 @@
-//! A host's message to the guests. Once the event has ended, it is worded as a thank-you message.
+//! A host's message to the guests. After an event that took place, it is worded as a thank-you.
 
 mod models;
 mod queries;
