@@ -7,6 +7,12 @@ import { createInterface } from 'node:readline';
 import { environment, SERVER_DIRECTORY } from '@/dev/scripts/environment';
 
 const SERVER_EXECUTABLE_PATH = path.join(SERVER_DIRECTORY, 'target/debug/examples/dev');
+/** With a deployment's values, the server would send real texts and write to its media storage. */
+const UNSET_VARIABLES = {
+  SMTP_URL: undefined,
+  MEDIA_STORAGE_URL: undefined,
+  PUBLIC_BASE_URL: undefined,
+};
 
 export interface ServerProcess {
   baseUrl: string;
@@ -24,7 +30,7 @@ export async function spawnServer(
   }
   const child = spawn(SERVER_EXECUTABLE_PATH, serverArguments, {
     cwd: SERVER_DIRECTORY,
-    env: { RUST_LOG: 'error', ...process.env, ...environment, ...variables },
+    env: { RUST_LOG: 'error', ...process.env, ...environment, ...UNSET_VARIABLES, ...variables },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
@@ -47,7 +53,6 @@ export function spawnDisposableServer(
 ): Promise<ServerProcess> {
   return spawnServer(['--disposable', '--manual-jobs'], {
     BIND_ADDRESS: '127.0.0.1:0',
-    IP_RATE_LIMIT_PER_MINUTE: '1000000',
     ...variables,
   });
 }
