@@ -1,4 +1,5 @@
 import {
+  changeAllDay,
   changeTimeZone,
   createDefaultSchedule,
   isEndValid,
@@ -63,6 +64,18 @@ describe('moveToUpcomingWeek', () => {
     jest.useFakeTimers({ now: new Date('2030-01-01T00:00:00Z') });
 
     expect(moveToUpcomingWeek(schedule)).toEqual(schedule);
+  });
+});
+
+describe('changeAllDay', () => {
+  it('keeps the times of day', () => {
+    expect(changeAllDay(schedule, true)).toEqual({ ...schedule, allDay: true });
+  });
+
+  it('keeps a schedule that ends at midnight within its day', () => {
+    const allDaySchedule = changeAllDay({ ...schedule, endAt: '2030-05-18T15:00:00.000Z' }, true);
+
+    expect(resolveInstants(allDaySchedule).endAt).toBe('2030-05-18T14:59:59.000Z');
   });
 });
 

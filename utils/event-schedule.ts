@@ -7,12 +7,15 @@ import {
   differenceInMilliseconds,
   differenceInWeeks,
   endOfDay,
+  isAfter,
+  isEqual,
   isPast,
   lightFormat,
   parseISO,
   startOfDay,
   startOfHour,
   startOfSecond,
+  subMinutes,
 } from 'date-fns';
 
 import type { EventTime } from './event-time-formatter';
@@ -52,6 +55,16 @@ export function moveToUpcomingWeek(schedule: EventTime): EventTime {
   const inZone = { in: tz(schedule.timeZone) };
   const weekCount = differenceInWeeks(Date.now(), schedule.startAt, inZone) + 1;
   return moveStart(schedule, addDays(schedule.startAt, 7 * weekCount, inZone));
+}
+
+/** Sets `allDay`. A schedule that ends at midnight does not extend into the day that follows. */
+export function changeAllDay(schedule: EventTime, allDay: boolean): EventTime {
+  const { startAt, endAt, timeZone } = schedule;
+  const midnight = startOfDay(endAt, { in: tz(timeZone) });
+  if (allDay && isEqual(endAt, midnight) && isAfter(endAt, startAt)) {
+    return { ...schedule, allDay, endAt: toTimestamp(subMinutes(midnight, 1)) };
+  }
+  return { ...schedule, allDay };
 }
 
 /** Sets the zone and keeps the wall times: 19:00 in Seoul becomes 19:00 in `timeZone`. */

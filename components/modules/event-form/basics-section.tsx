@@ -10,6 +10,7 @@ import { useCategoryOptions } from '@/hooks/use-category-options';
 import { useViewerTimeZone } from '@/hooks/use-date-formatter';
 import type { EventFormValues } from '@/schema/event-form-values';
 import { changeCategory, changeStart } from '@/schema/funeral';
+import { changeAllDay } from '@/utils/event-schedule';
 import { formatTimeZone } from '@/utils/time-zones';
 
 export function BasicsSection() {
@@ -79,7 +80,7 @@ export function ScheduleRows() {
         icon="sunny-outline"
         label={t('allDay')}
         value={allDay}
-        onChange={(isAllDay) => void setFieldValue('allDay', isAllDay)}
+        onChange={(isAllDay) => void setValues({ ...values, ...changeAllDay(values, isAllDay) })}
       />
     </>
   );
