@@ -52,15 +52,12 @@ export function createDevApp(automationOptions?: AutomationOptions): DevApp {
     });
   }
 
-  const settingsRestoration = persistDevSettings(settings, device);
-  async function restore(): Promise<void> {
-    await settingsRestoration;
-    if (automationOptions?.session) {
-      await services.session.start(automationOptions.session);
-      services.session.finishVerification();
-    }
-    await services.restore();
-  }
+  const initialization = persistDevSettings(settings, device).then(async () => {
+    if (!automationOptions?.session) return;
+    await services.session.start(automationOptions.session);
+    services.session.finishVerification();
+  });
+  const restore = (): Promise<void> => initialization.then(services.restore);
   return { services: { ...services, restore }, device, server, settings };
 }
 

@@ -38,8 +38,8 @@ runScript(async () => {
   });
   try {
     await loadDemoData(createDevApi(server.baseUrl), demoLanguage).catch((error: unknown) => {
-      const isAlreadyLoaded = hasErrorCode(error, 'username_taken');
-      if (!isAlreadyLoaded) throw error;
+      if (!hasErrorCode(error, 'username_taken')) throw error;
+      console.log('The database has demo data already. Drop it to load the data again.');
     });
     printSummary(publicBaseUrl);
     await runExpo(server);
