@@ -29,8 +29,8 @@ export const filesGateway: FilesGateway = {
   async pickFile(mimeTypes) {
     const { assets } = await getDocumentAsync({ type: mimeTypes });
     if (!assets?.[0]) return null;
-    const { uri, name, mimeType = 'application/octet-stream', size } = assets[0];
-    return { uri, name, mimeType, sizeBytes: size };
+    const { uri, name, mimeType = 'application/octet-stream' } = assets[0];
+    return { uri, name, mimeType };
   },
   appendToFormData(formData, fieldName, { uri, name, mimeType }) {
     // React Native streams the file from this reference, which the DOM types do not declare.

@@ -8,5 +8,4 @@ export interface LocalFile {
   uri: string;
   name: string;
   mimeType: string;
-  sizeBytes?: number;
 }

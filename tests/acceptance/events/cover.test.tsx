@@ -18,7 +18,11 @@ describe('acceptance check 11: camera access is denied', () => {
   const deviceState = { cameraPermission: 'denied' } as const;
 
   it('offers only the library', async () => {
-    await startNewEvent(server, { user: await createUser(server), deviceState });
+    const user = await createUser(server);
+    const { services } = await startNewEvent(server, { user, deviceState });
+
+    // The camera option is also hidden while the permission query is pending.
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
 
     expect(screen.getByRole('button', { name: 'Choose from library' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Take a photo' })).not.toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpClock } from '@/tests/support/clock';
+import { verifyPhoneNumber } from '@/tests/support/entry';
 import {
   fillTextRow,
   NEW_EVENT_TITLE,
@@ -46,12 +47,8 @@ describe('acceptance check 1: an unverified member saves a public event', () => 
 
   it('returns to the form with its input after verification', async () => {
     const user = await savePublicEvent();
-    const phoneE164 = createPhoneNumber();
 
-    await fillField('Phone number', phoneE164);
-    await pressButton('Send code');
-    await screen.findByText('Enter the code');
-    await fillField('Verification code', await server.readVerificationCode(phoneE164));
+    await verifyPhoneNumber(server, createPhoneNumber());
     await saveEventForm();
 
     expect(await listHostedEvents(user)).toMatchObject([

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveEventForm } from '@/tests/support/event-form';
 import { buildEventInput, createTestEvent, listHostedEvents } from '@/tests/support/events';
@@ -13,8 +13,8 @@ const server = setUpTestServer();
 async function openHostedEvent() {
   const host = await createVerifiedUser(server);
   const event = await createTestEvent(host, { place: 'Raon Hall' });
-  await renderEventDetail(server, event.id, { user: host });
-  return { host, event };
+  const { services } = await renderEventDetail(server, event.id, { user: host });
+  return { host, event, services };
 }
 
 describe('editing an event', () => {
@@ -123,11 +123,12 @@ describe('the menu of a host', () => {
   });
 
   it('keeps the event when the deletion is declined', async () => {
-    const { host } = await openHostedEvent();
+    const { host, services } = await openHostedEvent();
 
     await selectMenuAction('Delete event');
     await pressButton('Keep event');
 
+    await waitFor(() => expect(services.queryClient.isMutating()).toBe(0));
     expect(await listHostedEvents(host)).toHaveLength(1);
   });
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { setUpClock } from '@/tests/support/clock';
 import { pickOption, saveEventForm, startNewEvent } from '@/tests/support/event-form';
 import { createTestEvent, listHostedEvents } from '@/tests/support/events';
 import { pickDate, pressButton } from '@/tests/support/interactions';
@@ -8,6 +9,7 @@ import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, createVerifiedUser } from '@/tests/support/users';
 
 const server = setUpTestServer();
+setUpClock(server);
 const inLosAngeles = { timeZone: 'America/Los_Angeles' };
 
 describe('a time picked for New York on a phone in Seoul', () => {

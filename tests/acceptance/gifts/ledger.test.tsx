@@ -11,6 +11,7 @@ import {
   saveGiftForm,
 } from '@/tests/support/gifts';
 import { changeDeviceState, fillField, pickDate, pressButton } from '@/tests/support/interactions';
+import { waitUntilConnected } from '@/tests/support/live-updates';
 import { renderApp, renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createUser, createVerifiedUser, saveContacts, type TestUser } from '@/tests/support/users';
@@ -180,7 +181,9 @@ it('filters the list by year and direction', async () => {
 
 it('shows a record of another device without a refresh', async () => {
   const user = await createUser(server);
-  await openLedger(server, { user });
+  const app = await openLedger(server, { user });
+  await waitUntilConnected(app);
+  await app.services.gifts.sync();
 
   await createGift({ client: user.client, body: buildGiftContent() });
 

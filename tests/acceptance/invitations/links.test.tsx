@@ -1,11 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { submitSignIn } from '@/tests/support/entry';
 import { createTestEvent } from '@/tests/support/events';
 import { createEventWithViewer } from '@/tests/support/guests';
-import { changeDeviceState, fillField, pressButton } from '@/tests/support/interactions';
+import { changeDeviceState, pressButton } from '@/tests/support/interactions';
 import { renderApp, renderEventDetail } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
-import { createVerifiedUser, TEST_PASSWORD } from '@/tests/support/users';
+import { createVerifiedUser } from '@/tests/support/users';
 import { createShareLink, deleteEvent, getShareLink } from '@/types/generated';
 
 const server = setUpTestServer();
@@ -42,10 +43,7 @@ describe('an incoming link', () => {
     await renderApp(server, { deviceState: { initialUrl: url, contacts: viewer.contacts } });
 
     await pressButton('Continue in the app');
-    await pressButton('Sign in');
-    await fillField('Username', viewer.user.username);
-    await fillField('Password', TEST_PASSWORD);
-    await pressButton('Sign in');
+    await submitSignIn(viewer.user.username);
 
     expect(await findEventDetail()).toBeOnTheScreen();
   });

@@ -1,24 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestEvent } from '@/tests/support/events';
-import { changeDeviceState } from '@/tests/support/interactions';
-import { renderApp, type RenderedApp } from '@/tests/support/render-app';
+import { waitUntilConnected } from '@/tests/support/live-updates';
+import { renderApp } from '@/tests/support/render-app';
 import { setUpTestServer } from '@/tests/support/test-server';
 import { createGuestbookEntry, markNotificationsRead, signOut } from '@/types/generated';
 
 import { createFixture } from './fixture';
 
 const server = setUpTestServer();
-
-/** Reconnects and awaits the refetch, so that only a live message can explain a later change. */
-async function waitUntilConnected({ device, services }: RenderedApp) {
-  const listener = jest.fn();
-  services.live.addListener(listener);
-  await changeDeviceState(device, {});
-  await waitFor(() => expect(listener).toHaveBeenCalledWith({ topic: 'resync' }));
-  await act(services.contacts.sync);
-  await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
-}
 
 async function launchApp(
   role: 'host' | 'guest',

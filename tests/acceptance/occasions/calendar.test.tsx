@@ -53,7 +53,7 @@ describe('the month calendar', () => {
 
   it('puts a timed event on the day of the viewer’s zone', async () => {
     const user = await createVerifiedUser(server);
-    await createTestEvent(user, { title: 'Video call', startAt: getSeoulTime(12, '23:00') });
+    await createTestEvent(user, { title: 'Video call', startAt: getSeoulTime(12, '21:30') });
     await renderApp(server, { user, deviceState: { timeZone: 'Pacific/Auckland' } });
 
     await selectDayOfNextMonth(13);

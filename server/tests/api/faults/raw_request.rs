@@ -1,8 +1,9 @@
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader, Lines};
 use tokio::net::TcpStream;
 use tokio::net::tcp::{OwnedReadHalf, OwnedWriteHalf};
+use tokio::time::timeout;
 
-use crate::support::ApiClient;
+use crate::support::{ApiClient, WAIT_TIMEOUT};
 
 pub struct ResponseReader(Lines<BufReader<OwnedReadHalf>>);
 
@@ -27,7 +28,8 @@ pub async fn start_post_request(
 impl ResponseReader {
     pub async fn read_status(&mut self) -> u16 {
         loop {
-            let line = self.0.next_line().await.unwrap().expect("a response arrives");
+            let line = timeout(WAIT_TIMEOUT, self.0.next_line()).await.expect("a response arrives");
+            let line = line.unwrap().expect("the connection is open");
             if let ["HTTP/1.1", status, ..] = line.split(' ').collect::<Vec<_>>()[..] {
                 return status.parse().unwrap();
             }

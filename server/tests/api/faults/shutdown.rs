@@ -1,8 +1,10 @@
 use std::process::Command;
+use std::time::Duration;
 
 use serde_json::json;
 use tokio::io::AsyncWriteExt;
 use tokio::net::tcp::OwnedWriteHalf;
+use tokio::time::timeout;
 
 use super::raw_request::{ResponseReader, start_post_request};
 use crate::support::*;
@@ -114,5 +116,6 @@ async fn stalled_request_delays_the_exit_only_until_the_shutdown_timeout() {
 
     send_sigterm(&process).await;
 
-    assert_successful_exit(&mut process).await;
+    // The default of SHUTDOWN_TIMEOUT_MS is 20 seconds.
+    timeout(Duration::from_secs(15), assert_successful_exit(&mut process)).await.unwrap();
 }

@@ -3,7 +3,7 @@ use std::time::Duration;
 use tokio::time::{sleep, timeout};
 
 /// Only a failing test waits this long.
-const POLL_TIMEOUT: Duration = Duration::from_secs(120);
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(120);
 const POLL_INTERVAL: Duration = Duration::from_millis(20);
 
 pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
@@ -12,5 +12,5 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
             sleep(POLL_INTERVAL).await;
         }
     };
-    timeout(POLL_TIMEOUT, poll_condition).await.expect("the condition becomes true");
+    timeout(WAIT_TIMEOUT, poll_condition).await.expect("the condition becomes true");
 }

@@ -12,6 +12,9 @@ use tokio::net::tcp::OwnedReadHalf;
 use tokio::net::{TcpListener, TcpSocket, TcpStream};
 use tokio::sync::Notify;
 use tokio::task::{JoinHandle, JoinSet};
+use tokio::time::timeout;
+
+use super::WAIT_TIMEOUT;
 
 const OK_REPLY: &str = "250 ok\r\n";
 
@@ -81,7 +84,7 @@ impl TestSmtpServer {
 
     pub async fn wait_for_stall(&self) {
         let stall_signal = self.state.lock().unwrap().stall_signal.clone();
-        stall_signal.notified().await;
+        timeout(WAIT_TIMEOUT, stall_signal.notified()).await.expect("a message stalls");
     }
 
     /// Returns the accepted messages, oldest first.
