@@ -46,6 +46,7 @@ web:
       }
     signature: { ko: '%{value} 드림', ko-x-funeral: '%{value} 올림', en: 'From %{value}' }
   family:
+    separator: { ko: ' · ', en: ' & ' }
     possessive: { ko: '%{value}의', en: '%{value}’s' }
     son: { ko: 아들, en: son }
     daughter: { ko: 딸, en: daughter }

@@ -80,7 +80,8 @@ fn extract_lineage<'a>(
         WeddingSide::Groom => page.get_text("web.family.son"),
         WeddingSide::Bride => page.get_text("web.family.daughter"),
     };
-    let possessive = page.format_text("web.family.possessive", parent_names.join(" · "));
+    let separator = page.get_text("web.family.separator");
+    let possessive = page.format_text("web.family.possessive", parent_names.join(&separator));
     Some(FamilyLine { introduction: format!("{possessive} {relation}"), name: &child.name })
 }
 

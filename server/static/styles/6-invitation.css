@@ -110,6 +110,11 @@
   text-align: center;
 }
 
+/* A name moves to the next line as a whole. */
+.family strong {
+  display: inline-block;
+}
+
 .family::before {
   content: '';
   display: block;
