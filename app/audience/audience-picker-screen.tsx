@@ -24,7 +24,7 @@ import type { RootScreenProps } from '@/types/navigation';
 
 export function AudiencePickerScreen({ route }: RootScreenProps<'AudiencePicker'>) {
   const { list, eventId, category } = route.params;
-  const { t } = useTranslation('audience');
+  const { t } = useTranslation(['audience', 'common']);
   const selection = useAudienceSelection(route.params);
   const { hashes, maxCount } = selection;
   const [query, setQuery] = useState('');
@@ -42,7 +42,7 @@ export function AudiencePickerScreen({ route }: RootScreenProps<'AudiencePicker'
         header={
           <ScreenHeader title={t(`titles.${list}`, { context: category })}>
             <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {t('counter', { selectedCount: hashes.size, maxCount })}
+              {t('common:counter', { usedCount: hashes.size, maxCount })}
             </Text>
           </ScreenHeader>
         }

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.field,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  // An action that would leave the message less than `minWidth` wraps below it.
+  message: { flex: 1, minWidth: 150, paddingVertical: 10 },
   wideMessage: { minWidth: '80%' },
   action: { minWidth: sizes.tapTarget, minHeight: sizes.tapTarget, justifyContent: 'center' },
   narrowAction: { maxWidth: '40%', marginLeft: spacing.xs },

@@ -98,10 +98,11 @@ export function TextField({
 }
 
 function CharacterCounter({ text, limit }: { text: string; limit: number }) {
+  const { t } = useTranslation();
   const characterCount = countCharacters(text);
   return (
     <Text variant="small" color={characterCount > limit ? 'danger' : 'textMuted'}>
-      {`${characterCount} / ${limit}`}
+      {t('counter', { usedCount: characterCount, maxCount: limit })}
     </Text>
   );
 }

@@ -1,9 +1,8 @@
 export const audience = {
   titles: { share: 'Share with', invite: 'Invite people', invite_funeral: 'People to notify' },
-  counter: '{{selectedCount, number}} / {{maxCount, number}}',
   search: 'Name or number',
   member: 'Member',
-  nonMember: { share: 'Not a member', invite: 'By text', landline: 'Can’t be texted' },
+  nonMember: { share: 'Non-member', invite: 'By text', landline: 'Can’t be texted' },
   unknownPerson: 'Not in your contacts',
   add_one: 'Add {{count, number}} person',
   add_other: 'Add {{count, number}} people',

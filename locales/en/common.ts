@@ -3,6 +3,7 @@ export const common = {
   loading: 'Loading',
   peopleCount_one: '{{count, number}} person',
   peopleCount_other: '{{count, number}} people',
+  counter: '{{usedCount, number}} / {{maxCount, number}}',
   actions: {
     add: 'Add',
     back: 'Back',
@@ -50,8 +51,8 @@ export const common = {
     errorTitle: 'We couldn’t load this',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load as soon as you’re connected.',
-    offlineBanner: 'You’re offline. Last updated {{time}}.',
-    staleBanner: 'Couldn’t refresh. Last updated {{time}}.',
+    offlineBanner: 'You’re offline. Updated {{time}}.',
+    staleBanner: 'Couldn’t refresh. Updated {{time}}.',
   },
   discard: {
     title: 'Discard your changes?',

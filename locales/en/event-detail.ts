@@ -62,7 +62,7 @@ export const eventDetail = {
     unknownContact: 'Not in your contacts',
     shared: { label: 'Shared', description: 'Sees it in the app' },
     blocked: { label: 'Blocked', description: 'You blocked this person' },
-    not_member: { label: 'Not a member', description: 'Invite by text or send a link' },
+    not_member: { label: 'Non-member', description: 'Invite by text or send a link' },
   },
   unavailable: {
     title: 'This event is no longer available',

@@ -3,7 +3,6 @@ import type { Translation } from '@/locales/translation';
 
 export const audience: Translation<typeof english> = {
   titles: { share: '공유할 사람', invite: '초대할 사람', invite_funeral: '부고 받을 분' },
-  counter: '{{selectedCount, number}} / {{maxCount, number}}',
   search: '이름, 초성 또는 번호',
   member: '회원',
   nonMember: { share: '비회원', invite: '문자 전송', landline: '문자 불가' },

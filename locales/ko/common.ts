@@ -5,6 +5,7 @@ export const common: Translation<typeof english> = {
   appName: '기별',
   loading: '불러오는 중',
   peopleCount_other: '{{count, number}}명',
+  counter: '{{usedCount, number}} / {{maxCount, number}}',
   actions: {
     add: '추가',
     back: '뒤로',

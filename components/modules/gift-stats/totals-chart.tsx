@@ -106,5 +106,5 @@ function Legend() {
 
 const styles = StyleSheet.create({
   axisLabel: { flex: 1 },
-  footer: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  footer: { columnGap: spacing.lg, marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

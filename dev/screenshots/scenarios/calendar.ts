@@ -16,6 +16,13 @@ const SEARCH_RESULTS: Scenario = {
 
 export const scenarios: Scenario[] = [
   { name: 'month', act: openCalendar },
+  {
+    name: 'month-next',
+    async act(controls) {
+      await openCalendar(controls);
+      await controls.press(controls.t('calendar:nextMonth'));
+    },
+  },
   { name: 'month-empty', username: 'empty', act: openCalendar },
   ...createRequestStates({ name: 'month', act: openCalendar }, /^\/calendar/),
   { name: 'search', route: { name: 'EventSearch' } },

@@ -33,10 +33,10 @@ describe('the audience of a new event', () => {
 
     await pressButton(/1 of 2 reached/);
 
-    const texts = await screen.findAllByText(/^(Grandma|Not a member|Junho|Shared)$/);
+    const texts = await screen.findAllByText(/^(Grandma|Non-member|Junho|Shared)$/);
     expect(texts.flatMap((text) => text.children)).toEqual([
       'Grandma',
-      'Not a member',
+      'Non-member',
       'Junho',
       'Shared',
     ]);
