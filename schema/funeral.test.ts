@@ -1,5 +1,7 @@
+import { changeAllDay } from '@/utils/event-schedule';
+
 import { createEventFormValues, type EventFormValues } from './event-form-values';
-import { changeStart } from './funeral';
+import { changeCategory, changeStart } from './funeral';
 
 const END_AT = '2030-06-02T22:00:00.000Z';
 const ONE_DAY_EARLIER_END_AT = '2030-06-01T22:00:00.000Z';
@@ -24,4 +26,10 @@ describe('changeStart', () => {
       expect(changeStart(values, new Date('2030-05-31T00:00:00+09:00')).endAt).toBe(expected);
     },
   );
+});
+
+it('keeps the last day of a new funeral when All day is turned off and on', () => {
+  const values = changeCategory(createEventFormValues('Asia/Seoul', []), 'funeral');
+
+  expect(changeAllDay(changeAllDay(values, false), true).endAt).toBe(values.endAt);
 });

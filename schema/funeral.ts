@@ -112,7 +112,7 @@ function createFuneralTiming(timeZone: string): EventTiming {
   const today = startOfDay(Date.now(), { in: tz(timeZone) });
   return {
     startAt: toTimestamp(today),
-    endAt: toTimestamp(addDays(today, LAST_DAY_OFFSET)),
+    endAt: toTimestamp(setHours(addDays(today, LAST_DAY_OFFSET), DEFAULT_DEPARTURE_HOUR)),
     timeZone,
     allDay: true,
     recurrence: null,
