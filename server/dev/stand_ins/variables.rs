@@ -8,7 +8,14 @@ const DEFAULT_DATABASE_URL: &str = "postgres://postgres:postgres@127.0.0.1:5432/
 
 /// Reads `DATABASE_URL` from the environment or the nearest `.env` file.
 pub fn get_database_url() -> String {
-    dotenvy::var("DATABASE_URL").unwrap_or_else(|_| DEFAULT_DATABASE_URL.to_owned())
+    let url = std::env::var("DATABASE_URL").ok().or_else(|| find_file_variable("DATABASE_URL"));
+    url.unwrap_or_else(|| DEFAULT_DATABASE_URL.to_owned())
+}
+
+/// `dotenvy::var` would also export the file's other variables, such as a deployment's `SMTP_URL`.
+fn find_file_variable(name: &str) -> Option<String> {
+    let mut variables = dotenvy::dotenv_iter().ok()?.flatten();
+    variables.find(|(key, _)| key == name).map(|(_, value)| value)
 }
 
 /// The configuration for development and tests. `media_directory` is absolute.
