@@ -4,7 +4,7 @@ use std::collections::HashMap;
 
 use super::date::{DateOrder, parse_date};
 use super::header::{ColumnKind, Hints, Table, is_header, parse_header};
-use super::models::{GiftImportPreview, GiftImportRowError};
+use super::models::{GiftImportPreview, GiftImportRowError, RowErrorReason};
 use super::row_parser::{RowContext, parse_row};
 use super::sheet::{Cell, MAX_RECORD_ROW_COUNT, Row, Sheet, check_limit};
 use super::vocabulary::{
@@ -41,8 +41,8 @@ pub fn parse_sheet(
                         texts_above: &texts_above,
                         date_order,
                     };
-                    let is_valid = add_record_row(preview, row, &context)?;
-                    update_texts_above(&mut texts_above, table, row, is_valid);
+                    let error_reason = add_record_row(preview, row, &context)?;
+                    update_texts_above(&mut texts_above, table, row, error_reason);
                 }
             }
         }
@@ -51,14 +51,14 @@ pub fn parse_sheet(
     Ok(())
 }
 
-/// Returns false when the row became a row error.
+/// Returns the reason when the row became a row error.
 fn add_record_row(
     preview: &mut GiftImportPreview,
     row: &Row,
     context: &RowContext,
-) -> ApiResult<bool> {
+) -> ApiResult<Option<RowErrorReason>> {
     let result = parse_row(row, context);
-    let is_valid = result.is_ok();
+    let error_reason = result.as_ref().err().map(|(reason, _)| *reason);
     match result {
         Ok(items) => preview.items.extend(items),
         Err((reason, value)) => preview.row_errors.push(GiftImportRowError {
@@ -69,20 +69,21 @@ fn add_record_row(
         }),
     }
     check_limit(preview.items.len() + preview.row_errors.len(), MAX_RECORD_ROW_COUNT, "rows")?;
-    Ok(is_valid)
+    Ok(error_reason)
 }
 
-/// A ditto mark repeats an amount only from a valid row directly above it.
+/// A ditto mark repeats only the amount directly above it, and not a part of `100,000`.
 fn update_texts_above<'a>(
     texts_above: &mut HashMap<u32, &'a str>,
     table: &Table,
     row: &'a Row,
-    is_valid: bool,
+    error_reason: Option<RowErrorReason>,
 ) {
     let cells = table.list_cells(row).filter(|cell| !is_ditto_mark(&cell.text));
     texts_above.extend(cells.map(|cell| (cell.column_index, cell.text.as_str())));
+    let is_ambiguous = matches!(error_reason, Some(RowErrorReason::AmbiguousAmount));
     for column in table.list_columns(ColumnKind::Amount) {
-        if !is_valid || row.get_text(column.index).is_none() {
+        if is_ambiguous || row.get_text(column.index).is_none() {
             texts_above.remove(&column.index);
         }
     }
@@ -162,8 +163,10 @@ fn is_record_row(table: &Table, row: &Row) -> bool {
 /// Recognizes "합계 | 신랑측". Outside the number column, 계 is an affiliation (a savings club).
 fn starts_with_total_label(table: &Table, row: &Row) -> bool {
     let Some(Cell { text, .. }) = table.list_cells(row).next() else { return false };
-    let is_number_column = table.get_text(row, ColumnKind::EnvelopeNumber) == Some(text);
-    TOTAL_LABELS.contains(text) && (is_number_column || !SAVINGS_CLUBS.contains(text))
+    let is_in_column = |kind| table.get_text(row, kind) == Some(text);
+    let is_savings_club = (text == "계" && !is_in_column(ColumnKind::EnvelopeNumber))
+        || (SAVINGS_CLUBS.contains(text) && is_in_column(ColumnKind::Affiliation));
+    TOTAL_LABELS.contains(text) && !is_savings_club
 }
 
 fn get_value<'a>(table: &Table, row: &'a Row, kind: ColumnKind) -> Option<&'a str> {

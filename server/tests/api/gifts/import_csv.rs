@@ -233,10 +233,26 @@ async fn preview_reports_a_ditto_mark_below_an_empty_amount() {
 }
 
 #[tokio::test]
-async fn preview_reports_a_ditto_mark_below_an_unreadable_row() {
+async fn preview_reports_a_ditto_mark_below_an_ambiguous_amount() {
     let csv = "이름,금액\n문지아,100,000\n배도현,〃\n";
 
     assert_eq!(preview_errors(csv).await[1], json!([3, "invalid_amount", "〃"]));
+}
+
+#[tokio::test]
+async fn preview_repeats_an_amount_past_a_row_with_an_invalid_date() {
+    let csv = "이름,금액,날짜\n문지아,50000,\n배도현,〃,미정\n서하준,〃,\n";
+
+    let preview = preview_file(csv).await.expect_success();
+
+    assert_eq!(select_fields(&preview["items"], &["amountKRW"]), json!([[50_000], [50_000]]));
+}
+
+#[tokio::test]
+async fn preview_skips_a_side_total_that_names_a_guest() {
+    let csv = "구분,이름,금액\n신랑측,문지아,50000\n신랑측 계,문지아 외 49명,5000000\n";
+
+    assert_eq!(preview_items(csv, &["counterpartName"]).await, json!([["문지아"]]));
 }
 
 #[tokio::test]
